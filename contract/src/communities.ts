@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { latSchema, lngSchema, positionQuerySchema, type Position } from './geo';
+import { COMMUNITY_RADIUS_M, DEFAULT_COMMUNITY_RADIUS_M, TEXT_LIMITS } from './limits';
+import { pageQuerySchema } from './paging';
+import type { Person } from './people';
+import { requiredText } from './text';
+import { fromQuery, wholeNumber } from './values';
+
+export const PLACE_TYPES = ['apartment', 'coworking', 'office', 'gym'] as const;
+export type PlaceType = (typeof PLACE_TYPES)[number];
+
+export const JOIN_POLICIES = ['link_or_place', 'open'] as const;
+export type JoinPolicy = (typeof JOIN_POLICIES)[number];
+
+export const roleChangeSchema = z.object({ role: z.enum(['member', 'admin']) });
+export type Role = z.output<typeof roleChangeSchema>['role'];
+
+export type MembershipStatus = 'active' | 'removed' | 'left';
+
+export interface Community extends Position {
+  id: string;
+  name: string;
+  placeType: PlaceType;
+  radiusM: number;
+  joinPolicy: JoinPolicy;
+  createdAt: string;
+  memberCount: number;
+  /** Null unless the viewer is a member. */
+  chatId: string | null;
+  myRole: Role | null;
+  myStatus: MembershipStatus | null;
+}
+
+export interface MyCommunity extends Community {
+  unreadCount: number;
+}
+
+export interface NearbyCommunity extends Community {
+  distanceM: number;
+}
+
+export interface Member extends Person {
+  role: Role;
+}
+
+const communityFields = z.object({
+  name: requiredText(TEXT_LIMITS.communityName),
+  placeType: z.enum(PLACE_TYPES, 'Choose a kind of place'),
+  lat: latSchema,
+  lng: lngSchema,
+  radiusM: wholeNumber(COMMUNITY_RADIUS_M),
+  joinPolicy: z.enum(JOIN_POLICIES, 'Choose who can join'),
+});
+
+export const newCommunitySchema = communityFields.extend({
+  radiusM: communityFields.shape.radiusM.default(DEFAULT_COMMUNITY_RADIUS_M),
+});
+export type NewCommunity = z.output<typeof newCommunitySchema>;
+
+export const communityChangesSchema = communityFields.partial();
+export type CommunityChanges = z.output<typeof communityChangesSchema>;
+
+export const joinSchema = z.discriminatedUnion('via', [
+  z.object({ via: z.literal('map') }),
+  z.object({
+    via: z.literal('place'),
+    lat: latSchema,
+    lng: lngSchema,
+    accuracyM: z.number().nonnegative().nullish(),
+  }),
+]);
+export type JoinInput = z.output<typeof joinSchema>;
+
+export const mapQuerySchema = pageQuerySchema
+  .extend({
+    north: fromQuery(latSchema),
+    south: fromQuery(latSchema),
+    east: fromQuery(lngSchema),
+    west: fromQuery(lngSchema),
+  })
+  .refine(({ north, south }) => north >= south, {
+    path: ['north'],
+    error: 'North cannot be less than south',
+  });
+
+export const nearbyCommunitiesQuerySchema = pageQuerySchema.extend(positionQuerySchema.shape);
+
+export const membersQuerySchema = pageQuerySchema.extend({
+  moderation: z.stringbool().default(false),
+});
+export type MembersQuery = z.output<typeof membersQuerySchema>;

@@ -1,0 +1,45 @@
+import type { z } from 'zod';
+import { optionalPositionQuerySchema } from './geo';
+import type { HangType } from './hangs';
+import { TEXT_LIMITS } from './limits';
+import { pageQuerySchema } from './paging';
+import type { Person } from './people';
+import { optionalText } from './text';
+import { idSchema } from './values';
+
+export interface HangMention {
+  id: string;
+  type: HangType;
+  title: string;
+  startsAt: string;
+}
+
+export interface CrewMember extends Person {
+  hangsTogether: number;
+  lastTogetherAt: string | null;
+  /** Their next hang that the viewer may see. */
+  hosting: HangMention | null;
+}
+
+export interface CrewSuggestion extends Person {
+  metAt: HangMention;
+}
+
+/** Someone the viewer can invite. */
+export interface Connection extends Person {
+  inCrew: boolean;
+}
+
+export const crewQuerySchema = pageQuerySchema.extend(optionalPositionQuerySchema.shape);
+export type CrewQuery = z.output<typeof crewQuerySchema>;
+
+/** With `hangId`, only the people met at that hang. */
+export const suggestionsQuerySchema = pageQuerySchema.extend({ hangId: idSchema.optional() });
+export type SuggestionsQuery = z.output<typeof suggestionsQuerySchema>;
+
+/** With `hangId`, only the people who can still be invited to that hang. */
+export const connectionsQuerySchema = pageQuerySchema.extend({
+  hangId: idSchema.optional(),
+  search: optionalText(TEXT_LIMITS.search),
+});
+export type ConnectionsQuery = z.output<typeof connectionsQuerySchema>;

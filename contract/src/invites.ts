@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { tidyCode } from './auth';
+import { timeSchema, wholeNumber } from './values';
+
+export const LINK_SCHEME = 'stoopside';
+export const INVITE_CODE_LENGTH = 10;
+
+export interface Invite {
+  id: string;
+  communityId: string;
+  code: string;
+  url: string;
+  createdBy: string;
+  createdAt: string;
+  expiresAt: string | null;
+  maxUses: number | null;
+  uses: number;
+  revoked: boolean;
+  status: 'valid' | 'revoked' | 'expired' | 'used_up';
+}
+
+const CODE = `[a-z0-9]{${INVITE_CODE_LENGTH}}`;
+const CODE_IN_LINK = new RegExp(`/(?:i|invite)/(${CODE})(?![a-z0-9])`, 'i');
+const CODE_ALONE = new RegExp(`^(${CODE})$`, 'i');
+
+/** Finds the code in a link, in a sentence that holds a link, or typed by itself. */
+export function findInviteCode(text: string): string | null {
+  const match = CODE_IN_LINK.exec(text) ?? CODE_ALONE.exec(tidyCode(text));
+  return match?.[1]?.toUpperCase() ?? null;
+}
+
+const CODE_MESSAGE = `Paste the invite link, or type its ${INVITE_CODE_LENGTH}-character code`;
+
+export const inviteCodeSchema = z.object({
+  code: z.string(CODE_MESSAGE).transform(findInviteCode).pipe(z.string(CODE_MESSAGE)),
+});
+
+export const newInviteSchema = z.object({
+  expiresAt: timeSchema.nullish(),
+  maxUses: wholeNumber({ min: 1, max: 100_000 }).nullish(),
+});
+export type NewInvite = z.output<typeof newInviteSchema>;

@@ -1,0 +1,25 @@
+import type { Message, NewMessage } from './chats';
+import type { ErrorBody } from './errors';
+import type { VisiblePerson } from './presence';
+import type { PushPayload } from './updates';
+
+export type Ack<Result> = ({ ok: true } & Result) | { ok: false; error: ErrorBody };
+
+export interface EventsToServer {
+  'chat:join': (
+    payload: { chatId: string },
+    ack: (reply: Ack<{ lastSeq: number }>) => void,
+  ) => void;
+  'message:send': (payload: NewMessage, ack: (reply: Ack<{ message: Message }>) => void) => void;
+}
+
+export interface EventsToPhone {
+  'message:new': (message: Message) => void;
+  'presence:update': (payload: { userId: string; presence: VisiblePerson | null }) => void;
+  'hang:changed': (payload: { hangId: string }) => void;
+  'chat:changed': (payload: { chatId: string }) => void;
+  'community:changed': (payload: { communityId: string }) => void;
+  /** Who or what this user may see has changed, so anything cached may be out of date. */
+  'access:changed': () => void;
+  notification: (payload: PushPayload) => void;
+}

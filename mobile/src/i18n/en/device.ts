@@ -1,0 +1,3 @@
+export const device = {
+  reminderChannel: 'Hang reminders',
+} as const;
