@@ -1,0 +1,28 @@
+import { FILE_EXTENSIONS, FILE_TYPES } from '@stoopside/contract';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+
+export interface PickedDocument {
+  uri: string;
+  name: string;
+}
+
+/** An extension holds a letter, so "Minutes 12.03" has none. */
+const EXTENSION = /\.\d?[a-z][a-z0-9]*$/i;
+
+/** Pickers may report no size, so measure the copy with `files.sizeOf`. Empty when cancelled. */
+export async function pickDocuments(): Promise<PickedDocument[]> {
+  const result = await getDocumentAsync({
+    type: FILE_EXTENSIONS.map((extension) => FILE_TYPES[extension].mime),
+    multiple: true,
+    copyToCacheDirectory: true,
+  });
+  if (result.canceled) return [];
+  return result.assets.map((asset) => ({ uri: asset.uri, name: nameWithExtension(asset) }));
+}
+
+/** Cloud drives often list a document under its title alone. */
+function nameWithExtension({ name, mimeType }: DocumentPickerAsset): string {
+  if (EXTENSION.test(name.trim())) return name;
+  const implied = FILE_EXTENSIONS.find((extension) => FILE_TYPES[extension].mime === mimeType);
+  return implied ? `${name}.${implied}` : name;
+}
