@@ -93,17 +93,15 @@ function addChain({ sectorBytes, content, fat }: Layout, bytes: Buffer): number 
 function addTables(layout: Layout): { fatSectors: number[]; difatSectors: number[] } {
   const { sectorBytes, content, fat } = layout;
   const slots = sectorBytes / 4;
-  const fatSectors: number[] = [];
-  const difatSectors: number[] = [];
+  let fatCount = 0;
+  let difatCount = 0;
   // The FAT lists its own sectors and the DIFAT's, so it grows until it covers them too.
-  while (fatSectors.length * slots < fat.length) {
-    fatSectors.push(fat.length);
-    fat.push(FAT_SECTOR);
-    if (fatSectors.length > FAT_SECTORS_IN_HEADER + difatSectors.length * (slots - 1)) {
-      difatSectors.push(fat.length);
-      fat.push(DIFAT_SECTOR);
-    }
+  while (fatCount * slots < fat.length + fatCount + difatCount) {
+    fatCount += 1;
+    if (fatCount > FAT_SECTORS_IN_HEADER + difatCount * (slots - 1)) difatCount += 1;
   }
+  const fatSectors = reserveSectors(fat, fatCount, FAT_SECTOR);
+  const difatSectors = reserveSectors(fat, difatCount, DIFAT_SECTOR);
   content.push(tableOf(fat, fatSectors.length * slots));
   for (const index of difatSectors.keys()) {
     const unlisted = fatSectors.slice(FAT_SECTORS_IN_HEADER + index * (slots - 1));
@@ -111,6 +109,12 @@ function addTables(layout: Layout): { fatSectors: number[]; difatSectors: number
     content.push(tableOf(unlisted, slots - 1), tableOf([next], 1));
   }
   return { fatSectors, difatSectors };
+}
+
+function reserveSectors(fat: number[], count: number, mark: number): number[] {
+  const sectors = Array.from({ length: count }, (_, index) => fat.length + index);
+  for (const sector of sectors) fat[sector] = mark;
+  return sectors;
 }
 
 function tableOf(sectors: number[], slots: number): Buffer {

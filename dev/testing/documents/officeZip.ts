@@ -10,8 +10,11 @@ export function buildDocx(words: string): Buffer {
   return buildZip({
     '[Content_Types].xml': buildContentTypes({
       '/word/document.xml': `${OFFICE}.wordprocessingml.document.main+xml`,
+      '/word/styles.xml': `${OFFICE}.wordprocessingml.styles+xml`,
     }),
-    '_rels/.rels': relationshipTo('officeDocument', 'word/document.xml'),
+    '_rels/.rels': relationships({ officeDocument: 'word/document.xml' }),
+    'word/_rels/document.xml.rels': relationships({ styles: 'styles.xml' }),
+    'word/styles.xml': `${DECLARATION}<w:styles xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"/>`,
     'word/document.xml': `${DECLARATION}
       <w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main">
         <w:body>${paragraphs.join('')}</w:body>
@@ -20,17 +23,23 @@ export function buildDocx(words: string): Buffer {
 }
 
 export function buildXlsx(words: string): Buffer {
-  const rows = linesOf(words).map(
-    (line, index) =>
-      `<row r="${index + 1}"><c r="A${index + 1}" t="inlineStr"><is><t>${line}</t></is></c></row>`,
+  const strings = linesOf(words).map((line) => `<si><t>${line}</t></si>`);
+  const rows = strings.map(
+    (_, index) => `<row r="${index + 1}"><c r="A${index + 1}" t="s"><v>${index}</v></c></row>`,
   );
   return buildZip({
     '[Content_Types].xml': buildContentTypes({
       '/xl/workbook.xml': `${OFFICE}.spreadsheetml.sheet.main+xml`,
       '/xl/worksheets/sheet1.xml': `${OFFICE}.spreadsheetml.worksheet+xml`,
+      '/xl/sharedStrings.xml': `${OFFICE}.spreadsheetml.sharedStrings+xml`,
     }),
-    '_rels/.rels': relationshipTo('officeDocument', 'xl/workbook.xml'),
-    'xl/_rels/workbook.xml.rels': relationshipTo('worksheet', 'worksheets/sheet1.xml'),
+    '_rels/.rels': relationships({ officeDocument: 'xl/workbook.xml' }),
+    'xl/_rels/workbook.xml.rels': relationships({
+      worksheet: 'worksheets/sheet1.xml',
+      sharedStrings: 'sharedStrings.xml',
+    }),
+    'xl/sharedStrings.xml': `${DECLARATION}
+      <sst xmlns="${SCHEMAS}/spreadsheetml/2006/main">${strings.join('')}</sst>`,
     'xl/workbook.xml': `${DECLARATION}
       <workbook xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${RELATIONSHIPS}">
         <sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets>
@@ -50,8 +59,8 @@ export function buildPptx(words: string): Buffer {
       '/ppt/presentation.xml': `${OFFICE}.presentationml.presentation.main+xml`,
       '/ppt/slides/slide1.xml': `${OFFICE}.presentationml.slide+xml`,
     }),
-    '_rels/.rels': relationshipTo('officeDocument', 'ppt/presentation.xml'),
-    'ppt/_rels/presentation.xml.rels': relationshipTo('slide', 'slides/slide1.xml'),
+    '_rels/.rels': relationships({ officeDocument: 'ppt/presentation.xml' }),
+    'ppt/_rels/presentation.xml.rels': relationships({ slide: 'slides/slide1.xml' }),
     'ppt/presentation.xml': `${DECLARATION}
       <p:presentation xmlns:p="${SCHEMAS}/presentationml/2006/main" xmlns:r="${RELATIONSHIPS}">
         <p:sldIdLst><p:sldId id="256" r:id="rId1"/></p:sldIdLst>
@@ -86,10 +95,14 @@ export function buildContentTypes(parts: Record<string, string>): string {
     </Types>`;
 }
 
-function relationshipTo(type: string, target: string): string {
+function relationships(targetsByType: Record<string, string>): string {
+  const elements = Object.entries(targetsByType).map(
+    ([type, target], index) =>
+      `<Relationship Id="rId${index + 1}" Type="${RELATIONSHIPS}/${type}" Target="${target}"/>`,
+  );
   return `${DECLARATION}
     <Relationships xmlns="${SCHEMAS}/package/2006/relationships">
-      <Relationship Id="rId1" Type="${RELATIONSHIPS}/${type}" Target="${target}"/>
+      ${elements.join('')}
     </Relationships>`;
 }
 
