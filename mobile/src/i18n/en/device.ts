@@ -1,6 +1,7 @@
 export const device = {
   reminderChannel: 'Hang reminders',
   dateAndTime: 'Date and time',
+  calendarDenied: 'To add this hang, allow Stoopside to use your calendar in Settings.',
   location: {
     services_off: 'Location is switched off on this phone. Turn it on in Settings and try again.',
     approximate:
@@ -13,10 +14,11 @@ export const device = {
     noSpace: 'There isn’t enough space on this phone for the file. Free some up and try again.',
   },
   map: {
-    cluster: '{{count}} communities. Zoom in',
+    cluster: '{{count}} communities',
+    spot: 'The community’s spot',
   },
   social: {
-    apple: 'Continue with Apple',
+    apple: 'Sign in with Apple',
     google: 'Sign in with Google',
   },
 } as const;

@@ -6,8 +6,8 @@ export interface PickedDocument {
   name: string;
 }
 
-/** An extension holds a letter, so "Minutes 12.03" has none. */
-const EXTENSION = /\.\d?[a-z][a-z0-9]*$/i;
+/** Three or four characters that start with a letter: "Minutes 12.03" and "Lease.v2" have none. */
+const EXTENSION = /\.[a-z][a-z0-9]{2,3}$/i;
 
 /** Pickers may report no size, so measure the copy with `files.sizeOf`. Empty when cancelled. */
 export async function pickDocuments(): Promise<PickedDocument[]> {

@@ -1,6 +1,7 @@
 import { coarsen, MINUTE_MS, SECOND_MS, type Position } from '@stoopside/contract';
 import * as Location from 'expo-location';
 import { t } from '../../i18n';
+import { withTimeout } from './withTimeout';
 
 export type LocationAccess = 'undecided' | 'granted' | 'denied';
 
@@ -64,12 +65,10 @@ async function requireLocationServices(): Promise<void> {
 }
 
 /** The library has no timeout of its own, and indoors a fix may never come. */
-function readCurrentFix(accuracy: Location.Accuracy): Promise<Location.LocationObject> {
-  return new Promise((resolve, reject) => {
-    const giveUp = (): void => reject(new LocationFailure('no_fix'));
-    const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy })
-      .then(resolve, giveUp)
-      .finally(() => clearTimeout(timer));
-  });
+async function readCurrentFix(accuracy: Location.Accuracy): Promise<Location.LocationObject> {
+  try {
+    return await withTimeout(Location.getCurrentPositionAsync({ accuracy }), FIX_TIMEOUT_MS);
+  } catch {
+    throw new LocationFailure('no_fix');
+  }
 }

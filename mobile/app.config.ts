@@ -1,0 +1,111 @@
+import type { ExpoConfig } from 'expo/config';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const APP_ID = 'com.stoopside.app';
+const BRAND_COLOR = '#C2410C';
+
+const REASONS = {
+  location:
+    'Stoopside uses your location to show hangs and communities near you, and to let you join the place you are at. Others see you on the map only when you say so.',
+  photos: 'Stoopside uses only the photo that you choose, as your profile picture.',
+  // Asked only before iOS 17.
+  calendar: 'Stoopside adds a hang to your calendar when you ask it to. It reads no other events.',
+};
+
+/** Expo's template and our libraries ask for these, and the app uses none of them. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_CALENDAR',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_CALENDAR',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+function setting(name: string): string {
+  return String(process.env[name] ?? '');
+}
+
+/** Google returns to the iOS app through a link scheme that is its client id in reverse. */
+function googleSignInPlugin(): Plugins {
+  const clientId = setting('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID');
+  if (!clientId) return [];
+  const iosUrlScheme = clientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
+/** This plugin only uploads source maps, and fails a build that has nowhere to send them. */
+function sourceMapUploadPlugin(): Plugins {
+  const organization = setting('SENTRY_ORG');
+  const project = setting('SENTRY_PROJECT');
+  if (!organization || !project) return [];
+  return [['@sentry/react-native/expo', { organization, project }]];
+}
+
+export default function appConfig(): ExpoConfig {
+  return {
+    name: 'Stoopside',
+    slug: 'stoopside',
+    version: '1.0.0',
+    // The contract's LINK_SCHEME. Expo cannot import TypeScript from here, so a test compares them.
+    scheme: 'stoopside',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: APP_ID,
+      usesAppleSignIn: setting('EXPO_PUBLIC_APPLE_SIGN_IN') === 'true',
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APP_ID,
+      allowBackup: false,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+      adaptiveIcon: {
+        backgroundImage: './assets/adaptive-background.png',
+        foregroundImage: './assets/adaptive-foreground.png',
+        monochromeImage: './assets/adaptive-foreground.png',
+      },
+    },
+    plugins: [
+      // Without scene support, an app built with the iOS 27 SDK does not launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-calendar',
+        {
+          calendarPermission: REASONS.calendar,
+          writeOnlyAccess: true,
+          writeOnlyCalendarPermission: false,
+          remindersPermission: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        { photosPermission: REASONS.photos, cameraPermission: false, microphonePermission: false },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: REASONS.location,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        { image: './assets/splash.png', imageWidth: 112, backgroundColor: '#FFFFFF' },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: setting('EXPO_PUBLIC_ANDROID_MAP_KEY') }],
+      ...googleSignInPlugin(),
+      ...sourceMapUploadPlugin(),
+    ],
+  };
+}

@@ -1,0 +1,21 @@
+import { Alert } from 'react-native';
+import type { Question } from '../types';
+
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      question.title,
+      question.message,
+      [
+        { text: question.cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: question.confirmLabel,
+          style: question.destructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      // On Android, Back, a tap outside and a second alert each dismiss this one.
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}

@@ -1,0 +1,37 @@
+import { Linking, Platform, Share } from 'react-native';
+import type { BuildSettings } from '../../core/buildSettings';
+import { addToCalendar } from './calendar';
+import { clock } from './clock';
+import { startCrashReports } from './crashReports';
+import { confirm } from './dialogs/confirm';
+import { DateThenTimeDialogs } from './dialogs/DateThenTimeDialogs';
+import { DateTimeWheels } from './dialogs/DateTimeWheels';
+import { createFileService } from './files/fileService';
+import { MapCanvas } from './map/MapCanvas';
+import { createNotifications } from './notifications';
+import { createSocialSignIn } from './social/socialSignIn';
+import { tokenVault } from './tokenVault';
+import type { Device } from './types';
+
+const MAX_SAVED_BYTES = 200 * 1024 * 1024;
+
+export function createPhoneDevice(settings: BuildSettings): Device {
+  const reportCrash = startCrashReports(settings.sentryDsn);
+  const isAndroid = Platform.OS === 'android';
+
+  return {
+    clock,
+    tokenVault,
+    dialogs: { confirm, DateTimePrompt: isAndroid ? DateThenTimeDialogs : DateTimeWheels },
+    files: createFileService({ maxSavedBytes: MAX_SAVED_BYTES }),
+    notifications: createNotifications(),
+    social: createSocialSignIn(settings),
+    MapCanvas: isAndroid && !settings.hasAndroidMapKey ? null : MapCanvas,
+    addToCalendar,
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    openSettings: () => Linking.openSettings(),
+    reportCrash,
+  };
+}
