@@ -21,5 +21,7 @@ export interface EventsToPhone {
   'community:changed': (payload: { communityId: string }) => void;
   /** Who or what this user may see has changed, so anything cached may be out of date. */
   'access:changed': () => void;
+  /** The server was cut off from its other processes for a while: catch up as after a reconnect. */
+  'events:missed': () => void;
   notification: (payload: PushPayload) => void;
 }

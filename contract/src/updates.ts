@@ -47,6 +47,20 @@ export interface UpdatePage extends Page<Update> {
 /** With `upTo`, updates newer than that one stay unread. */
 export const updatesReadSchema = z.object({ upTo: idSchema.optional() });
 
-export type PushPayload = { title: string; body: string } & (
-  { kind: UpdateKind; hangId: string } | { kind: 'message'; chatId: string }
-);
+export interface UpdatePush {
+  kind: UpdateKind;
+  hangId: string;
+  title: string;
+  body: string;
+  /** The hang's start, written out in the reader's time zone. */
+  when: string;
+}
+
+export interface MessagePush {
+  kind: 'message';
+  chatId: string;
+  title: string;
+  body: string;
+}
+
+export type PushPayload = UpdatePush | MessagePush;

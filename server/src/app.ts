@@ -1,0 +1,62 @@
+import { MAX_BODY_BYTES } from '@stoopside/contract';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Context } from './context';
+import { accountRoutes, photoRoutes } from './features/account/routes';
+import { signInRoutes, signOutRoutes } from './features/auth/routes';
+import { blockRoutes } from './features/blocks/routes';
+import { chatRoutes } from './features/chats/routes';
+import { communityRoutes } from './features/communities/routes';
+import { crewRoutes } from './features/crew/routes';
+import { fileRoutes } from './features/files/routes';
+import { hangRoutes } from './features/hangs/routes';
+import { invitePageRoutes, inviteRoutes } from './features/invites/routes';
+import { peopleRoutes } from './features/people/routes';
+import { presenceRoutes } from './features/presence/routes';
+import { reportRoutes } from './features/reports/routes';
+import { updateRoutes } from './features/updates/routes';
+import { authenticate } from './http/authenticate';
+import { answerErrors, refuseUnknownRoute } from './http/errors';
+import { logRequests } from './http/logRequests';
+
+export function createApp(context: Context): Express {
+  const app = express();
+  app.set('trust proxy', context.config.trustedProxies ?? false);
+  app.set('etag', false);
+
+  app.use(logRequests(context.log));
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    // A phone's HTTP cache would outlive a block or a sign-out.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(express.json({ limit: MAX_BODY_BYTES }));
+
+  app.get('/health', async (_request, response) => {
+    await context.db.authenticate();
+    response.json({ status: 'ok' });
+  });
+  app.use(signInRoutes(context), invitePageRoutes(context), photoRoutes(context));
+
+  app.use(authenticate(context));
+  app.use(
+    hangRoutes(context),
+    chatRoutes(context),
+    updateRoutes(context),
+    communityRoutes(context),
+    inviteRoutes(context),
+    crewRoutes(context),
+    peopleRoutes(context),
+    fileRoutes(context),
+    presenceRoutes(context),
+    blockRoutes(context),
+    reportRoutes(context),
+    accountRoutes(context),
+    signOutRoutes(context),
+  );
+
+  app.use(refuseUnknownRoute);
+  app.use(answerErrors(context.log));
+  return app;
+}

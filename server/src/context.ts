@@ -1,0 +1,31 @@
+import type { Logger } from 'pino';
+import type { Sequelize } from 'sequelize';
+import type { ServerConfig } from './config';
+import type { Background } from './services/background';
+import type { Clock } from './services/clock';
+import type { FileStore } from './services/fileStore';
+import type { IdentityProviders } from './services/identity';
+import type { Live } from './services/live';
+import type { Mailer } from './services/mailer';
+import type { PushChannels, PushSender } from './services/push';
+import type { RateLimits } from './services/rateLimits';
+
+/** What an entry point hands in. */
+export interface Services {
+  clock: Clock;
+  log: Logger;
+  mailer: Mailer;
+  files: FileStore;
+  identity: IdentityProviders;
+  createPushSender: (channels: PushChannels) => PushSender;
+}
+
+/** What every command and query is given. */
+export interface Context extends Omit<Services, 'createPushSender'> {
+  config: ServerConfig;
+  db: Sequelize;
+  live: Live;
+  limits: RateLimits;
+  push: PushSender;
+  background: Background;
+}

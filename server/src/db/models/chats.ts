@@ -1,0 +1,98 @@
+import type { ChatKind } from '@stoopside/contract';
+import { DataTypes, Model } from 'sequelize';
+import type {
+  CreationOptional,
+  InferAttributes,
+  InferCreationAttributes,
+  Sequelize,
+} from 'sequelize';
+import { generatedId, keyPart } from './columns';
+
+export class Chat extends Model<InferAttributes<Chat>, InferCreationAttributes<Chat>> {
+  declare id: CreationOptional<string>;
+  declare kind: ChatKind;
+  /** Set for a hang's chat too. */
+  declare communityId: string | null;
+  declare hangId: string | null;
+  /** A direct chat's two people, sorted so that a pair has one chat. */
+  declare memberIds: string[] | null;
+  declare lastSeq: CreationOptional<number>;
+  declare revision: CreationOptional<number>;
+  declare createdAt: Date;
+}
+
+export class Message extends Model<InferAttributes<Message>, InferCreationAttributes<Message>> {
+  declare id: CreationOptional<string>;
+  declare chatId: string;
+  declare seq: number;
+  declare senderId: string;
+  declare clientId: string;
+  declare text: string | null;
+  declare fileKey: string | null;
+  declare hidden: CreationOptional<boolean>;
+  declare createdAt: Date;
+}
+
+export class StoredFile extends Model<
+  InferAttributes<StoredFile>,
+  InferCreationAttributes<StoredFile>
+> {
+  declare key: CreationOptional<string>;
+  declare uploaderId: string;
+  declare name: string;
+  declare mime: string;
+  declare sizeBytes: number;
+  declare createdAt: Date;
+}
+
+/** How far a person has read a chat. */
+export class ChatRead extends Model<InferAttributes<ChatRead>> {
+  declare chatId: string;
+  declare userId: string;
+  declare seq: number;
+}
+
+export function defineChatModels(sequelize: Sequelize): void {
+  Chat.init(
+    {
+      id: generatedId(),
+      kind: DataTypes.TEXT,
+      communityId: DataTypes.UUID,
+      hangId: DataTypes.UUID,
+      memberIds: DataTypes.ARRAY(DataTypes.UUID),
+      lastSeq: DataTypes.INTEGER,
+      revision: DataTypes.INTEGER,
+      createdAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'chats' },
+  );
+  Message.init(
+    {
+      id: generatedId(),
+      chatId: DataTypes.UUID,
+      seq: DataTypes.INTEGER,
+      senderId: DataTypes.UUID,
+      clientId: DataTypes.UUID,
+      text: DataTypes.TEXT,
+      fileKey: DataTypes.UUID,
+      hidden: DataTypes.BOOLEAN,
+      createdAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'messages' },
+  );
+  StoredFile.init(
+    {
+      key: generatedId(),
+      uploaderId: DataTypes.UUID,
+      name: DataTypes.TEXT,
+      mime: DataTypes.TEXT,
+      sizeBytes: DataTypes.INTEGER,
+      createdAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'stored_files' },
+  );
+  ChatRead.init(
+    { chatId: keyPart(), userId: keyPart(), seq: DataTypes.INTEGER },
+    { sequelize, tableName: 'chat_reads' },
+  );
+}

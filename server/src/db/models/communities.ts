@@ -1,0 +1,98 @@
+import type { JoinPolicy, MembershipStatus, PlaceType, Role } from '@stoopside/contract';
+import { DataTypes, Model } from 'sequelize';
+import type {
+  CreationOptional,
+  InferAttributes,
+  InferCreationAttributes,
+  Sequelize,
+} from 'sequelize';
+import { generatedId, keyPart } from './columns';
+
+export class Community extends Model<
+  InferAttributes<Community>,
+  InferCreationAttributes<Community>
+> {
+  declare id: CreationOptional<string>;
+  declare name: string;
+  declare placeType: PlaceType;
+  declare lat: number;
+  declare lng: number;
+  declare radiusM: number;
+  declare joinPolicy: JoinPolicy;
+  declare createdBy: string;
+  declare createdAt: Date;
+  /** A deleted community keeps its row, since its hangs and their chats outlive it. */
+  declare deletedAt: Date | null;
+}
+
+export class Membership extends Model<
+  InferAttributes<Membership>,
+  InferCreationAttributes<Membership>
+> {
+  declare communityId: string;
+  declare userId: string;
+  declare role: Role;
+  declare joinedVia: 'map' | 'link' | 'place' | 'creator';
+  declare status: MembershipStatus;
+  declare joinedAt: Date;
+  declare removedAt: Date | null;
+}
+
+export class InviteLink extends Model<
+  InferAttributes<InviteLink>,
+  InferCreationAttributes<InviteLink>
+> {
+  declare id: CreationOptional<string>;
+  declare communityId: string;
+  declare code: string;
+  declare createdBy: string;
+  declare createdAt: Date;
+  declare expiresAt: Date | null;
+  declare maxUses: number | null;
+  declare uses: CreationOptional<number>;
+  declare revoked: CreationOptional<boolean>;
+}
+
+export function defineCommunityModels(sequelize: Sequelize): void {
+  Community.init(
+    {
+      id: generatedId(),
+      name: DataTypes.TEXT,
+      placeType: DataTypes.TEXT,
+      lat: DataTypes.DOUBLE,
+      lng: DataTypes.DOUBLE,
+      radiusM: DataTypes.INTEGER,
+      joinPolicy: DataTypes.TEXT,
+      createdBy: DataTypes.UUID,
+      createdAt: DataTypes.DATE,
+      deletedAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'communities' },
+  );
+  Membership.init(
+    {
+      communityId: keyPart(),
+      userId: keyPart(),
+      role: DataTypes.TEXT,
+      joinedVia: DataTypes.TEXT,
+      status: DataTypes.TEXT,
+      joinedAt: DataTypes.DATE,
+      removedAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'memberships' },
+  );
+  InviteLink.init(
+    {
+      id: generatedId(),
+      communityId: DataTypes.UUID,
+      code: DataTypes.TEXT,
+      createdBy: DataTypes.UUID,
+      createdAt: DataTypes.DATE,
+      expiresAt: DataTypes.DATE,
+      maxUses: DataTypes.INTEGER,
+      uses: DataTypes.INTEGER,
+      revoked: DataTypes.BOOLEAN,
+    },
+    { sequelize, tableName: 'invite_links' },
+  );
+}

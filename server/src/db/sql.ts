@@ -1,0 +1,37 @@
+import { QueryTypes, UniqueConstraintError, type Sequelize } from 'sequelize';
+
+/** The values of a statement's `$name` parameters. */
+export type Bindings = Record<string, unknown>;
+
+export function selectRows<Row extends object>(
+  db: Sequelize,
+  sql: string,
+  bind: Bindings,
+): Promise<Row[]> {
+  return db.query<Row>(sql, { bind, type: QueryTypes.SELECT });
+}
+
+export async function selectRow<Row extends object>(
+  db: Sequelize,
+  sql: string,
+  bind: Bindings,
+): Promise<Row | undefined> {
+  const rows = await selectRows<Row>(db, sql, bind);
+  return rows[0];
+}
+
+/** Counts the rows that a FROM clause and its conditions give. */
+export async function selectCount(db: Sequelize, from: string, bind: Bindings): Promise<number> {
+  const row = await selectRow<{ count: number }>(db, `SELECT count(*)::int ${from}`, bind);
+  return row?.count ?? 0;
+}
+
+export function isDuplicate(error: unknown): boolean {
+  return error instanceof UniqueConstraintError;
+}
+
+/** For a statement whose one column is named `id`. */
+export async function selectIds(db: Sequelize, sql: string, bind: Bindings): Promise<string[]> {
+  const rows = await selectRows<{ id: string }>(db, sql, bind);
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,33 @@
+import { foldForSearch } from '@stoopside/contract';
+import type { Account, AccountChanges, DeviceTokenInput } from '@stoopside/contract';
+import type { Context } from '../../../context';
+import { Session } from '../../../db/models';
+import { inTransaction } from '../../../db/transaction';
+import type { Caller } from '../../../services/live';
+import { lockAccount } from '../../auth/commands/sessions';
+import { presentAccount } from '../../people/presenter';
+
+export function changeAccount(
+  context: Context,
+  userId: string,
+  changes: AccountChanges,
+): Promise<Account> {
+  return inTransaction(context, async () => {
+    const user = await lockAccount(userId);
+    user.set(changes);
+    user.searchName = foldForSearch(user.displayName ?? '');
+    return presentAccount(context, await user.save());
+  });
+}
+
+export function registerDevice(
+  context: Context,
+  { userId, sessionId }: Caller,
+  { token, platform }: DeviceTokenInput,
+): Promise<void> {
+  return inTransaction(context, async () => {
+    await lockAccount(userId);
+    await context.push.register(token, platform, userId);
+    await Session.update({ deviceToken: token }, { where: { id: sessionId } });
+  });
+}

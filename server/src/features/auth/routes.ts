@@ -1,0 +1,34 @@
+import { codeRequestSchema, codeVerifySchema, socialSignInSchema } from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { parseInput } from '../../refusal';
+import { sendCode, signInWithCode } from './commands/codes';
+import { signOut } from './commands/sessions';
+import { signInWithProvider } from './commands/social';
+
+export function signInRoutes(context: Context): Router {
+  const router = Router();
+
+  router.post('/auth/code/request', async (request, response) => {
+    const { email } = parseInput(codeRequestSchema, request.body);
+    await sendCode(context, email, request.ip ?? '');
+    response.sendStatus(204);
+  });
+
+  router.post('/auth/code/verify', async (request, response) => {
+    response.json(await signInWithCode(context, parseInput(codeVerifySchema, request.body)));
+  });
+
+  router.post('/auth/social', async (request, response) => {
+    response.json(await signInWithProvider(context, parseInput(socialSignInSchema, request.body)));
+  });
+
+  return router;
+}
+
+export function signOutRoutes(context: Context): Router {
+  return Router().delete('/auth/session', async (request, response) => {
+    await signOut(context, request.sessionId);
+    response.sendStatus(204);
+  });
+}

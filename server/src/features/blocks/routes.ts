@@ -1,0 +1,28 @@
+import { pageQuerySchema } from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { pathId } from '../../http/pathId';
+import { parseInput } from '../../refusal';
+import { blockUser, unblockUser } from './commands';
+import { listBlocked } from './queries';
+
+export function blockRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/blocks', async (request, response) => {
+    const query = parseInput(pageQuerySchema, request.query);
+    response.json(await listBlocked(context, request.userId, query));
+  });
+
+  router.put('/blocks/:id', async (request, response) => {
+    await blockUser(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  router.delete('/blocks/:id', async (request, response) => {
+    await unblockUser(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  return router;
+}

@@ -1,0 +1,98 @@
+import type {
+  Attachment,
+  Chat,
+  ChatKind,
+  HangStatus,
+  HangType,
+  Message,
+  PlaceType,
+} from '@stoopside/contract';
+import type { Context } from '../../context';
+import { statusAt } from '../hangs/states';
+import { personJson, presentPerson, unavailablePerson, type PersonRow } from '../people/presenter';
+
+export interface MessageRow {
+  id: string;
+  chatId: string;
+  seq: number;
+  clientId: string;
+  text: string | null;
+  /** Text where the row came inside a JSON value. */
+  createdAt: Date | string;
+  sender: PersonRow;
+  attachment: Attachment | null;
+}
+
+/** Selects a MessageRow from the `messages` row `m`. */
+export const MESSAGE_COLUMNS = `
+  m.id, m.chat_id AS "chatId", m.seq, m.client_id AS "clientId", m.text, m.created_at AS "createdAt",
+  ${personJson('m.sender_id')} AS sender,
+  (
+    SELECT json_build_object('key', key, 'name', name, 'mime', mime, 'sizeBytes', size_bytes)
+    FROM stored_files WHERE key = m.file_key
+  ) AS attachment`;
+
+export interface ChatRow {
+  id: string;
+  kind: ChatKind;
+  revision: number;
+  unavailable: boolean;
+  unreadCount: number;
+  lastMessage: MessageRow | null;
+  person: PersonRow | null;
+  community: { id: string; name: string; placeType: PlaceType } | null;
+  hang: {
+    id: string;
+    title: string;
+    type: HangType;
+    status: HangStatus;
+    startsAt: string;
+    joinedCount: number;
+  } | null;
+}
+
+export function presentMessage(context: Context, row: MessageRow): Message {
+  return {
+    id: row.id,
+    chatId: row.chatId,
+    seq: row.seq,
+    clientId: row.clientId,
+    sender: presentPerson(context, row.sender),
+    text: row.text,
+    attachment: row.attachment,
+    createdAt: new Date(row.createdAt).toISOString(),
+  };
+}
+
+function presentChatHang(context: Context, { hang }: ChatRow): Chat['hang'] {
+  if (!hang) return null;
+  const startsAt = new Date(hang.startsAt);
+  return {
+    id: hang.id,
+    type: hang.type,
+    status: statusAt({ status: hang.status, startsAt }, context.clock.now()),
+    startsAt: startsAt.toISOString(),
+    joinedCount: hang.joinedCount,
+  };
+}
+
+function presentChatPerson(context: Context, { person, unavailable }: ChatRow): Chat['person'] {
+  if (!person) return null;
+  return unavailable ? unavailablePerson(person.id) : presentPerson(context, person);
+}
+
+export function presentChat(context: Context, row: ChatRow): Chat {
+  const person = presentChatPerson(context, row);
+  return {
+    id: row.id,
+    kind: row.kind,
+    title: person?.displayName ?? row.hang?.title ?? row.community?.name ?? '',
+    lastMessage: row.lastMessage && presentMessage(context, row.lastMessage),
+    unreadCount: row.unreadCount,
+    revision: row.revision,
+    community: row.community && { id: row.community.id, placeType: row.community.placeType },
+    hang: presentChatHang(context, row),
+    person,
+    unavailable: row.unavailable,
+  };
+}

@@ -1,0 +1,49 @@
+import {
+  chatReadSchema,
+  directChatSchema,
+  messagesQuerySchema,
+  pageQuerySchema,
+} from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { pathId } from '../../http/pathId';
+import { parseInput } from '../../refusal';
+import { markRead, openDirectChat } from './commands/reading';
+import { getChat, listChats } from './queries/chats';
+import { listFiles, listMessages } from './queries/messages';
+
+export function chatRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/chats', async (request, response) => {
+    const query = parseInput(pageQuerySchema, request.query);
+    response.json(await listChats(context, request.userId, query));
+  });
+
+  router.post('/chats/direct', async (request, response) => {
+    const { userId } = parseInput(directChatSchema, request.body);
+    response.json(await openDirectChat(context, request.userId, userId));
+  });
+
+  router.get('/chats/:id', async (request, response) => {
+    response.json(await getChat(context, request.userId, pathId(request)));
+  });
+
+  router.get('/chats/:id/messages', async (request, response) => {
+    const query = parseInput(messagesQuerySchema, request.query);
+    response.json(await listMessages(context, request.userId, pathId(request), query));
+  });
+
+  router.get('/chats/:id/files', async (request, response) => {
+    const query = parseInput(messagesQuerySchema, request.query);
+    response.json(await listFiles(context, request.userId, pathId(request), query));
+  });
+
+  router.put('/chats/:id/read', async (request, response) => {
+    const { seq } = parseInput(chatReadSchema, request.body);
+    await markRead(context, request.userId, pathId(request), seq);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

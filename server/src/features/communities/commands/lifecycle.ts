@@ -1,0 +1,85 @@
+/** Creating, editing and deleting a community. */
+import type {
+  CommunityChanges,
+  Community as CommunityReply,
+  NewCommunity,
+} from '@stoopside/contract';
+import type { Context } from '../../../context';
+import { Chat, Community, InviteLink, Membership } from '../../../db/models';
+import { inTransaction } from '../../../db/transaction';
+import { Refusal } from '../../../refusal';
+import { lockAccount } from '../../auth/commands/sessions';
+import { cancelCommunityHangs } from '../../hangs/commands/withdrawal';
+import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
+import { lockAsAdmin } from '../policy';
+import { getCommunity } from '../queries';
+import { announceCommunity } from './announce';
+import { admit } from './joining';
+
+export async function createCommunity(
+  context: Context,
+  userId: string,
+  input: NewCommunity,
+): Promise<CommunityReply> {
+  await context.limits.spend('communities', userId);
+
+  const communityId = await inTransaction(context, async () => {
+    await lockAccount(userId);
+    const createdAt = context.clock.now();
+    const { id } = await Community.create({ ...input, createdBy: userId, createdAt });
+    await Chat.create({ kind: 'community', communityId: id, createdAt });
+    await admit(context, userId, id, 'creator');
+    return id;
+  });
+  return getCommunity(context, userId, communityId);
+}
+
+export async function editCommunity(
+  context: Context,
+  adminId: string,
+  communityId: string,
+  changes: CommunityChanges,
+): Promise<CommunityReply> {
+  await inTransaction(context, async () => {
+    const community = await lockAsAdmin(adminId, communityId);
+    await community.update(changes);
+    announceCommunity(context, communityId);
+  });
+  return getCommunity(context, adminId, communityId);
+}
+
+/** Deletes a locked community that has at most its last member left. Hang chats outlive it. */
+export async function dissolve(
+  context: Context,
+  community: Community,
+  byUserId: string,
+): Promise<void> {
+  const communityId = community.id;
+  await community.update({ deletedAt: context.clock.now() });
+  await cancelCommunityHangs(context, communityId, byUserId);
+  await Membership.update(
+    { status: 'left', role: 'member' },
+    { where: { communityId, status: 'active' } },
+  );
+  await InviteLink.update({ revoked: true }, { where: { communityId } });
+  await Chat.destroy({ where: { kind: 'community', communityId } });
+  mailUnreadReportsAfterCommit(context);
+}
+
+export function deleteCommunity(
+  context: Context,
+  adminId: string,
+  communityId: string,
+): Promise<void> {
+  return inTransaction(context, async () => {
+    const community = await lockAsAdmin(adminId, communityId);
+    const memberCount = await Membership.count({ where: { communityId, status: 'active' } });
+    if (memberCount > 1) {
+      throw new Refusal(
+        'wrong_state',
+        'You can delete a community only when you are its only member',
+      );
+    }
+    await dissolve(context, community, adminId);
+  });
+}

@@ -1,0 +1,91 @@
+import {
+  communityChangesSchema,
+  joinSchema,
+  mapQuerySchema,
+  membersQuerySchema,
+  nearbyCommunitiesQuerySchema,
+  newCommunitySchema,
+  pageQuerySchema,
+  roleChangeSchema,
+} from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { pathId } from '../../http/pathId';
+import { parseInput } from '../../refusal';
+import { joinCommunity } from './commands/joining';
+import { leaveCommunity, removeMember } from './commands/leaving';
+import { createCommunity, deleteCommunity, editCommunity } from './commands/lifecycle';
+import { changeRole } from './commands/roles';
+import {
+  getCommunity,
+  listCommunitiesIn,
+  listMembers,
+  listMyCommunities,
+  listNearestCommunities,
+} from './queries';
+
+export function communityRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/communities', async (request, response) => {
+    const query = parseInput(pageQuerySchema, request.query);
+    response.json(await listMyCommunities(context, request.userId, query));
+  });
+
+  router.get('/communities/map', async (request, response) => {
+    const query = parseInput(mapQuerySchema, request.query);
+    response.json(await listCommunitiesIn(context, request.userId, query));
+  });
+
+  router.get('/communities/nearby', async (request, response) => {
+    const query = parseInput(nearbyCommunitiesQuerySchema, request.query);
+    response.json(await listNearestCommunities(context, request.userId, query));
+  });
+
+  router.post('/communities', async (request, response) => {
+    const input = parseInput(newCommunitySchema, request.body);
+    response.status(201).json(await createCommunity(context, request.userId, input));
+  });
+
+  router.get('/communities/:id', async (request, response) => {
+    response.json(await getCommunity(context, request.userId, pathId(request)));
+  });
+
+  router.patch('/communities/:id', async (request, response) => {
+    const changes = parseInput(communityChangesSchema, request.body);
+    response.json(await editCommunity(context, request.userId, pathId(request), changes));
+  });
+
+  router.delete('/communities/:id', async (request, response) => {
+    await deleteCommunity(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  router.post('/communities/:id/join', async (request, response) => {
+    const input = parseInput(joinSchema, request.body);
+    response.json(await joinCommunity(context, request.userId, pathId(request), input));
+  });
+
+  router.post('/communities/:id/leave', async (request, response) => {
+    await leaveCommunity(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  router.get('/communities/:id/members', async (request, response) => {
+    const query = parseInput(membersQuerySchema, request.query);
+    response.json(await listMembers(context, request.userId, pathId(request), query));
+  });
+
+  router.patch('/communities/:id/members/:userId', async (request, response) => {
+    const { role } = parseInput(roleChangeSchema, request.body);
+    const change = { communityId: pathId(request), userId: pathId(request, 'userId'), role };
+    response.json(await changeRole(context, request.userId, change));
+  });
+
+  router.delete('/communities/:id/members/:userId', async (request, response) => {
+    await removeMember(context, request.userId, pathId(request), pathId(request, 'userId'));
+    response.sendStatus(204);
+  });
+
+  return router;
+}

@@ -1,0 +1,38 @@
+import { crewQuerySchema, suggestionsQuerySchema } from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { pathId } from '../../http/pathId';
+import { parseInput } from '../../refusal';
+import { addToCrew, dismissSuggestion, removeFromCrew } from './commands';
+import { listCrew, listSuggestions } from './queries';
+
+export function crewRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/crew', async (request, response) => {
+    const query = parseInput(crewQuerySchema, request.query);
+    response.json(await listCrew(context, request.userId, query));
+  });
+
+  router.get('/crew/suggestions', async (request, response) => {
+    const query = parseInput(suggestionsQuerySchema, request.query);
+    response.json(await listSuggestions(context, request.userId, query));
+  });
+
+  router.delete('/crew/suggestions/:id', async (request, response) => {
+    await dismissSuggestion(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  router.put('/crew/:id', async (request, response) => {
+    await addToCrew(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  router.delete('/crew/:id', async (request, response) => {
+    await removeFromCrew(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  return router;
+}

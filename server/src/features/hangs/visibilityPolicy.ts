@@ -1,0 +1,46 @@
+/** Who sees a hang, and who learns where it is: SQL conditions on the `hangs` row `h`. */
+import { NEARBY_RADIUS_M } from '@stoopside/contract';
+import type { Context } from '../../context';
+import type { Hang } from '../../db/models';
+import { selectIds } from '../../db/sql';
+import { hiddenFrom } from '../blocks/policy';
+
+function membershipOf(viewerId: string): string {
+  return `(SELECT status FROM memberships WHERE community_id = h.community_id AND user_id = ${viewerId})`;
+}
+
+function stateOf(viewerId: string): string {
+  return `(SELECT state FROM hang_participants WHERE hang_id = h.id AND user_id = ${viewerId})`;
+}
+
+/** `distanceM` is the viewer's distance from the hang's community, where they gave a position. */
+export function hangVisibleTo(viewerId: string, distanceM = 'NULL'): string {
+  return `(NOT ${hiddenFrom(viewerId, 'h.host_id')} AND CASE ${membershipOf(viewerId)}
+    WHEN 'removed' THEN false
+    WHEN 'active' THEN true
+    ELSE (h.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M}) OR ${stateOf(viewerId)} IS NOT NULL
+  END)`;
+}
+
+/** Those of these people who may be given a part in the hang: none is removed, blocked or deleted. */
+export function listAdmissible(context: Context, hang: Hang, userIds: string[]): Promise<string[]> {
+  return selectIds(
+    context.db,
+    `SELECT u.id FROM users u, hangs h
+     WHERE u.id = ANY($userIds) AND h.id = $hangId AND u.deleted_at IS NULL
+       AND NOT ${hiddenFrom('h.host_id', 'u.id')}
+       AND ${membershipOf('u.id')} IS DISTINCT FROM 'removed'`,
+    { hangId: hang.id, userIds },
+  );
+}
+
+export function hangIsInCommunityOf(viewerId: string): string {
+  return `(h.community_id IN (
+    SELECT community_id FROM memberships WHERE user_id = ${viewerId} AND status = 'active'
+  ))`;
+}
+
+/** The place text and the community, with the host's name, say where someone lives. */
+export function placeVisibleTo(viewerId: string): string {
+  return `(${hangIsInCommunityOf(viewerId)} OR ${stateOf(viewerId)} IN ('joined', 'invited')) IS TRUE`;
+}

@@ -1,0 +1,128 @@
+import { foldForSearch } from '@stoopside/contract';
+import type {
+  Account,
+  CommonGround,
+  Connection,
+  ConnectionsQuery,
+  Page,
+  Person,
+  Profile,
+} from '@stoopside/contract';
+import type { Context } from '../../context';
+import { User } from '../../db/models';
+import { pageBy, toPage, type SortedRow } from '../../db/paging';
+import { selectRows } from '../../db/sql';
+import { BARS_INVITATION } from '../hangs/states';
+import {
+  CONNECTIONS,
+  HANGS_TOGETHER,
+  mayMessage,
+  personNotFound,
+  requireRelation,
+  USER_IS_IN_CREW,
+  USER_IS_VISIBLE,
+} from './policy';
+import { personColumns, presentAccount, presentPerson, type PersonRow } from './presenter';
+
+interface AcquaintanceRow extends PersonRow, Omit<CommonGround, 'lastTogetherAt'> {
+  bio: string | null;
+  lastTogetherAt: Date | null;
+}
+
+const ACQUAINTANCES = `
+  SELECT ${personColumns('u')}, u.bio,
+    ${USER_IS_IN_CREW} AS "inCrew",
+    coalesce(together.count, 0)::int AS "hangsTogether",
+    together.latest AS "lastTogetherAt",
+    (
+      SELECT coalesce(json_agg(json_build_object('id', c.id, 'name', c.name) ORDER BY c.name), '[]')
+      FROM memberships mine
+      JOIN memberships theirs USING (community_id)
+      JOIN communities c ON c.id = community_id
+      WHERE mine.user_id = $viewerId AND mine.status = 'active'
+        AND theirs.user_id = u.id AND theirs.status = 'active'
+    ) AS "sharedCommunities"
+  FROM users u
+  LEFT JOIN (
+    SELECT user_id, count(*), max(starts_at) AS latest
+    FROM (${HANGS_TOGETHER}) hang
+    WHERE user_id = ANY($userIds)
+    GROUP BY user_id
+  ) together ON together.user_id = u.id
+  WHERE u.id = ANY($userIds) AND ${USER_IS_VISIBLE}`;
+
+export type Acquaintance = Person & CommonGround & { bio: string | null };
+
+/** These people, each with what they have in common with the viewer. */
+export async function findAcquaintances(
+  context: Context,
+  viewerId: string,
+  userIds: string[],
+): Promise<Acquaintance[]> {
+  const now = context.clock.now();
+  const rows = await selectRows<AcquaintanceRow>(context.db, ACQUAINTANCES, {
+    viewerId,
+    userIds,
+    now,
+  });
+  return rows.map((row) => ({
+    ...presentPerson(context, row),
+    bio: row.bio,
+    inCrew: row.inCrew,
+    sharedCommunities: row.sharedCommunities,
+    hangsTogether: row.hangsTogether,
+    lastTogetherAt: row.lastTogetherAt?.toISOString() ?? null,
+  }));
+}
+
+export async function getProfile(
+  context: Context,
+  viewerId: string,
+  userId: string,
+): Promise<Profile> {
+  const relation = await requireRelation(context, viewerId, userId);
+  const [person] = await findAcquaintances(context, viewerId, [userId]);
+  if (!person) throw personNotFound();
+
+  const isOther = userId !== viewerId;
+  const can = {
+    message: mayMessage(relation),
+    addToCrew: relation.isConnected,
+    report: isOther,
+    block: isOther,
+  };
+  return { ...person, can };
+}
+
+export async function getAccount(context: Context, userId: string): Promise<Account> {
+  return presentAccount(context, await User.findByPk(userId, { rejectOnEmpty: true }));
+}
+
+const CREW_FIRST_THEN_NAME = `(CASE WHEN ${USER_IS_IN_CREW} THEN 'a' ELSE 'b' END || u.search_name)`;
+
+export async function listConnections(
+  context: Context,
+  viewerId: string,
+  query: ConnectionsQuery,
+): Promise<Page<Connection>> {
+  const paging = pageBy({ by: CREW_FIRST_THEN_NAME, id: 'u.id', type: 'text' }, query);
+  const rows = await selectRows<PersonRow & SortedRow & { inCrew: boolean }>(
+    context.db,
+    `SELECT ${personColumns('u')}, ${USER_IS_IN_CREW} AS "inCrew", ${paging.column}
+     FROM users u
+     WHERE u.id IN (${CONNECTIONS}) AND ${USER_IS_VISIBLE}
+       AND strpos(u.search_name, $search) > 0
+       AND u.id NOT IN (
+         SELECT p.user_id FROM hang_participants p JOIN hangs ON hangs.id = p.hang_id
+         WHERE hangs.id = $hangId AND hangs.host_id = $viewerId AND ${BARS_INVITATION}
+       )
+     ${paging.tail}`,
+    {
+      viewerId,
+      hangId: query.hangId ?? null,
+      search: foldForSearch(query.search ?? ''),
+      ...paging.bind,
+    },
+  );
+  return toPage(rows, query, (row) => ({ ...presentPerson(context, row), inCrew: row.inCrew }));
+}

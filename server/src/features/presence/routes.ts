@@ -1,0 +1,28 @@
+import { pageQuerySchema, presenceSchema } from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { parseInput } from '../../refusal';
+import { endPresence, showOnMap } from './commands';
+import { listVisiblePeople } from './queries';
+
+export function presenceRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/presence', async (request, response) => {
+    const query = parseInput(pageQuerySchema, request.query);
+    response.json(await listVisiblePeople(context, request.userId, query));
+  });
+
+  router.put('/presence', async (request, response) => {
+    response.json(
+      await showOnMap(context, request.userId, parseInput(presenceSchema, request.body)),
+    );
+  });
+
+  router.delete('/presence', async (request, response) => {
+    await endPresence(context, request.userId);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

@@ -1,0 +1,74 @@
+import type {
+  AdminReport,
+  Page,
+  PageQuery,
+  ReportAudience,
+  ReportSubject,
+} from '@stoopside/contract';
+import type { Context } from '../../context';
+import { pageBy, toPage, type SortedRow } from '../../db/paging';
+import { selectRows } from '../../db/sql';
+import { assertAdmin } from '../communities/policy';
+import { personJson, presentPerson, type PersonRow } from '../people/presenter';
+import { routeReport } from './policy';
+
+interface ReportRow
+  extends SortedRow, Pick<AdminReport, 'reason' | 'text' | 'messageId' | 'message' | 'status'> {
+  target: PersonRow;
+  createdAt: Date;
+  canHideMessage: boolean;
+  canRemoveMember: boolean;
+}
+
+const REPORT_COLUMNS = `
+  r.id, r.reason, r.text, r.message_id AS "messageId", r.message_copy AS message, r.status,
+  r.created_at AS "createdAt",
+  ${personJson('r.target_user_id')} AS target,
+  (SELECT NOT hidden FROM messages WHERE id = r.message_id) IS TRUE AS "canHideMessage",
+  (
+    SELECT status <> 'removed' FROM memberships
+    WHERE community_id = r.community_id AND user_id = r.target_user_id
+  ) IS TRUE AS "canRemoveMember"`;
+
+/** Ignores blocks, as all admin tools do. An admin never sees a report about themselves. */
+export async function listReports(
+  context: Context,
+  adminId: string,
+  communityId: string,
+  query: PageQuery,
+): Promise<Page<AdminReport>> {
+  await assertAdmin(adminId, communityId);
+
+  const paging = pageBy(
+    { by: 'r.created_at', id: 'r.id', type: 'timestamptz', descending: true },
+    query,
+  );
+  const rows = await selectRows<ReportRow>(
+    context.db,
+    `SELECT ${REPORT_COLUMNS}, ${paging.column} FROM reports r
+     WHERE r.community_id = $communityId AND r.target_user_id <> $adminId ${paging.tail}`,
+    { communityId, adminId, ...paging.bind },
+  );
+
+  return toPage(rows, query, (row) => ({
+    id: row.id,
+    targetUserId: row.target.id,
+    target: presentPerson(context, row.target),
+    reason: row.reason,
+    text: row.text,
+    messageId: row.messageId,
+    message: row.message,
+    status: row.status,
+    createdAt: row.createdAt.toISOString(),
+    can: { hideMessage: row.canHideMessage, removeMember: row.canRemoveMember },
+  }));
+}
+
+export async function getAudience(
+  context: Context,
+  reporterId: string,
+  subject: ReportSubject,
+): Promise<ReportAudience> {
+  const { communityId } = await routeReport(context, reporterId, subject);
+  return { audience: communityId ? 'admins' : 'operator' };
+}

@@ -1,0 +1,39 @@
+import {
+  newReportSchema,
+  pageQuerySchema,
+  reportSubjectSchema,
+  resolveReportSchema,
+} from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { pathId } from '../../http/pathId';
+import { parseInput } from '../../refusal';
+import { fileReport, resolveReport } from './commands';
+import { getAudience, listReports } from './queries';
+
+export function reportRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/reports/audience', async (request, response) => {
+    const subject = parseInput(reportSubjectSchema, request.query);
+    response.json(await getAudience(context, request.userId, subject));
+  });
+
+  router.post('/reports', async (request, response) => {
+    const input = parseInput(newReportSchema, request.body);
+    response.status(201).json(await fileReport(context, request.userId, input));
+  });
+
+  router.get('/communities/:id/reports', async (request, response) => {
+    const query = parseInput(pageQuerySchema, request.query);
+    response.json(await listReports(context, request.userId, pathId(request), query));
+  });
+
+  router.post('/reports/:id/resolve', async (request, response) => {
+    const { hideMessage } = parseInput(resolveReportSchema, request.body);
+    await resolveReport(context, request.userId, pathId(request), hideMessage);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

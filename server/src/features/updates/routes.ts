@@ -1,0 +1,23 @@
+import { pageQuerySchema, updatesReadSchema } from '@stoopside/contract';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { parseInput } from '../../refusal';
+import { markUpdatesRead } from './commands';
+import { listUpdates } from './queries';
+
+export function updateRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/updates', async (request, response) => {
+    const query = parseInput(pageQuerySchema, request.query);
+    response.json(await listUpdates(context, request.userId, query));
+  });
+
+  router.put('/updates/read', async (request, response) => {
+    const { upTo } = parseInput(updatesReadSchema, request.body);
+    await markUpdatesRead(request.userId, upTo);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

@@ -1,0 +1,42 @@
+/** Housekeeping. No rule depends on it, and each job is safe to run in several processes at once. */
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stoopside/contract';
+import type { Context } from '../context';
+import { removeLapsedCodes } from '../features/auth/commands/codes';
+import { closeSignedOutSockets } from '../features/auth/commands/sessions';
+import { removeUnsentFiles } from '../features/files/commands';
+import { markExpiredHangs } from '../features/hangs/commands/status';
+import { endLapsedPresences } from '../features/presence/commands';
+import { mailUnreadReports } from '../features/reports/operatorMail';
+
+interface Job {
+  name: string;
+  everyMs: number;
+  run: (context: Context) => Promise<void>;
+}
+
+const JOBS: Job[] = [
+  { name: 'end lapsed presences', everyMs: 10 * SECOND_MS, run: endLapsedPresences },
+  { name: 'mark expired hangs', everyMs: MINUTE_MS, run: markExpiredHangs },
+  { name: 'mail unread reports', everyMs: MINUTE_MS, run: mailUnreadReports },
+  { name: 'remove lapsed codes', everyMs: MINUTE_MS, run: removeLapsedCodes },
+  {
+    // Catches a sign-out that this process missed while it was cut off from the others.
+    name: 'close signed-out sockets',
+    everyMs: MINUTE_MS,
+    run: (context) => closeSignedOutSockets(context, context.live.sessionsHere()),
+  },
+  { name: 'remove unsent files', everyMs: HOUR_MS, run: removeUnsentFiles },
+  { name: 'remove lapsed limits', everyMs: HOUR_MS, run: ({ limits }) => limits.removeLapsed() },
+];
+
+/** Runs each job now and then at its interval. Returns a function that stops them. */
+export function startJobs(context: Context): () => void {
+  const stoppers = JOBS.map((job) => {
+    function start(): void {
+      context.background.run(job.name, () => job.run(context));
+    }
+    start();
+    return context.clock.every(job.everyMs, start);
+  });
+  return () => stoppers.forEach((stop) => stop());
+}

@@ -1,0 +1,18 @@
+import type { RunningServer } from './server';
+import { StartFailure } from './startFailure';
+
+/** Starts a server, and shuts it down cleanly when the process is told to end. */
+export async function runUntilStopped(start: () => Promise<RunningServer>): Promise<void> {
+  try {
+    const server = await start();
+    await new Promise((resolve) => {
+      process.on('SIGINT', resolve);
+      process.on('SIGTERM', resolve);
+    });
+    await server.stop();
+    process.exit(0);
+  } catch (error) {
+    console.error(error instanceof StartFailure ? error.message : error);
+    process.exit(1);
+  }
+}

@@ -1,0 +1,96 @@
+import type { Server as HttpServer } from 'node:http';
+import { chatJoinSchema, MAX_BODY_BYTES, newMessageSchema } from '@stoopside/contract';
+import type { Ack, EventsToServer } from '@stoopside/contract';
+import type { Context } from '../context';
+import { explainError } from '../explainError';
+import { closeSignedOutSockets } from '../features/auth/commands/sessions';
+import { requireSession } from '../features/auth/queries';
+import { deliverFromElsewhere } from '../features/chats/commands/deliver';
+import { sendMessage } from '../features/chats/commands/send';
+import { requireReadableChat } from '../features/chats/policy';
+import { endPresence } from '../features/presence/commands';
+import { parseInput } from '../refusal';
+import type { PhoneSocket, SocketServer } from '../services/live';
+import { batchWrites } from './batchWrites';
+import { createTaskLine } from './taskLine';
+
+const MAX_UNANSWERED_EVENTS = 500;
+
+type Reply = (ack: Ack<object>) => void;
+
+function answerEvents(context: Context, socket: PhoneSocket): void {
+  const { userId } = socket.data;
+  const line = createTaskLine(context.background, 'answer a socket event');
+
+  function answer(
+    event: keyof EventsToServer,
+    handle: (payload: unknown) => Promise<object>,
+  ): void {
+    socket.on(event, (...parts) => {
+      const reply = parts.find((part): part is Reply => typeof part === 'function');
+      if (line.length() >= MAX_UNANSWERED_EVENTS) {
+        reply?.({
+          ok: false,
+          error: { code: 'rate_limited', message: 'Too many messages at once' },
+        });
+        return;
+      }
+      line.add(async () => {
+        try {
+          const result = await handle(parts[0]);
+          reply?.({ ok: true, ...result });
+        } catch (error) {
+          const refusal = explainError(error, context.log);
+          reply?.({ ok: false, error: refusal });
+        }
+      });
+    });
+  }
+
+  answer('chat:join', async (payload) => {
+    const { chatId } = parseInput(chatJoinSchema, payload);
+    const { lastSeq } = await requireReadableChat(context, userId, chatId);
+    return { lastSeq };
+  });
+
+  answer('message:send', async (payload) => {
+    const message = await sendMessage(context, userId, parseInput(newMessageSchema, payload));
+    return { message };
+  });
+}
+
+function welcome(context: Context, socket: PhoneSocket): void {
+  const { userId, sessionId } = socket.data;
+  void socket.join([userId, sessionId]);
+  batchWrites(socket);
+  answerEvents(context, socket);
+
+  // A sign-out during the handshake found no socket to close.
+  context.background.run('recheck a session', () => closeSignedOutSockets(context, [sessionId]));
+  socket.on('disconnect', () => {
+    context.background.run('end presence', () => endPresence(context, userId));
+  });
+}
+
+export function serveSockets(context: Context, io: SocketServer, httpServer: HttpServer): void {
+  io.attach(httpServer, { transports: ['websocket'], maxHttpBufferSize: MAX_BODY_BYTES });
+
+  io.use((socket, next) => {
+    requireSession(context, socket.handshake.headers.authorization).then(
+      (owner) => {
+        socket.data = owner;
+        next();
+      },
+      (error: unknown) => {
+        const refusal = explainError(error, context.log);
+        next(Object.assign(new Error(refusal.message), { data: refusal }));
+      },
+    );
+  });
+  io.on('connection', (socket) => welcome(context, socket));
+
+  const relayed = createTaskLine(context.background, 'deliver a relayed message');
+  io.on('message:stored', (messageId) =>
+    relayed.add(() => deliverFromElsewhere(context, messageId)),
+  );
+}

@@ -1,0 +1,85 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Sequelize } from 'sequelize';
+import { Refusal } from '../refusal';
+
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+
+const LIMITS = {
+  codesPerEmail: { points: 5, duration: 15 * MINUTE, what: 'sign-in codes' },
+  codesPerEmailDaily: { points: 20, duration: 24 * HOUR, what: 'sign-in codes' },
+  codesPerAddress: { points: 300, duration: HOUR, what: 'sign-in codes from this network' },
+  messages: { points: 300, duration: MINUTE, what: 'messages' },
+  uploads: { points: 200, duration: HOUR, what: 'uploads' },
+  hangs: { points: 60, duration: HOUR, what: 'new hangs' },
+  asks: { points: 120, duration: HOUR, what: 'requests to join' },
+  communities: { points: 20, duration: HOUR, what: 'new communities' },
+  reports: { points: 30, duration: HOUR, what: 'reports' },
+  updateEmails: { points: 1, duration: 10 * MINUTE, what: 'e-mails' },
+};
+
+type LimitName = keyof typeof LIMITS;
+
+/**
+ * Counts live in PostgreSQL, so every process shares them. Each call takes a connection of its
+ * own: make it before a transaction, never inside one.
+ */
+export interface RateLimits {
+  /** Counts one use, and refuses it if it is past the limit. */
+  spend: (name: LimitName, key: string) => Promise<void>;
+  /** Counts one use, and says whether it was within the limit. */
+  allows: (name: LimitName, key: string) => Promise<boolean>;
+  forget: (name: LimitName, key: string) => Promise<void>;
+  removeLapsed: () => Promise<void>;
+}
+
+function describeWait(ms: number): string {
+  const minutes = Math.ceil(ms / 60_000);
+  if (minutes <= 1) return 'a minute';
+  return minutes <= 90 ? `${minutes} minutes` : `${Math.ceil(minutes / 60)} hours`;
+}
+
+export function createRateLimits(db: Sequelize): RateLimits {
+  function limiter(name: LimitName): RateLimiterPostgres {
+    return new RateLimiterPostgres({
+      storeClient: db,
+      storeType: 'sequelize',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: LIMITS[name].points,
+      duration: LIMITS[name].duration,
+    });
+  }
+
+  /** How long until the limit lifts, or null if this use is within it. */
+  async function count(name: LimitName, key: string): Promise<number | null> {
+    try {
+      await limiter(name).consume(key);
+      return null;
+    } catch (error) {
+      if (error instanceof RateLimiterRes) return error.msBeforeNext;
+      throw error;
+    }
+  }
+
+  return {
+    async spend(name, key) {
+      const waitMs = await count(name, key);
+      if (waitMs === null) return;
+      const message = `Too many ${LIMITS[name].what}. Try again in ${describeWait(waitMs)}`;
+      throw new Refusal('rate_limited', message);
+    },
+    async allows(name, key) {
+      return (await count(name, key)) === null;
+    },
+    async forget(name, key) {
+      await limiter(name).delete(key);
+    },
+    async removeLapsed() {
+      // The library keeps its own time, which is always the system's.
+      await db.query('DELETE FROM rate_limits WHERE expire < $1', { bind: [Date.now()] });
+    },
+  };
+}
