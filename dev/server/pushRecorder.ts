@@ -1,0 +1,26 @@
+import type { PushPayload } from '@stoopside/contract';
+import {
+  createLivePushSender,
+  type PushChannels,
+  type PushSender,
+} from '../../server/src/services/push';
+
+/** Records every push, then passes it on so that sockets and the mailbox get what they would. */
+export class PushRecorder {
+  readonly sent: { userId: string; payload: PushPayload }[] = [];
+
+  readonly createSender = (channels: PushChannels): PushSender => {
+    const real = createLivePushSender(channels);
+    return {
+      register: real.register,
+      send: (userId, payload) => {
+        this.sent.push({ userId, payload });
+        return real.send(userId, payload);
+      },
+    };
+  };
+
+  to(userId: string): PushPayload[] {
+    return this.sent.filter((push) => push.userId === userId).map((push) => push.payload);
+  }
+}
