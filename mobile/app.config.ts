@@ -26,6 +26,26 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
+/** expo-notifications brings these in through ShortcutBadger. The app sets no badge. */
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 function setting(name: string): string {
   return String(process.env[name] ?? '');
 }
@@ -65,7 +85,7 @@ export default function appConfig(): ExpoConfig {
     android: {
       package: APP_ID,
       allowBackup: false,
-      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+      blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...BADGE_PERMISSIONS],
       adaptiveIcon: {
         backgroundImage: './assets/adaptive-background.png',
         foregroundImage: './assets/adaptive-foreground.png',
@@ -73,7 +93,7 @@ export default function appConfig(): ExpoConfig {
       },
     },
     plugins: [
-      // Without scene support, an app built with the iOS 27 SDK does not launch.
+      // A build with the iOS 27 SDK needs scene support.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-calendar',

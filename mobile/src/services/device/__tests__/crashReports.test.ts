@@ -1,10 +1,7 @@
+import './support/loadSentry';
 import { AxiosError } from 'axios';
 import { NativeModules } from 'react-native';
-
-// Sentry starts a timer as it loads, which would keep Jest from exiting.
-jest.useFakeTimers();
-const { startCrashReports } = jest.requireActual('../crashReports');
-jest.useRealTimers();
+import { startCrashReports } from '../crashReports';
 
 const DSN = 'https://key@sentry.example.com/1';
 const PRIVATE = 'spare-key-under-the-mat';

@@ -1,3 +1,4 @@
+import './support/loadSentry';
 import { Platform, Share } from 'react-native';
 import { DateThenTimeDialogs } from '../dialogs/DateThenTimeDialogs';
 import { DateTimeWheels } from '../dialogs/DateTimeWheels';
