@@ -1,9 +1,10 @@
 /** Generates the native projects in a scratch folder, and reads what they ask of a phone. */
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
-import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
-import { MOBILE, ROOT, runTool, SCRATCH } from './tools';
+import type Plist from '@expo/plist';
+import configPlugins, { type AndroidConfig } from 'expo/config-plugins.js';
+import { MOBILE, ROOT, runTool, SCRATCH } from './tools.mjs';
 
 export type Manifest = AndroidConfig.Manifest.AndroidManifest;
 
@@ -22,7 +23,11 @@ interface ReactNativeModules {
   dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
 }
 
-const { readAndroidManifestAsync } = AndroidConfig.Manifest;
+// An import of this CommonJS package would give the whole module, not its default export.
+const { default: plist } = createRequire(import.meta.url)('@expo/plist') as {
+  default: typeof Plist;
+};
+const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
 
 export async function generateNativeProjects(): Promise<NativeProjects> {
   // Prebuild rewrites package.json, so it gets a copy of the files that it reads.

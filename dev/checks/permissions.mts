@@ -2,8 +2,8 @@
  * Fails on a permission that the app does not use, or that has no plain reason.
  * It cannot see the manifests of libraries that Gradle downloads during an Android build.
  */
-import { generateNativeProjects, type Manifest } from './nativeProjects';
-import { reportFaults } from './tools';
+import { generateNativeProjects, type Manifest } from './nativeProjects.mjs';
+import { reportFaults } from './tools.mjs';
 
 const IOS_USES: Record<string, string> = {
   NSCalendarsUsageDescription: 'adding a hang to the calendar before iOS 17',
@@ -65,6 +65,5 @@ function checkAndroid(appManifest: Manifest, libraryManifests: Manifest[]): stri
   return faults;
 }
 
-void generateNativeProjects().then(({ infoPlist, appManifest, libraryManifests }) => {
-  reportFaults([...checkIos(infoPlist), ...checkAndroid(appManifest, libraryManifests)]);
-});
+const { infoPlist, appManifest, libraryManifests } = await generateNativeProjects();
+reportFaults([...checkIos(infoPlist), ...checkAndroid(appManifest, libraryManifests)]);

@@ -4,7 +4,7 @@
  */
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { MOBILE, reportFaults, ROOT, runTool, SCRATCH } from './tools';
+import { MOBILE, reportFaults, ROOT, runTool, SCRATCH } from './tools.mjs';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
