@@ -36,11 +36,11 @@ export const CHAT_IS_UNAVAILABLE = `${hiddenFrom('$viewerId', OTHER_PERSON_ID)} 
 /** True if `$viewerId`, being in its chat, may see the `messages` row `m`. */
 export const MESSAGE_IS_VISIBLE = `NOT m.hidden AND NOT ${hiddenFrom('$viewerId', 'm.sender_id')}`;
 
+const FROM_READERS = `
+  FROM ${CHAT_PEOPLE} WHERE chat_id = $chatId AND NOT ${hiddenFrom('$senderId', 'user_id')}`;
+
 /** The ids of everyone who may now read what `$senderId` wrote in `$chatId`, as a JSON array. */
-export const READER_IDS = `(
-  SELECT coalesce(json_agg(user_id), '[]') FROM ${CHAT_PEOPLE}
-  WHERE chat_id = $chatId AND NOT ${hiddenFrom('$senderId', 'user_id')}
-)`;
+export const READER_IDS = `(SELECT coalesce(json_agg(user_id), '[]') ${FROM_READERS})`;
 
 export interface ChatAccess {
   id: string;
@@ -99,4 +99,12 @@ export function listChatIdsOf(context: Context, userId: string): Promise<string[
   return selectIds(context.db, `SELECT chat_id AS id FROM ${CHAT_PEOPLE} WHERE user_id = $userId`, {
     userId,
   });
+}
+
+export function listReaderIds(
+  context: Context,
+  chatId: string,
+  senderId: string,
+): Promise<string[]> {
+  return selectIds(context.db, `SELECT user_id AS id ${FROM_READERS}`, { chatId, senderId });
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import { isDuplicate, selectRow } from '../../../db/sql';
 import { Refusal } from '../../../refusal';
 import { assertOwnUpload } from '../../files/policy';
-import { chatNotFound, READER_IDS, requireWritableChat } from '../policy';
+import { chatNotFound, listReaderIds, READER_IDS, requireWritableChat } from '../policy';
 import { MESSAGE_COLUMNS, presentMessage } from '../presenter';
 import { findOwnMessage } from '../queries/messages';
 import { deliver, type AddressedMessageRow } from './deliver';
@@ -12,13 +12,17 @@ import { deliver, type AddressedMessageRow } from './deliver';
 /** The chat's counter stays locked until the insert commits, so `seq` order is commit order. */
 const STORE_MESSAGE = `
   WITH counter AS (
-    UPDATE chats SET last_seq = last_seq + 1 WHERE id = $chatId RETURNING last_seq
+    UPDATE chats SET last_seq = last_seq + 1 WHERE id = $chatId RETURNING last_seq, revision
   ), m AS (
     INSERT INTO messages (id, chat_id, seq, sender_id, client_id, text, file_key, created_at)
     SELECT $id, $chatId, last_seq, $senderId::uuid, $clientId, $text, $fileKey, $now FROM counter
     RETURNING *
   )
-  SELECT ${MESSAGE_COLUMNS}, ${READER_IDS} AS "readerIds" FROM m`;
+  SELECT ${MESSAGE_COLUMNS}, ${READER_IDS} AS "readerIds", counter.revision FROM m, counter`;
+
+interface StoredMessageRow extends AddressedMessageRow {
+  revision: number;
+}
 
 async function storeAndDeliver(
   context: Context,
@@ -29,7 +33,7 @@ async function storeAndDeliver(
   const chat = await requireWritableChat(context, senderId, input.chatId);
   if (input.attachment) await assertOwnUpload(senderId, input.attachment.key);
 
-  const row = await selectRow<AddressedMessageRow>(context.db, STORE_MESSAGE, {
+  const row = await selectRow<StoredMessageRow>(context.db, STORE_MESSAGE, {
     id: randomUUID(),
     chatId: chat.id,
     senderId,
@@ -40,8 +44,12 @@ async function storeAndDeliver(
   });
   if (!row) throw chatNotFound();
 
+  // A statement that waited for the counter behind a block has read its readers from before it.
+  const wasRevised = row.revision !== chat.revision;
+  const readerIds = wasRevised ? await listReaderIds(context, chat.id, senderId) : row.readerIds;
+
   const message = presentMessage(context, row);
-  deliver(context, chat, message, row.readerIds);
+  deliver(context, chat, message, readerIds);
   return message;
 }
 
