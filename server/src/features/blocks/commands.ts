@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { LOCKED } from '../../db/locks';
 import { Block, CrewLink, User } from '../../db/models';
 import { afterCommit, inTransaction } from '../../db/transaction';
 import { Refusal } from '../../refusal';
@@ -6,7 +7,7 @@ import { reviseChats } from '../chats/commands/revise';
 import { listChatsTouchedByBoth } from '../chats/queries/chats';
 import { separateInHangs } from '../hangs/commands/withdrawal';
 import { findRelations, personNotFound } from '../people/policy';
-import { hidePresenceBetween } from '../presence/commands';
+import { announceLostCompanions } from '../presence/commands';
 
 async function refreshBoth(context: Context, pair: [string, string]): Promise<void> {
   await reviseChats(context, await listChatsTouchedByBoth(context, pair), pair);
@@ -19,16 +20,18 @@ export async function blockUser(
   blockedId: string,
 ): Promise<void> {
   if (blockerId === blockedId) throw new Refusal('not_allowed', 'You cannot block yourself');
-  if (!(await User.findByPk(blockedId))) throw personNotFound();
-  if (await Block.findOne({ where: { blockerId, blockedId } })) return;
 
   const pair: [string, string] = [blockerId, blockedId];
   await inTransaction(context, async () => {
+    const people = await User.findAll({ where: { id: pair }, ...LOCKED });
+    if (people.length < pair.length) throw personNotFound();
+    if (await Block.findOne({ where: { blockerId, blockedId } })) return;
+
     // Both of these must look while the two can still see each other.
     const [seen] = await findRelations(context, blockerId, [blockedId]);
-    await hidePresenceBetween(context, pair);
+    await announceLostCompanions(context, blockerId);
 
-    await Block.upsert({
+    await Block.create({
       blockerId,
       blockedId,
       blockedName: seen?.displayName ?? null,

@@ -8,9 +8,10 @@ import {
 } from '@stoopside/contract';
 import type { Bindings } from '../../db/sql';
 
+// In its cosine form: squaring the sine of a tiny angle underflows, which PostgreSQL refuses.
 const HAVERSINE = `(
-  sin(radians(c.lat - $lat::float8) / 2) ^ 2
-  + cos(radians($lat)) * cos(radians(c.lat)) * sin(radians(c.lng - $lng::float8) / 2) ^ 2
+  (1 - cosd(c.lat - $lat::float8)) / 2
+  + cosd($lat) * cosd(c.lat) * (1 - cosd(c.lng - $lng::float8)) / 2
 )`;
 
 /** The haversine distance from `$lat` and `$lng`, or null if they are null. */

@@ -1,55 +1,42 @@
-import { coarsen, MAP_VISIBILITY_MS, type Position, type VisiblePerson } from '@stoopside/contract';
+/** The ways in which a person leaves other people's maps. */
 import type { Context } from '../../context';
-import { Presence, User } from '../../db/models';
+import { Presence } from '../../db/models';
 import { selectIds } from '../../db/sql';
 import { afterCommit } from '../../db/transaction';
-import { shiftTime } from '../../services/clock';
-import { MAP_COMPANIONS } from './policy';
-import { presentVisiblePerson } from './presenter';
+import { listCompanionIds } from './policy';
 
 const DELETE_LAPSED = `DELETE FROM presences WHERE visible_until <= $now RETURNING user_id AS id`;
 
-async function announcePresence(
-  context: Context,
-  userId: string,
-  presence: VisiblePerson | null,
-): Promise<void> {
-  const companionIds = await selectIds(context.db, MAP_COMPANIONS, { userId });
-  context.live.emit([userId, ...companionIds], 'presence:update', { userId, presence });
+function takeOffMaps(context: Context, userId: string, watcherIds: string[]): void {
+  context.live.emit(watcherIds, 'presence:update', { userId, presence: null });
 }
 
-export async function showOnMap(
-  context: Context,
-  userId: string,
-  position: Position,
-): Promise<VisiblePerson> {
-  const visibleUntil = shiftTime(context.clock.now(), MAP_VISIBILITY_MS);
-  const [presence] = await Presence.upsert({ userId, ...coarsen(position), visibleUntil });
-
-  const user = await User.findByPk(userId, { rejectOnEmpty: true });
-  const visible = presentVisiblePerson(context, user, presence);
-  await announcePresence(context, userId, visible);
-  return visible;
+async function announceEnd(context: Context, userId: string): Promise<void> {
+  takeOffMaps(context, userId, [userId, ...(await listCompanionIds(context, userId))]);
 }
 
 export async function endPresence(context: Context, userId: string): Promise<void> {
   const ended = await Presence.destroy({ where: { userId } });
-  if (ended > 0) await announcePresence(context, userId, null);
+  if (ended > 0) await announceEnd(context, userId);
 }
 
 export async function endLapsedPresences(context: Context): Promise<void> {
   for (const userId of await selectIds(context.db, DELETE_LAPSED, { now: context.clock.now() })) {
-    await announcePresence(context, userId, null);
+    await announceEnd(context, userId);
   }
 }
 
-/** Takes each of two people off the other's map, once the block between them is committed. */
-export async function hidePresenceBetween(context: Context, pair: [string, string]): Promise<void> {
-  for (const { userId } of await Presence.findAll({ where: { userId: pair } })) {
-    const companionIds = await selectIds(context.db, MAP_COMPANIONS, { userId });
-    const watcherIds = pair.filter((id) => companionIds.includes(id));
-    afterCommit('hide a presence', () =>
-      context.live.emit(watcherIds, 'presence:update', { userId, presence: null }),
-    );
-  }
+/**
+ * Call this before a change that may part a person from others: a block, or the end of a
+ * membership. After the commit, it takes those who were parted off each other's maps.
+ */
+export async function announceLostCompanions(context: Context, userId: string): Promise<void> {
+  const before = await listCompanionIds(context, userId);
+  afterCommit('announce lost companions', async () => {
+    const kept = new Set(await listCompanionIds(context, userId));
+    const lostIds = before.filter((id) => !kept.has(id));
+    for (const shown of await Presence.findAll({ where: { userId: [userId, ...lostIds] } })) {
+      takeOffMaps(context, shown.userId, shown.userId === userId ? lostIds : [userId]);
+    }
+  });
 }

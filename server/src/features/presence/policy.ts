@@ -1,3 +1,5 @@
+import type { Context } from '../../context';
+import { selectIds } from '../../db/sql';
 import { hiddenFrom } from '../blocks/policy';
 
 /** The ids of those who see `$userId` on the map, who are also those whom `$userId` sees there. */
@@ -7,3 +9,7 @@ export const MAP_COMPANIONS = `
   WHERE mine.user_id = $userId AND mine.status = 'active'
     AND theirs.user_id <> $userId AND theirs.status = 'active'
     AND NOT ${hiddenFrom('$userId', 'theirs.user_id')}`;
+
+export function listCompanionIds(context: Context, userId: string): Promise<string[]> {
+  return selectIds(context.db, MAP_COMPANIONS, { userId });
+}

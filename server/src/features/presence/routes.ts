@@ -2,8 +2,9 @@ import { pageQuerySchema, presenceSchema } from '@stoopside/contract';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { parseInput } from '../../refusal';
-import { endPresence, showOnMap } from './commands';
+import { endPresence } from './commands';
 import { listVisiblePeople } from './queries';
+import { showOnMap } from './showOnMap';
 
 export function presenceRoutes(context: Context): Router {
   const router = Router();

@@ -2,11 +2,11 @@
 import type { Context } from '../../../context';
 import { LOCKED } from '../../../db/locks';
 import { Community, InviteLink, Membership } from '../../../db/models';
-import { afterCommit, inTransaction } from '../../../db/transaction';
+import { inTransaction } from '../../../db/transaction';
 import { Refusal } from '../../../refusal';
-import { listChatIdsOf } from '../../chats/policy';
 import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
 import { personNotFound } from '../../people/policy';
+import { announceLostCompanions } from '../../presence/commands';
 import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
 import {
   assertNotLastAdmin,
@@ -16,20 +16,8 @@ import {
   lockCommunity,
   requireMember,
 } from '../policy';
-import { announceCommunity } from './announce';
+import { announceCommunity, announceLostAccess } from './announce';
 import { dissolve } from './lifecycle';
-
-/** Tells a person which of the chats that they are in now will be lost to them by the commit. */
-async function announceLostAccess(context: Context, userId: string): Promise<void> {
-  const before = await listChatIdsOf(context, userId);
-  afterCommit('announce lost access', async () => {
-    const kept = new Set(await listChatIdsOf(context, userId));
-    for (const chatId of before.filter((id) => !kept.has(id))) {
-      context.live.emit([userId], 'chat:changed', { chatId });
-    }
-    context.live.emit([userId], 'access:changed');
-  });
-}
 
 async function endMembership(
   context: Context,
@@ -37,6 +25,7 @@ async function endMembership(
   status: 'left' | 'removed',
 ): Promise<void> {
   await announceLostAccess(context, membership.userId);
+  await announceLostCompanions(context, membership.userId);
   const removedAt = status === 'removed' ? context.clock.now() : null;
   await membership.update({ status, role: 'member', removedAt });
   announceCommunity(context, membership.communityId);

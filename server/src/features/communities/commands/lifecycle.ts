@@ -13,7 +13,7 @@ import { cancelCommunityHangs } from '../../hangs/commands/withdrawal';
 import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
 import { lockAsAdmin } from '../policy';
 import { getCommunity } from '../queries';
-import { announceCommunity } from './announce';
+import { announceCommunity, announceLostAccess } from './announce';
 import { admit } from './joining';
 
 export async function createCommunity(
@@ -80,6 +80,7 @@ export function deleteCommunity(
         'You can delete a community only when you are its only member',
       );
     }
+    await announceLostAccess(context, adminId);
     await dissolve(context, community, adminId);
   });
 }

@@ -1,0 +1,28 @@
+import { coarsen, MAP_VISIBILITY_MS, type Position, type VisiblePerson } from '@stoopside/contract';
+import type { Context } from '../../context';
+import { Presence } from '../../db/models';
+import { afterCommit, inTransaction } from '../../db/transaction';
+import { shiftTime } from '../../services/clock';
+import { lockAccount } from '../auth/commands/sessions';
+import { listCompanionIds } from './policy';
+import { presentVisiblePerson } from './presenter';
+
+export function showOnMap(
+  context: Context,
+  userId: string,
+  position: Position,
+): Promise<VisiblePerson> {
+  return inTransaction(context, async () => {
+    // A block locks the account too, so none can land while we work out whom to tell.
+    const user = await lockAccount(userId);
+    const visibleUntil = shiftTime(context.clock.now(), MAP_VISIBILITY_MS);
+    const [row] = await Presence.upsert({ userId, ...coarsen(position), visibleUntil });
+
+    const presence = presentVisiblePerson(context, user, row);
+    const companionIds = await listCompanionIds(context, userId);
+    afterCommit('announce a presence', () =>
+      context.live.emit([userId, ...companionIds], 'presence:update', { userId, presence }),
+    );
+    return presence;
+  });
+}
