@@ -21,7 +21,7 @@ export async function fileReport(
   await context.limits.spend('reports', reporterId);
 
   return inTransaction(context, async () => {
-    const { message, communityId } = await routeReport(context, reporterId, input);
+    const { message, communityId } = await routeReport(reporterId, input);
     const { id, status } = await Report.create({
       reporterId,
       targetUserId: input.targetUserId,

@@ -4,10 +4,10 @@ import { selectIds } from '../../db/sql';
 import { afterCommit, inTransaction } from '../../db/transaction';
 import type { Mail } from '../../services/mailer';
 
-/** The oldest report that no admin can read. */
+/** The oldest report that no admin can read, besides `$triedIds`. */
 const NEXT_UNREAD_REPORT = `
   SELECT id FROM reports r
-  WHERE status = 'open' AND mailed_at IS NULL AND NOT EXISTS (
+  WHERE status = 'open' AND mailed_at IS NULL AND id <> ALL($triedIds::uuid[]) AND NOT EXISTS (
     SELECT FROM memberships
     WHERE community_id = r.community_id AND role = 'admin' AND status = 'active'
       AND user_id <> r.target_user_id
@@ -44,23 +44,37 @@ async function writeMail(context: Context, report: Report): Promise<Mail> {
   };
 }
 
-/** A report is marked only once its mail has gone, so a failure or a crash leaves it for the job. */
-function mailNextReport(context: Context): Promise<boolean> {
+/**
+ * Returns the id of the report that it tried. A report is marked only once its mail has gone, so a
+ * failure or a crash leaves it for the job.
+ */
+function mailNextReport(context: Context, triedIds: string[]): Promise<string | null> {
   return inTransaction(context, async () => {
     const [turn] = await selectIds(context.db, TAKE_TURN, {});
-    const [id] = turn ? await selectIds(context.db, NEXT_UNREAD_REPORT, {}) : [];
-    if (!id) return false;
+    const [id] = turn ? await selectIds(context.db, NEXT_UNREAD_REPORT, { triedIds }) : [];
+    if (!id) return null;
 
     const report = await Report.findByPk(id, { rejectOnEmpty: true });
-    await context.mailer.send(await writeMail(context, report));
+    const mail = await writeMail(context, report);
+    try {
+      await context.mailer.send(mail);
+    } catch (error) {
+      context.log.error({ error, reportId: id }, 'mailing a report failed');
+      return id;
+    }
     await report.update({ mailedAt: context.clock.now() });
-    return true;
+    return id;
   });
 }
 
+/** Tries each report once. One that quotes spam may be rejected for good, and must hold up no other. */
 export async function mailUnreadReports(context: Context): Promise<void> {
-  let mailedOne = true;
-  while (mailedOne) mailedOne = await mailNextReport(context);
+  const triedIds: string[] = [];
+  let id = await mailNextReport(context, triedIds);
+  while (id) {
+    triedIds.push(id);
+    id = await mailNextReport(context, triedIds);
+  }
 }
 
 /** For any change that may leave a report with no admin to read it. */

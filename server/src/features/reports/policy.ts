@@ -1,9 +1,7 @@
 /** Who reads a report: the admins of the community where it happened, or else the operator. */
 import type { ReportSubject } from '@stoopside/contract';
-import type { Context } from '../../context';
-import { Hang, HangParticipant, Message, User } from '../../db/models';
+import { Chat, Hang, HangParticipant, Message, User } from '../../db/models';
 import { invalidField, Refusal } from '../../refusal';
-import { findChatAccess } from '../chats/policy';
 import { findMembership, hasAdminBesides } from '../communities/policy';
 import { personNotFound } from '../people/policy';
 
@@ -12,46 +10,49 @@ interface Scene {
   communityId: string | null;
 }
 
-/** A block is no bar here: someone may block first and report afterwards. */
-async function findMessageScene(
-  context: Context,
-  reporterId: string,
-  messageId: string,
-): Promise<Scene> {
+/** Whether a person is in a chat, or may have been: a seat that ends becomes `left` or `declined`. */
+async function hasBeenIn(chat: Chat, userId: string): Promise<boolean> {
+  const { hangId, communityId, memberIds } = chat;
+  if (hangId) {
+    const where = { hangId, userId, state: ['joined', 'left', 'declined'] };
+    return (await HangParticipant.count({ where })) > 0;
+  }
+  if (communityId) return (await findMembership(userId, communityId)) !== null;
+  return memberIds?.includes(userId) ?? false;
+}
+
+/** Losing the chat is no bar, or a writer could escape a report by blocking or removing its reader. */
+async function findMessageScene(reporterId: string, messageId: string): Promise<Scene> {
   const message = await Message.findByPk(messageId);
-  const chat = message && (await findChatAccess(context, reporterId, message.chatId));
-  if (!chat) throw new Refusal('not_found', 'This message is not available');
+  const chat = message && (await Chat.findByPk(message.chatId));
+  if (!chat || !(await hasBeenIn(chat, reporterId))) {
+    throw new Refusal('not_found', 'This message is not available');
+  }
   return { message, communityId: chat.communityId };
 }
 
-async function findScene(
-  context: Context,
-  reporterId: string,
-  subject: ReportSubject,
-): Promise<Scene> {
-  const { targetUserId, messageId, hangId, communityId } = subject;
-  if (messageId) return findMessageScene(context, reporterId, messageId);
+/**
+ * Never asks whether the reported person is in the hang or community. The reporter is told who
+ * will read the report, and could learn from that where someone who blocked them goes.
+ */
+async function findScene(reporterId: string, subject: ReportSubject): Promise<Scene> {
+  const { messageId, hangId, communityId } = subject;
+  if (messageId) return findMessageScene(reporterId, messageId);
 
-  if (hangId && (await HangParticipant.findOne({ where: { hangId, userId: targetUserId } }))) {
-    const hang = await Hang.findByPk(hangId, { rejectOnEmpty: true });
-    return { message: null, communityId: hang.communityId };
-  }
+  const hang = hangId ? await Hang.findByPk(hangId) : null;
+  if (hang) return { message: null, communityId: hang.communityId };
 
   const membership = communityId ? await findMembership(reporterId, communityId) : null;
   return { message: null, communityId: membership?.communityId ?? null };
 }
 
 /** The reported message, and the community whose admins read the report: null for the operator. */
-export async function routeReport(
-  context: Context,
-  reporterId: string,
-  subject: ReportSubject,
-): Promise<Scene> {
+export async function routeReport(reporterId: string, subject: ReportSubject): Promise<Scene> {
   const { targetUserId } = subject;
   if (targetUserId === reporterId) throw invalidField('targetUserId', 'You cannot report yourself');
   if (!(await User.findByPk(targetUserId))) throw personNotFound();
 
-  const { message, communityId } = await findScene(context, reporterId, subject);
+  const { message, communityId } = await findScene(reporterId, subject);
   if (message && message.senderId !== targetUserId) {
     throw invalidField('messageId', 'Someone else wrote this message');
   }

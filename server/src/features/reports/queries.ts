@@ -8,22 +8,35 @@ import type {
 import type { Context } from '../../context';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
+import { hiddenFrom } from '../blocks/policy';
 import { assertAdmin } from '../communities/policy';
-import { personJson, presentPerson, type PersonRow } from '../people/presenter';
+import { personJson, presentPerson, unavailablePerson, type PersonRow } from '../people/presenter';
 import { routeReport } from './policy';
 
 interface ReportRow
   extends SortedRow, Pick<AdminReport, 'reason' | 'text' | 'messageId' | 'message' | 'status'> {
   target: PersonRow;
+  targetIsHidden: boolean;
   createdAt: Date;
   canHideMessage: boolean;
   canRemoveMember: boolean;
 }
 
+/**
+ * Anyone can become an admin by creating a community. Reporting a stranger to it must not be a way
+ * to look past a block.
+ */
+const TARGET_IS_HIDDEN = `(
+  r.reporter_id = $adminId AND ${hiddenFrom('$adminId', 'r.target_user_id')} AND NOT EXISTS (
+    SELECT FROM memberships WHERE community_id = r.community_id AND user_id = r.target_user_id
+  )
+)`;
+
 const REPORT_COLUMNS = `
   r.id, r.reason, r.text, r.message_id AS "messageId", r.message_copy AS message, r.status,
   r.created_at AS "createdAt",
   ${personJson('r.target_user_id')} AS target,
+  ${TARGET_IS_HIDDEN} AS "targetIsHidden",
   (SELECT NOT hidden FROM messages WHERE id = r.message_id) IS TRUE AS "canHideMessage",
   (
     SELECT status <> 'removed' FROM memberships
@@ -53,7 +66,9 @@ export async function listReports(
   return toPage(rows, query, (row) => ({
     id: row.id,
     targetUserId: row.target.id,
-    target: presentPerson(context, row.target),
+    target: row.targetIsHidden
+      ? unavailablePerson(row.target.id)
+      : presentPerson(context, row.target),
     reason: row.reason,
     text: row.text,
     messageId: row.messageId,
@@ -65,10 +80,9 @@ export async function listReports(
 }
 
 export async function getAudience(
-  context: Context,
   reporterId: string,
   subject: ReportSubject,
 ): Promise<ReportAudience> {
-  const { communityId } = await routeReport(context, reporterId, subject);
+  const { communityId } = await routeReport(reporterId, subject);
   return { audience: communityId ? 'admins' : 'operator' };
 }

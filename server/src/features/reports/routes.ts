@@ -16,7 +16,7 @@ export function reportRoutes(context: Context): Router {
 
   router.get('/reports/audience', async (request, response) => {
     const subject = parseInput(reportSubjectSchema, request.query);
-    response.json(await getAudience(context, request.userId, subject));
+    response.json(await getAudience(request.userId, subject));
   });
 
   router.post('/reports', async (request, response) => {
