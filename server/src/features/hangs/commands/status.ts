@@ -38,7 +38,7 @@ export function reopenHang(context: Context, visit: Visit): Promise<HangReply> {
 export async function callOff(context: Context, hang: Hang, byUserId: string): Promise<void> {
   await hang.update({ status: 'cancelled' });
   const userIds = [...(await listUserIds(hang, ['joined'])), ...(await endPending(context, hang))];
-  const others = userIds.filter((userId) => userId !== byUserId && userId !== hang.hostId);
+  const others = userIds.filter((userId) => userId !== byUserId);
   await recordUpdates(context, hang, { kind: 'cancelled', to: others });
 }
 
