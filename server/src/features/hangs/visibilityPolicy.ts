@@ -22,14 +22,16 @@ export function hangVisibleTo(viewerId: string, distanceM = 'NULL'): string {
   END)`;
 }
 
-/** Those of these people who may be given a part in the hang: none is removed, blocked or deleted. */
+/** True if the `users` row `u` may have a part in the hang: not deleted, blocked or removed. */
+export const USER_IS_ADMISSIBLE = `(u.deleted_at IS NULL
+  AND NOT ${hiddenFrom('h.host_id', 'u.id')}
+  AND ${membershipOf('u.id')} IS DISTINCT FROM 'removed')`;
+
 export function listAdmissible(context: Context, hang: Hang, userIds: string[]): Promise<string[]> {
   return selectIds(
     context.db,
     `SELECT u.id FROM users u, hangs h
-     WHERE u.id = ANY($userIds) AND h.id = $hangId AND u.deleted_at IS NULL
-       AND NOT ${hiddenFrom('h.host_id', 'u.id')}
-       AND ${membershipOf('u.id')} IS DISTINCT FROM 'removed'`,
+     WHERE u.id = ANY($userIds) AND h.id = $hangId AND ${USER_IS_ADMISSIBLE}`,
     { hangId: hang.id, userIds },
   );
 }

@@ -13,6 +13,7 @@ import { User } from '../../db/models';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
 import { BARS_INVITATION } from '../hangs/states';
+import { USER_IS_ADMISSIBLE } from '../hangs/visibilityPolicy';
 import {
   CONNECTIONS,
   HANGS_TOGETHER,
@@ -100,6 +101,14 @@ export async function getAccount(context: Context, userId: string): Promise<Acco
 
 const CREW_FIRST_THEN_NAME = `(CASE WHEN ${USER_IS_IN_CREW} THEN 'a' ELSE 'b' END || u.search_name)`;
 
+/** True if `$viewerId` hosts `$hangId`, and cannot invite the `users` row `u` to it. */
+const CANNOT_BE_INVITED = `EXISTS (
+  SELECT FROM hangs h
+  LEFT JOIN hang_participants p ON p.hang_id = h.id AND p.user_id = u.id
+  WHERE h.id = $hangId AND h.host_id = $viewerId
+    AND (${BARS_INVITATION} OR NOT ${USER_IS_ADMISSIBLE})
+)`;
+
 export async function listConnections(
   context: Context,
   viewerId: string,
@@ -111,11 +120,7 @@ export async function listConnections(
     `SELECT ${personColumns('u')}, ${USER_IS_IN_CREW} AS "inCrew", ${paging.column}
      FROM users u
      WHERE u.id IN (${CONNECTIONS}) AND ${USER_IS_VISIBLE}
-       AND strpos(u.search_name, $search) > 0
-       AND u.id NOT IN (
-         SELECT p.user_id FROM hang_participants p JOIN hangs ON hangs.id = p.hang_id
-         WHERE hangs.id = $hangId AND hangs.host_id = $viewerId AND ${BARS_INVITATION}
-       )
+       AND strpos(u.search_name, $search) > 0 AND NOT ${CANNOT_BE_INVITED}
      ${paging.tail}`,
     {
       viewerId,
