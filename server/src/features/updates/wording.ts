@@ -23,8 +23,10 @@ const SENTENCES: Record<UpdateKind, (name: string) => string> = {
 const formatsByZone = new Map<string, Intl.DateTimeFormat>();
 
 export function writeTime(time: Date | string, timeZone: string): string {
+  // A zone's name is valid in any case, and each spelling would otherwise stay in memory.
+  const zone = timeZone.toLowerCase();
   const format =
-    formatsByZone.get(timeZone) ??
+    formatsByZone.get(zone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       weekday: 'short',
@@ -33,7 +35,7 @@ export function writeTime(time: Date | string, timeZone: string): string {
       hour: 'numeric',
       minute: '2-digit',
     });
-  formatsByZone.set(timeZone, format);
+  formatsByZone.set(zone, format);
   return format.format(new Date(time));
 }
 
