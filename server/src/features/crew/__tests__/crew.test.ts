@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS, type CrewMember, type Page } from '@stoopside/contract';
+import { countQueries, createCommunity, createHang, createMember } from '@stoopside/dev/testing';
+import { createUser, eventsDuring, metersNorthOf, postHang } from '@stoopside/dev/testing';
+import type { HangOverrides } from '@stoopside/dev/testing';
+import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { describe, expect, it } from 'vitest';
+import { goToExpiry } from '../../hangs/__tests__/setups';
+
+const server = await useTestServer();
+
+async function createNeighbours() {
+  const { community, admin: me } = await createCommunity();
+  return { community, me, neighbour: await createMember(community) };
+}
+
+describe('my Crew', () => {
+  it('keeps one link for someone who is added twice', async () => {
+    const { me, neighbour } = await createNeighbours();
+
+    await Promise.all([me.addToCrew(neighbour.id), me.addToCrew(neighbour.id)]);
+
+    expect(await me.list('/crew')).toMatchObject([{ id: neighbour.id }]);
+  });
+
+  it('loses someone who is removed', async () => {
+    const { me, neighbour } = await createNeighbours();
+    await me.addToCrew(neighbour.id);
+
+    await me.call('DELETE', `/crew/${neighbour.id}`);
+
+    expect(await me.list('/crew')).toEqual([]);
+  });
+
+  it('refuses me, with the reason', async () => {
+    const me = await createUser();
+
+    await expect(me.addToCrew(me.id)).rejects.toThrow('You cannot add yourself');
+  });
+
+  it('refuses someone I have no connection with, with the reason', async () => {
+    const me = await createUser();
+    const stranger = await createUser();
+
+    await expect(me.addToCrew(stranger.id)).rejects.toThrow('once you share a community or a hang');
+  });
+
+  it('refuses someone who does not exist', async () => {
+    const me = await createUser();
+
+    await expect(me.addToCrew(randomUUID())).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('is paged by name, whatever the case and accents', async () => {
+    const { community, admin: me } = await createCommunity();
+    for (const name of ['Zoë', 'Émile', 'ana']) {
+      await me.addToCrew((await createMember(community, { name })).id);
+    }
+
+    const first = await me.get<Page<CrewMember>>('/crew', { limit: 2 });
+    const rest = await me.list<CrewMember>('/crew', { cursor: first.nextCursor! });
+
+    const names = [...first.items, ...rest].map((person) => person.displayName);
+    expect(names).toEqual(['ana', 'Émile', 'Zoë']);
+  });
+
+  it('takes no more queries with more rows', async () => {
+    const { community, me, neighbour } = await createNeighbours();
+    await me.addToCrew(neighbour.id);
+    const withOneRow = await countQueries(() => me.list('/crew'));
+
+    for (let row = 0; row < 4; row += 1) {
+      const host = await createMember(community);
+      await postHang(host, community);
+      await me.addToCrew(host.id);
+    }
+
+    expect(await countQueries(() => me.list('/crew'))).toBe(withOneRow);
+  });
+});
+
+describe('the person I add or remove', () => {
+  it('can fetch nothing that has changed', async () => {
+    const { hang, host: me, guests, community } = await createHang({ guests: 1 });
+    server.clock.freeze(hang.startsAt);
+    const paths = [
+      ...['/me', '/me/hangs', '/board/mine', '/updates', '/chats', '/connections'],
+      ...['/crew', '/crew/suggestions', `/users/${me.id}`, `/users/${guests[0].id}`],
+      ...[`/hangs/${hang.id}`, `/communities/${community.id}/members`],
+    ];
+    const fetchAll = () => Promise.all(paths.map((path) => guests[0].get(path)));
+    const before = await fetchAll();
+
+    await me.addToCrew(guests[0].id);
+    expect(await fetchAll()).toEqual(before);
+
+    await me.call('DELETE', `/crew/${guests[0].id}`);
+    expect(await fetchAll()).toEqual(before);
+  });
+
+  it('hears nothing', async () => {
+    const { me, neighbour } = await createNeighbours();
+
+    const events = await eventsDuring(neighbour, async () => {
+      await me.addToCrew(neighbour.id);
+      await me.call('DELETE', `/crew/${neighbour.id}`);
+    });
+
+    expect(events).toEqual([]);
+  });
+});
+
+describe('what a Crew row says its person is hosting', () => {
+  /** The reader knows the host from a community other than the hang's. */
+  async function createHangElsewhere(overrides: HangOverrides = {}) {
+    const setup = await createHang(overrides);
+    const { community: shared, admin: reader } = await createCommunity();
+    await setup.host.joinCommunity(shared.id);
+    await reader.addToCrew(setup.host.id);
+    return { ...setup, reader, nearby: { ...metersNorthOf(setup.community, 100) } };
+  }
+
+  it('is their next hang', async () => {
+    const { host, admin, community } = await createHang();
+    const next = await postHang(host, community, { startsAt: server.clock.fromNow(HOUR_MS) });
+    await admin.addToCrew(host.id);
+
+    const [{ hosting }] = await admin.list<CrewMember>('/crew');
+
+    const { id, type, title, startsAt } = next;
+    expect(hosting).toEqual({ id, type, title, startsAt });
+  });
+
+  it('is not a hang that has expired', async () => {
+    const { hang, host, admin } = await createHang();
+    await admin.addToCrew(host.id);
+    goToExpiry(hang);
+
+    expect(await admin.list('/crew')).toMatchObject([{ hosting: null }]);
+  });
+
+  it('is not a hang that was cancelled', async () => {
+    const { hang, host, admin } = await createHang();
+    await admin.addToCrew(host.id);
+    await host.cancelHang(hang.id);
+
+    expect(await admin.list('/crew')).toMatchObject([{ hosting: null }]);
+  });
+
+  it('is not a hang in a community that the reader is neither in nor near', async () => {
+    const { reader } = await createHangElsewhere();
+
+    expect(await reader.list('/crew')).toMatchObject([{ hosting: null }]);
+  });
+
+  it('can be a hang that the reader is near', async () => {
+    const { hang, reader, nearby } = await createHangElsewhere();
+
+    expect(await reader.list('/crew', nearby)).toMatchObject([{ hosting: { id: hang.id } }]);
+  });
+
+  it('is not a hang that is hidden from people nearby', async () => {
+    const { reader, nearby } = await createHangElsewhere({ showNearby: false });
+
+    expect(await reader.list('/crew', nearby)).toMatchObject([{ hosting: null }]);
+  });
+
+  it('is not a hang in a community that removed the reader', async () => {
+    const { reader, nearby, admin, community } = await createHangElsewhere();
+    await reader.joinCommunity(community.id);
+    await admin.removeMember(community.id, reader.id);
+
+    expect(await reader.list('/crew', nearby)).toMatchObject([{ hosting: null }]);
+  });
+});
+
+describe('Crew marks', async () => {
+  const { hang, host, admin, guests, askers } = await createHang({ guests: 1, askers: 2 });
+  await host.addToCrew(guests[0].id);
+  await host.addToCrew(askers[1].id);
+
+  it('count the people with a seat on a card', async () => {
+    expect(await host.list('/board/mine')).toMatchObject([{ crewCount: 1 }]);
+  });
+
+  it('show on a request', async () => {
+    const { requests } = await host.getHang(hang.id);
+
+    expect(requests).toMatchObject([{ inCrew: false }, { inCrew: true }]);
+  });
+
+  it('show to nobody else', async () => {
+    expect(await admin.list('/board/mine')).toMatchObject([{ crewCount: 0 }]);
+  });
+});

@@ -1,0 +1,191 @@
+import { HOUR_MS, type HangSummary, type Page } from '@stoopside/contract';
+import { countQueries, createCommunity, createFullHang, createHang } from '@stoopside/dev/testing';
+import { createUser, eventsDuring, metersNorthOf, postHang } from '@stoopside/dev/testing';
+import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { describe, expect, it } from 'vitest';
+import { createWaitlist, goToExpiry, idsOf } from './setups';
+
+const server = await useTestServer();
+const stranger = await createUser();
+
+describe('the board of my communities', () => {
+  it('lists open hangs, soonest first', async () => {
+    const { hang: later, host, admin, community } = await createHang();
+    const sooner = await postHang(host, community, { startsAt: server.clock.fromNow(HOUR_MS) });
+
+    expect(idsOf(await admin.list('/board/mine'))).toEqual([sooner.id, later.id]);
+  });
+
+  it('leaves out full, closed and cancelled hangs', async () => {
+    const { host, community } = await createFullHang();
+    await host.closeHang((await postHang(host, community)).id);
+    await host.cancelHang((await postHang(host, community)).id);
+
+    expect(await host.list('/board/mine')).toEqual([]);
+  });
+
+  it('filters by type', async () => {
+    const { host, community } = await createHang({ type: 'coffee' });
+    const walk = await postHang(host, community, { type: 'walk' });
+
+    expect(idsOf(await host.list('/board/mine', { type: 'walk' }))).toEqual([walk.id]);
+  });
+
+  it('pages through hangs that start together without a gap or a repeat', async () => {
+    const { admin, community } = await createCommunity();
+    const startsAt = server.clock.fromNow(HOUR_MS);
+    const hangs = await Promise.all([1, 2, 3].map(() => postHang(admin, community, { startsAt })));
+
+    const first = await admin.get<Page<HangSummary>>('/board/mine', { limit: 2 });
+    const rest = await admin.list<HangSummary>('/board/mine', { cursor: first.nextCursor! });
+
+    expect(idsOf([...first.items, ...rest])).toEqual(idsOf(hangs)?.sort());
+  });
+});
+
+describe('the nearby board', () => {
+  it('reaches 5 km from a community’s centre and no further', async () => {
+    const { community } = await createHang();
+
+    expect(
+      await stranger.list('/board/nearby', { ...metersNorthOf(community, 4999) }),
+    ).toHaveLength(1);
+    expect(await stranger.list('/board/nearby', { ...metersNorthOf(community, 5001) })).toEqual([]);
+  });
+
+  it('reaches across longitude 180', async () => {
+    const { admin, community } = await createCommunity({ lat: -16.8, lng: 179.99 });
+    const hang = await postHang(admin, community);
+
+    const nearby = await stranger.list('/board/nearby', { lat: -16.8, lng: -179.99 });
+
+    expect(nearby).toMatchObject([{ id: hang.id, distanceKm: 3 }]);
+  });
+
+  it('leaves out my own communities', async () => {
+    const { admin, community } = await createHang();
+
+    expect(await admin.list('/board/nearby', { ...metersNorthOf(community, 10) })).toEqual([]);
+  });
+
+  it.each([
+    ['lat', undefined],
+    ['lat', ''],
+    ['lat', 90.1],
+    ['lng', 'east'],
+    ['type', 'picnic'],
+    ['limit', 101],
+    ['cursor', 'nonsense'],
+  ])('names the field when %s is %j', async (field, value) => {
+    const listing = stranger.list('/board/nearby', { lat: 0, lng: 0, [field]: value });
+
+    await expect(listing).rejects.toMatchObject({
+      status: 400,
+      fields: { [field]: expect.any(String) },
+    });
+  });
+});
+
+describe('the number of queries', () => {
+  it('does not grow with the rows of either board', async () => {
+    const { admin, host, community } = await createHang();
+    async function readBoards() {
+      await admin.list('/board/mine');
+      await stranger.list('/board/nearby', { ...metersNorthOf(community, 10) });
+    }
+    const withOneRow = await countQueries(readBoards);
+
+    for (let row = 0; row < 5; row += 1)
+      await admin.askToJoin((await postHang(host, community)).id);
+
+    expect(await countQueries(readBoards)).toBe(withOneRow);
+  });
+
+  it('does not grow with the people in a hang', async () => {
+    const small = await createHang({ askers: 1 });
+    const large = await createHang({ guests: 2, askers: 3 });
+
+    const forSmall = await countQueries(() => small.host.getHang(small.hang.id));
+
+    expect(await countQueries(() => large.host.getHang(large.hang.id))).toBe(forSmall);
+  });
+});
+
+describe('my hangs', async () => {
+  const { hang, host, admin, guests, waiting, askers } = await createWaitlist({ askers: 1 });
+  await host.inviteToHang(hang.id, [admin.id]);
+
+  it.each([
+    { part: 'hosting', person: host, myState: 'joined' },
+    { part: 'going to', person: guests[0], myState: 'joined' },
+    { part: 'asking for', person: askers[0], myState: 'requested' },
+    { part: 'waiting for', person: waiting[0], myState: 'waitlisted' },
+    { part: 'invited to', person: admin, myState: 'invited' },
+  ])('include a full hang that I am $part', async ({ person, myState }) => {
+    expect(await person.list('/me/hangs')).toMatchObject([{ id: hang.id, myState }]);
+  });
+
+  it('move to the past when they expire', async () => {
+    goToExpiry(hang);
+
+    expect(await guests[0].list('/me/hangs', { when: 'upcoming' })).toEqual([]);
+    expect(idsOf(await guests[0].list('/me/hangs', { when: 'past' }))).toEqual([hang.id]);
+  });
+
+  it('do not include a past hang in which I had no seat', async () => {
+    goToExpiry(hang);
+
+    expect(await askers[0].list('/me/hangs', { when: 'past' })).toEqual([]);
+  });
+});
+
+describe('a community’s hangs', () => {
+  it('include those that have left the board', async () => {
+    const { hang, host, admin, community } = await createHang();
+    await host.closeHang(hang.id);
+
+    expect(idsOf(await admin.list(`/communities/${community.id}/hangs`))).toEqual([hang.id]);
+  });
+
+  it('list the past latest first', async () => {
+    const { hang: later, host, community } = await createHang();
+    const sooner = await postHang(host, community, { startsAt: server.clock.fromNow(HOUR_MS) });
+    goToExpiry(later);
+
+    const past = await host.list(`/communities/${community.id}/hangs`, { when: 'past' });
+
+    expect(past).toMatchObject([{ id: later.id }, { id: sooner.id }]);
+  });
+
+  it('are for its members only', async () => {
+    const { community } = await createCommunity();
+
+    const listing = stranger.list(`/communities/${community.id}/hangs`);
+
+    await expect(listing).rejects.toMatchObject({ status: 403 });
+  });
+});
+
+describe('live changes', () => {
+  it('tell a member of a new hang', async () => {
+    const { admin, host, community } = await createHang();
+
+    const events = await eventsDuring(admin, () => postHang(host, community));
+
+    expect(events).toMatchObject([{ event: 'hang:changed' }]);
+  });
+
+  it('tell the host of a request', async () => {
+    const { hang, admin, host } = await createHang();
+
+    const events = await eventsDuring(host, () => admin.askToJoin(hang.id));
+
+    expect(events).toContainEqual({ event: 'hang:changed', payload: { hangId: hang.id } });
+  });
+
+  it('do not reach someone with no part in the hang or its community', async () => {
+    const { hang, host } = await createHang();
+
+    expect(await eventsDuring(stranger, () => host.cancelHang(hang.id))).toEqual([]);
+  });
+});
