@@ -1,5 +1,8 @@
+import { SECOND_MS } from '@stoopside/contract';
 import type { RunningServer } from './server';
 import { StartFailure } from './startFailure';
+
+const LONGEST_SHUTDOWN_MS = 25 * SECOND_MS;
 
 /** Starts a server, and shuts it down cleanly when the process is told to end. */
 export async function runUntilStopped(start: () => Promise<RunningServer>): Promise<void> {
@@ -9,6 +12,8 @@ export async function runUntilStopped(start: () => Promise<RunningServer>): Prom
       process.on('SIGINT', resolve);
       process.on('SIGTERM', resolve);
     });
+    // A silent database never answers the goodbye.
+    setTimeout(() => process.exit(1), LONGEST_SHUTDOWN_MS);
     await server.stop();
     process.exit(0);
   } catch (error) {

@@ -10,8 +10,9 @@ import { sendMessage } from '../features/chats/commands/send';
 import { requireReadableChat } from '../features/chats/policy';
 import { endPresence } from '../features/presence/commands';
 import { parseInput } from '../refusal';
-import type { PhoneSocket, SocketServer } from '../services/live';
+import type { PhoneSocket } from '../services/live';
 import { batchWrites } from './batchWrites';
+import type { Cluster } from './cluster';
 import { createTaskLine } from './taskLine';
 
 const MAX_UNANSWERED_EVENTS = 500;
@@ -72,7 +73,29 @@ function welcome(context: Context, socket: PhoneSocket): void {
   });
 }
 
-export function serveSockets(context: Context, io: SocketServer, httpServer: HttpServer): void {
+/** While a process was cut off, events to and from it were lost, and sign-outs with them. */
+function makeUpForOutage(context: Context): void {
+  context.live.announceMissedEventsHere();
+  context.background.run('recheck sessions', () =>
+    closeSignedOutSockets(context, context.live.sessionsHere()),
+  );
+}
+
+function followOtherProcesses(context: Context, { io, link }: Cluster): void {
+  const relayed = createTaskLine(context.background, 'deliver a relayed message');
+  io.on('message:stored', (messageId) =>
+    relayed.add(() => deliverFromElsewhere(context, messageId)),
+  );
+
+  io.on('link:restored', () => makeUpForOutage(context));
+  link.on('restored', () => {
+    io.serverSideEmit('link:restored');
+    makeUpForOutage(context);
+  });
+}
+
+export function serveSockets(context: Context, cluster: Cluster, httpServer: HttpServer): void {
+  const { io } = cluster;
   io.attach(httpServer, { transports: ['websocket'], maxHttpBufferSize: MAX_BODY_BYTES });
 
   io.use((socket, next) => {
@@ -88,9 +111,5 @@ export function serveSockets(context: Context, io: SocketServer, httpServer: Htt
     );
   });
   io.on('connection', (socket) => welcome(context, socket));
-
-  const relayed = createTaskLine(context.background, 'deliver a relayed message');
-  io.on('message:stored', (messageId) =>
-    relayed.add(() => deliverFromElsewhere(context, messageId)),
-  );
+  followOtherProcesses(context, cluster);
 }

@@ -12,6 +12,8 @@ type UncheckedEvents = Record<string, (...parts: unknown[]) => void>;
 
 interface EventsBetweenProcesses {
   'message:stored': (messageId: string) => void;
+  'user:sought': (userId: string, answer: (isHere: boolean) => void) => void;
+  'link:restored': () => void;
 }
 
 export type SocketServer = Server<UncheckedEvents, EventsToPhone, EventsBetweenProcesses, Caller>;
@@ -28,6 +30,7 @@ export interface Live {
   deliverHere: (readerIds: string[], message: Message) => void;
   /** Other processes get only the id, and read the message and its readers for themselves. */
   deliverElsewhere: (messageId: string) => void;
+  announceMissedEventsHere: () => void;
   isConnected: (userId: string) => Promise<boolean>;
   sessionsHere: () => string[];
   /** Closes the sockets of a user or of a session, on every process. */
@@ -38,6 +41,13 @@ export interface Live {
 const ROOMS_PER_EMIT = 100;
 
 export function createLive(io: SocketServer): Live {
+  function isHere(userId: string): boolean {
+    return io.sockets.adapter.rooms.has(userId);
+  }
+
+  // The adapter's own fetchSockets would send each handshake, token and all, through the database.
+  io.on('user:sought', (userId, answer) => answer(isHere(userId)));
+
   return {
     emit(userIds, event, ...payload) {
       for (let start = 0; start < userIds.length; start += ROOMS_PER_EMIT) {
@@ -54,14 +64,17 @@ export function createLive(io: SocketServer): Live {
     deliverElsewhere(messageId) {
       io.serverSideEmit('message:stored', messageId);
     },
-    async isConnected(userId) {
-      if (io.sockets.adapter.rooms.has(userId)) return true;
-      // A process that has just died never answers, and its sockets went with it.
-      const elsewhere = await io
-        .in(userId)
-        .fetchSockets()
-        .catch(() => []);
-      return elsewhere.length > 0;
+    announceMissedEventsHere() {
+      io.local.emit('events:missed');
+    },
+    isConnected(userId) {
+      if (isHere(userId)) return Promise.resolve(true);
+      return new Promise((resolve) => {
+        // A process that has just died never answers. The answers of the others still count.
+        io.serverSideEmit('user:sought', userId, (_timeout, answers) =>
+          resolve(answers.includes(true)),
+        );
+      });
     },
     sessionsHere() {
       return Array.from(io.sockets.sockets.values(), (socket) => socket.data.sessionId);

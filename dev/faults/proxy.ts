@@ -1,0 +1,88 @@
+/** A TCP proxy on loopback, whose connections a test can break. */
+import { once } from 'node:events';
+import {
+  connect,
+  createServer,
+  type AddressInfo,
+  type NetConnectOpts,
+  type Socket,
+} from 'node:net';
+
+export interface Proxy {
+  port: number;
+  /** Closes every connection, new ones too, as a restart of the other side does. */
+  cut: () => void;
+  /** Passes nothing on and closes nothing, as a lost network does. */
+  silence: () => void;
+  /** New connections work again. Those that were cut or silenced stay dead. */
+  restore: () => void;
+  /** Whether a client has sent this text through. */
+  hasCarried: (text: string) => boolean;
+  close: () => Promise<void>;
+}
+
+export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
+  const clients = new Set<Socket>();
+  const upstreams = new Map<Socket, Socket>();
+  const silenced: Socket[] = [];
+  const carried: Buffer[] = [];
+  let state: 'open' | 'cut' | 'silent' = 'open';
+
+  function forward(client: Socket): void {
+    const upstream = connect(target).setNoDelay();
+    upstreams.set(client, upstream);
+    upstream.on('error', () => client.destroy());
+    client.on('close', () => upstream.destroy());
+    client.on('data', (chunk) => carried.push(chunk));
+    client.pipe(upstream).pipe(client);
+  }
+
+  const server = createServer({ allowHalfOpen: true, noDelay: true }, (client) => {
+    clients.add(client);
+    client.on('error', () => client.destroy());
+    if (state === 'open') forward(client);
+    if (state === 'cut') client.destroy();
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  function cut(): void {
+    state = 'cut';
+    for (const client of clients) client.destroy();
+  }
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    cut,
+    silence() {
+      state = 'silent';
+      for (const [client, upstream] of upstreams) {
+        client.unpipe(upstream);
+        upstream.unpipe(client);
+        silenced.push(upstream);
+      }
+    },
+    restore() {
+      state = 'open';
+      for (const upstream of silenced.splice(0)) upstream.destroy();
+    },
+    hasCarried: (text) => Buffer.concat(carried).includes(text),
+    async close() {
+      cut();
+      await once(server.close(), 'close');
+    },
+  };
+}
+
+/** A proxy in front of a database, with the address that leads through it. */
+export async function startDatabaseProxy(databaseUrl: string): Promise<Proxy & { url: string }> {
+  const url = new URL(databaseUrl);
+  const port = Number(url.port || 5432);
+  const host = url.searchParams.get('host') ?? url.hostname;
+  const proxy = await startProxy(
+    host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
+  );
+
+  url.searchParams.delete('host');
+  url.host = `127.0.0.1:${proxy.port}`;
+  return { ...proxy, url: url.href };
+}
