@@ -1,4 +1,3 @@
-import { MAX_BODY_BYTES } from '@stoopside/contract';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
@@ -17,6 +16,7 @@ import { reportRoutes } from './features/reports/routes';
 import { updateRoutes } from './features/updates/routes';
 import { authenticate } from './http/authenticate';
 import { answerErrors, refuseUnknownRoute } from './http/errors';
+import { readJsonBody } from './http/jsonBody';
 import { logRequests } from './http/logRequests';
 
 export function createApp(context: Context): Express {
@@ -31,7 +31,7 @@ export function createApp(context: Context): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use(express.json({ limit: MAX_BODY_BYTES }));
+  app.use(readJsonBody());
 
   app.get('/health', async (_request, response) => {
     await context.db.authenticate();

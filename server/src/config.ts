@@ -31,8 +31,13 @@ const list = z
   .transform((text) => text.split(/[\s,]+/).filter(Boolean))
   .default([]);
 
+const STRAY_PERCENT = /%(?![0-9a-f]{2})/i;
+const databaseUrl = z
+  .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
+  .refine((url) => !STRAY_PERCENT.test(url), 'must write a % sign as %25');
+
 const settingsSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
+  DATABASE_URL: databaseUrl,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: mailbox,
   SUPPORT_EMAIL: mailbox,
@@ -51,7 +56,8 @@ const settingsSchema = z.object({
 });
 
 export function readConfig(env: Record<string, string | undefined>): Config {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+  const trimmed = Object.entries(env).map(([name, value]) => [name, value?.trim()] as const);
+  const given = Object.fromEntries(trimmed.filter(([, value]) => value));
   const result = settingsSchema.safeParse(given);
   if (!result.success) {
     const problems = result.error.issues.map(({ path, message }) => {

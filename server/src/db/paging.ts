@@ -5,7 +5,8 @@ import { invalidField } from '../refusal';
 import type { Bindings } from './sql';
 
 const SORT_VALUES = {
-  timestamptz: timeSchema,
+  // Ours are in UTC, and PostgreSQL refuses some offsets that ISO 8601 allows.
+  timestamptz: timeSchema.endsWith('Z'),
   float8: z.number(),
   bigint: z.string().regex(/^\d{1,18}$/),
   uuid: idSchema,

@@ -1,4 +1,6 @@
-import { QueryTypes, UniqueConstraintError, type Sequelize } from 'sequelize';
+import { DatabaseError, QueryTypes, UniqueConstraintError, type Sequelize } from 'sequelize';
+
+const DEADLOCK_DETECTED = '40P01';
 
 /** The values of a statement's `$name` parameters. */
 export type Bindings = Record<string, unknown>;
@@ -28,6 +30,14 @@ export async function selectCount(db: Sequelize, from: string, bind: Bindings): 
 
 export function isDuplicate(error: unknown): boolean {
   return error instanceof UniqueConstraintError;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return (
+    error instanceof DatabaseError &&
+    'code' in error.parent &&
+    error.parent.code === DEADLOCK_DETECTED
+  );
 }
 
 /** For a statement whose one column is named `id`. */

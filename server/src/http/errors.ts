@@ -1,5 +1,6 @@
+import { finished } from 'node:stream';
 import { ERROR_STATUS } from '@stoopside/contract';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { explainError } from '../explainError';
 import { Refusal } from '../refusal';
@@ -17,14 +18,25 @@ function refusalByExpress(error: unknown): Refusal | null {
   return null;
 }
 
+/**
+ * Answers at once, but ends only when the client has stopped sending. Ending can close the
+ * connection, and a proxy that is still writing to it would report that in place of our answer.
+ */
+function sendEarly(request: Request, response: Response, body: string): void {
+  response.setHeader('Content-Length', Buffer.byteLength(body)).write(body);
+  finished(request.resume(), () => response.end());
+}
+
 export function answerErrors(log: Logger): ErrorRequestHandler {
-  return (thrown: unknown, _request, response, _next) => {
+  return (thrown: unknown, request, response, _next) => {
     const error = explainError(refusalByExpress(thrown) ?? thrown, log);
     if (response.headersSent) {
       response.destroy();
       return;
     }
     response.removeHeader('Content-Disposition');
-    response.status(ERROR_STATUS[error.code]).type('json').json({ error });
+    response.status(ERROR_STATUS[error.code]).type('json');
+    if (request.complete) response.json({ error });
+    else sendEarly(request, response, JSON.stringify({ error }));
   };
 }

@@ -5,13 +5,11 @@ import type { Logger } from 'pino';
 export function logRequests(log: Logger): RequestHandler {
   return (request, response, next) => {
     const startedAt = performance.now();
-    response.on('finish', () => {
+    response.on('close', () => {
       const route = request.route as { path: string } | undefined;
       const ms = Math.round(performance.now() - startedAt);
-      log.info(
-        { method: request.method, route: route?.path, status: response.statusCode, ms },
-        'request',
-      );
+      const status = response.headersSent ? response.statusCode : null;
+      log.info({ method: request.method, route: route?.path, status, ms }, 'request');
     });
     next();
   };

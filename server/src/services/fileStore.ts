@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
@@ -37,6 +37,7 @@ export async function openDiskFileStore(root: string): Promise<FileStore> {
   try {
     for (const folder of ['incoming', 'documents', 'photos']) {
       await mkdir(resolve(root, folder), { recursive: true });
+      await access(resolve(root, folder), constants.W_OK);
     }
   } catch (error) {
     throw new StartFailure(`FILES_DIR must be a folder that can be written to. ${String(error)}`);

@@ -30,9 +30,11 @@ function refusedToken(): Refusal {
   return new Refusal('social_token_refused', 'That sign-in could not be confirmed. Try again');
 }
 
+// What jose raises when the provider's keys come late, not at all, or malformed.
+const PROVIDER_FAULTS = [errors.JWKSTimeout.code, errors.JOSEError.code, errors.JWKSInvalid.code];
+
 function explainFailedCheck(error: unknown): Refusal {
-  const isTokenAtFault =
-    error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout);
+  const isTokenAtFault = error instanceof errors.JOSEError && !PROVIDER_FAULTS.includes(error.code);
   if (isTokenAtFault) return refusedToken();
   return new Refusal('unavailable', 'The sign-in provider cannot be reached. Try again soon');
 }

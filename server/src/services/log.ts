@@ -7,7 +7,10 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { code, parent } = error as { code?: string; parent?: { code?: string } };
-  const frames = error.stack?.split('\n').filter((line) => /^ {4}at .*:\d+:\d+\)?$/.test(line));
+  const frames = error.stack
+    ?.replace(error.message, '')
+    .split('\n')
+    .filter((line) => /^ {4}at .*:\d+:\d+\)?$/.test(line));
   return { type: error.name, code: parent?.code ?? code, at: frames?.map((line) => line.trim()) };
 }
 

@@ -28,7 +28,7 @@ export function signInRoutes(context: Context): Router {
 
 export function signOutRoutes(context: Context): Router {
   return Router().delete('/auth/session', async (request, response) => {
-    await signOut(context, request.sessionId);
+    await signOut(context, request);
     response.sendStatus(204);
   });
 }

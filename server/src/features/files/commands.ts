@@ -15,10 +15,13 @@ import { shiftTime } from '../../services/clock';
 import type { Upload } from '../../services/fileStore';
 import { contentMatches } from './content';
 
-const DELETE_UNSENT_FILES = `
-  DELETE FROM stored_files
-  WHERE created_at <= $dayAgo AND NOT EXISTS (SELECT FROM messages WHERE file_key = stored_files.key)
-  RETURNING key AS id`;
+const IS_UNSENT = 'NOT EXISTS (SELECT FROM messages WHERE file_key = stored_files.key)';
+
+const DELETE_OLD_UNSENT = `
+  DELETE FROM stored_files WHERE created_at <= $dayAgo AND ${IS_UNSENT} RETURNING key AS id`;
+
+const DELETE_OWN_UNSENT = `
+  DELETE FROM stored_files WHERE uploader_id = $userId AND ${IS_UNSENT} RETURNING key AS id`;
 
 export function refuseFile(name: string, fault: FileFault): Refusal {
   return Refusal.from(describeFileFault(name, fault));
@@ -53,8 +56,14 @@ export async function storeDocument(
 
 export async function removeUnsentFiles(context: Context): Promise<void> {
   const dayAgo = shiftTime(context.clock.now(), -DAY_MS);
-  for (const key of await selectIds(context.db, DELETE_UNSENT_FILES, { dayAgo })) {
+  for (const key of await selectIds(context.db, DELETE_OLD_UNSENT, { dayAgo })) {
     await context.files.remove('documents', key);
   }
   await context.files.removeIncomingBefore(dayAgo);
+}
+
+export async function removeUnsentFilesOf(context: Context, userId: string): Promise<void> {
+  for (const key of await selectIds(context.db, DELETE_OWN_UNSENT, { userId })) {
+    await context.files.remove('documents', key);
+  }
 }

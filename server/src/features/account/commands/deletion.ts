@@ -7,6 +7,7 @@ import {
   CrewLink,
   DeviceToken,
   HangParticipant,
+  Presence,
   Session,
   SocialLogin,
   Update,
@@ -18,6 +19,7 @@ import { lockAccount } from '../../auth/commands/sessions';
 import { reviseChats } from '../../chats/commands/revise';
 import { listChatsTouchedBy } from '../../chats/queries/chats';
 import { quitAllCommunities } from '../../communities/commands/leaving';
+import { removeUnsentFilesOf } from '../../files/commands';
 import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
 import { endPresence } from '../../presence/commands';
 
@@ -41,6 +43,7 @@ async function eraseBelongings(userId: string): Promise<void> {
   await Session.destroy({ where });
   await SocialLogin.destroy({ where });
   await DeviceToken.destroy({ where });
+  await Presence.destroy({ where });
   await Update.destroy({ where });
   await ChatRead.destroy({ where });
   await HangParticipant.update({ note: null }, { where });
@@ -69,4 +72,5 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   context.live.disconnect(userId);
   if (photoKey) await context.files.remove('photos', photoKey);
   if (email) await forgetEmail(context, email);
+  await removeUnsentFilesOf(context, userId);
 }

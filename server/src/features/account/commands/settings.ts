@@ -4,7 +4,8 @@ import type { Context } from '../../../context';
 import { Session } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import type { Caller } from '../../../services/live';
-import { lockAccount } from '../../auth/commands/sessions';
+import { forgetDevice, lockAccount } from '../../auth/commands/sessions';
+import { notSignedIn } from '../../auth/queries';
 import { presentAccount } from '../../people/presenter';
 
 export function changeAccount(
@@ -27,7 +28,11 @@ export function registerDevice(
 ): Promise<void> {
   return inTransaction(context, async () => {
     await lockAccount(userId);
+    const session = await Session.findByPk(sessionId);
+    if (!session) throw notSignedIn();
+
+    await forgetDevice(session);
     await context.push.register(token, platform, userId);
-    await Session.update({ deviceToken: token }, { where: { id: sessionId } });
+    await session.update({ deviceToken: token });
   });
 }

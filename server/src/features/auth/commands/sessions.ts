@@ -4,6 +4,7 @@ import type { Context } from '../../../context';
 import { lockByName, LOCKED } from '../../../db/locks';
 import { DeviceToken, Session, User } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import type { Caller } from '../../../services/live';
 import { sha256 } from '../../../services/secrets';
 import { presentAccount } from '../../people/presenter';
 import { endPresence } from '../../presence/commands';
@@ -15,7 +16,7 @@ export async function findOrCreateUser(
   email: string | null,
 ): Promise<User> {
   await lockByName(context.db, authId);
-  const known = await User.findOne({ where: { authId } });
+  const known = await User.findOne({ where: { authId }, ...LOCKED });
   return known ?? User.create({ authId, email, createdAt: context.clock.now() });
 }
 
@@ -37,14 +38,17 @@ export async function startSession(context: Context, userId: string): Promise<Si
   return { token, user: presentAccount(context, user) };
 }
 
-export async function signOut(context: Context, sessionId: string): Promise<void> {
-  const session = await Session.findByPk(sessionId);
-  if (!session) return;
+export async function forgetDevice({ userId, deviceToken }: Session): Promise<void> {
+  if (deviceToken) await DeviceToken.destroy({ where: { token: deviceToken, userId } });
+}
 
-  const { userId, deviceToken } = session;
+export async function signOut(context: Context, { userId, sessionId }: Caller): Promise<void> {
   await inTransaction(context, async () => {
+    await lockAccount(userId);
+    const session = await Session.findByPk(sessionId);
+    if (!session) return;
+    await forgetDevice(session);
     await session.destroy();
-    if (deviceToken) await DeviceToken.destroy({ where: { token: deviceToken, userId } });
   });
   context.live.disconnect(sessionId);
   await endPresence(context, userId);

@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_PHOTO_BYTES } from '@stoopside/contract';
+import { createUser, createUsers, type TestUser } from '@stoopside/dev/testing';
+import { useTestServer } from '@stoopside/dev/testing/vitest';
+import sharp from 'sharp';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { listStoredFiles } from '../../../__tests__/storage';
+import { DeviceToken } from '../../../db/models';
+import { signIn } from '../../auth/__tests__/signIn';
+import { drawPicture, setPhoto } from './photos';
+
+await useTestServer();
+
+let user: TestUser;
+beforeEach(async () => {
+  user = await createUser();
+});
+
+describe('the profile', () => {
+  it.each([
+    ['a name of 2 characters', { displayName: 'Al' }],
+    ['a name of 30 emoji', { displayName: '🌻'.repeat(30) }],
+    ['a bio of 160 emoji', { bio: '🌻'.repeat(160) }],
+    ['a bio that looks like code', { bio: `<b>$1</b> $name '; -- \\ "` }],
+    ['the notifications switch', { notificationsEnabled: false }],
+    ['a time zone', { timeZone: 'Asia/Kolkata' }],
+  ])('keeps %s', async (_what, changes) => {
+    await user.changeAccount(changes);
+
+    expect(await user.get('/me')).toMatchObject(changes);
+  });
+
+  it.each([
+    ['displayName', ' A '],
+    ['displayName', 'a'.repeat(31)],
+    ['displayName', null],
+    ['displayName', 'Ma\0ya'],
+    ['bio', 'a'.repeat(161)],
+    ['notificationsEnabled', 'no'],
+    ['timeZone', 'Mars/Olympus'],
+  ])('refuses a bad %s, and names it (%#)', async (field, value) => {
+    await expect(user.changeAccount({ [field]: value })).rejects.toMatchObject({
+      status: 400,
+      fields: { [field]: expect.any(String) },
+    });
+  });
+
+  it('trims the name', async () => {
+    expect(await user.changeAccount({ displayName: ' Maya\n' })).toMatchObject({
+      displayName: 'Maya',
+    });
+  });
+
+  it('leaves alone what a change does not name', async () => {
+    await user.changeAccount({ bio: 'Third floor' });
+
+    expect(await user.changeAccount({ displayName: 'Maya' })).toMatchObject({ bio: 'Third floor' });
+  });
+
+  it.each([null, '  '])('clears the bio with %j', async (bio) => {
+    await user.changeAccount({ bio: 'Third floor' });
+
+    expect(await user.changeAccount({ bio })).toMatchObject({ bio: null });
+  });
+
+  it('ignores fields that cannot be changed', async () => {
+    const before = await user.get('/me');
+
+    expect(
+      await user.changeAccount({ email: 'other@stoopside.test', photoKey: randomUUID() }),
+    ).toEqual(before);
+  });
+});
+
+describe('the photo', () => {
+  async function describePhoto(url: string) {
+    return sharp(await (await fetch(url)).arrayBuffer()).metadata();
+  }
+
+  async function jpegOfSize(bytes: number) {
+    return Buffer.concat([await drawPicture().jpeg().toBuffer()], bytes);
+  }
+
+  it.each(['jpeg', 'png', 'webp'] as const)(
+    'can be a %s, and is served without a token',
+    async (format) => {
+      const url = await setPhoto(user, await drawPicture().toFormat(format).toBuffer());
+
+      expect(await describePhoto(url)).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
+    },
+  );
+
+  it.each([
+    ['a GIF', () => drawPicture().gif().toBuffer()],
+    ['an SVG', async () => Buffer.from('<svg width="9" height="9"></svg>')],
+    ['text', async () => Buffer.from('Not a picture')],
+    ['an empty file', async () => Buffer.alloc(0)],
+    ['a JPEG cut short', () => jpegOfSize(200)],
+  ])('cannot be %s', async (_kind, build) => {
+    await expect(setPhoto(user, await build())).rejects.toMatchObject({
+      status: 415,
+      message: expect.stringContaining('JPEG, PNG or WebP'),
+    });
+  });
+
+  it('can be 5 MB', async () => {
+    expect(await setPhoto(user, await jpegOfSize(MAX_PHOTO_BYTES))).toContain('/photos/');
+  });
+
+  it('cannot be one byte more', async () => {
+    await expect(setPhoto(user, await jpegOfSize(MAX_PHOTO_BYTES + 1))).rejects.toMatchObject({
+      status: 413,
+    });
+  });
+
+  it("loses the camera's tags", async () => {
+    const tags = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } };
+
+    const url = await setPhoto(user, await drawPicture().withExif(tags).jpeg().toBuffer());
+
+    expect(await describePhoto(url)).not.toHaveProperty('exif');
+  });
+
+  it('dies at its old address when it is replaced', async () => {
+    const oldUrl = await setPhoto(user);
+
+    await setPhoto(user);
+
+    expect((await fetch(oldUrl)).status).toBe(404);
+  });
+
+  it('dies at its address when it is removed', async () => {
+    const url = await setPhoto(user);
+
+    expect(await user.call('DELETE', '/me/photo')).toMatchObject({ photoUrl: null });
+    expect((await fetch(url)).status).toBe(404);
+  });
+
+  it('stays when a new one is refused', async () => {
+    const url = await setPhoto(user);
+
+    await Promise.allSettled([setPhoto(user, Buffer.from('Not a picture'))]);
+
+    expect((await fetch(url)).status).toBe(200);
+  });
+
+  it('leaves one file when several arrive together', async () => {
+    const before = await listStoredFiles();
+
+    await Promise.all([setPhoto(user), setPhoto(user), setPhoto(user)]);
+
+    expect(await listStoredFiles()).toHaveLength(before.length + 1);
+  });
+});
+
+describe('a device token', () => {
+  function register(owner: TestUser, token: string) {
+    return owner.call('PUT', '/me/device-token', { token, platform: 'ios' });
+  }
+
+  async function tokensOf({ id }: TestUser) {
+    return (await DeviceToken.findAll({ where: { userId: id } })).map(({ token }) => token);
+  }
+
+  it('is stored once, however often it is sent', async () => {
+    await register(user, 'repeated');
+    await register(user, 'repeated');
+
+    expect(await tokensOf(user)).toEqual(['repeated']);
+  });
+
+  it("replaces the same phone's earlier one", async () => {
+    await register(user, 'earlier');
+    await register(user, 'later');
+
+    expect(await tokensOf(user)).toEqual(['later']);
+  });
+
+  it('moves to the next person on the phone', async () => {
+    const [last, next] = await createUsers(2);
+    await register(last, 'handed-on');
+
+    await register(next, 'handed-on');
+
+    expect([await tokensOf(last), await tokensOf(next)]).toEqual([[], ['handed-on']]);
+  });
+
+  it('goes when its own phone signs out', async () => {
+    await register(user, 'phone');
+    await register(await signIn(user.email), 'tablet');
+
+    await user.call('DELETE', '/auth/session');
+
+    expect(await tokensOf(user)).toEqual(['tablet']);
+  });
+});

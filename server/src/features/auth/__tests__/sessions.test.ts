@@ -1,0 +1,57 @@
+import { createUser, HttpClient, SocketClient } from '@stoopside/dev/testing';
+import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { describe, expect, it } from 'vitest';
+import { dumpDatabase } from '../../../__tests__/storage';
+import { signIn } from './signIn';
+
+const server = await useTestServer();
+
+describe('a session', () => {
+  it('is stored hashed', async () => {
+    const { token } = await signIn('new@stoopside.test');
+
+    expect(await dumpDatabase()).not.toContain(token);
+  });
+
+  it.each([undefined, 'made-up'])('is needed: the token %s gets a 401', async (token) => {
+    await expect(new HttpClient(server.url, token).get('/me')).rejects.toMatchObject({
+      status: 401,
+      code: 'not_signed_in',
+    });
+  });
+
+  it('is needed for a socket', async () => {
+    await expect(SocketClient.connect(server.url, 'made-up')).rejects.toMatchObject({
+      data: { code: 'not_signed_in' },
+    });
+  });
+
+  it('ends at sign-out', async () => {
+    const user = await createUser();
+
+    await user.call('DELETE', '/auth/session');
+
+    await expect(user.get('/me')).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('has its sockets closed at sign-out', async () => {
+    const user = await createUser();
+    const socket = await user.connect();
+
+    await user.call('DELETE', '/auth/session');
+
+    expect(await socket.closed).toBe('io server disconnect');
+  });
+
+  it("stays connected when the person's other phone signs out", async () => {
+    const phone = await createUser();
+    const otherPhone = await signIn(phone.email);
+    const socket = await phone.connect();
+
+    await otherPhone.call('DELETE', '/auth/session');
+
+    await server.runJobs();
+    await socket.roundTrip();
+    expect(socket.socket.connected).toBe(true);
+  });
+});
