@@ -31,6 +31,7 @@ export interface Chat {
   id: string;
   kind: ChatKind;
   title: string;
+  createdAt: string;
   lastMessage: Message | null;
   unreadCount: number;
   revision: number;

@@ -37,9 +37,11 @@ export type CrewQuery = z.output<typeof crewQuerySchema>;
 export const suggestionsQuerySchema = pageQuerySchema.extend({ hangId: idSchema.optional() });
 export type SuggestionsQuery = z.output<typeof suggestionsQuerySchema>;
 
-/** With `hangId`, only the people who can still be invited to that hang. */
 export const connectionsQuerySchema = pageQuerySchema.extend({
+  /** Only the people who can still be invited to this hang of the viewer's. */
   hangId: idSchema.optional(),
+  /** Only the people with a seat in this hang of the viewer's. */
+  guestsOf: idSchema.optional(),
   search: optionalText(TEXT_LIMITS.search),
 });
 export type ConnectionsQuery = z.output<typeof connectionsQuerySchema>;

@@ -18,6 +18,7 @@ export interface EventsToPhone {
   'presence:update': (payload: { userId: string; presence: VisiblePerson | null }) => void;
   'hang:changed': (payload: { hangId: string }) => void;
   'chat:changed': (payload: { chatId: string }) => void;
+  'updates:changed': () => void;
   'community:changed': (payload: { communityId: string }) => void;
   /** Who or what this user may see has changed, so anything cached may be out of date. */
   'access:changed': () => void;

@@ -16,6 +16,7 @@ export const colors = {
   canvas: palette.slate50,
   surface: palette.white,
   subtle: palette.slate100,
+  track: palette.slate150,
   border: palette.slate200,
   strongBorder: palette.slate300,
   text: palette.slate900,

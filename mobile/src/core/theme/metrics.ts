@@ -6,7 +6,6 @@ export const radius = {
   badge: 6,
   control: 12,
   panel: 16,
-  chip: 20,
   sheet: 24,
   round: 999,
 } as const;
@@ -31,4 +30,5 @@ export const typography = {
   caption: { fontSize: 13, lineHeight: 18 },
   tiny: { fontSize: 12, lineHeight: 16 },
   tinyStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;

@@ -2,6 +2,7 @@ export const palette = {
   white: '#FFFFFF',
   slate50: '#F8FAFC',
   slate100: '#F1F5F9',
+  slate150: '#E9EEF5',
   slate200: '#E2E8F0',
   slate300: '#CBD5E1',
   slate500: '#627188',

@@ -2,7 +2,7 @@
 import type { HangType, PlaceType } from '@stoopside/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Building from 'lucide-react-native/icons/building';
+import Building from 'lucide-react-native/icons/building-complex';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Dices from 'lucide-react-native/icons/dices';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -12,7 +12,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wine from 'lucide-react-native/icons/wine';
 import type { Tone } from './colors';
 
-interface Look {
+export interface Look {
   icon: LucideIcon;
   tone: Tone;
 }

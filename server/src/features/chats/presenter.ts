@@ -35,6 +35,7 @@ export const MESSAGE_COLUMNS = `
 export interface ChatRow {
   id: string;
   kind: ChatKind;
+  createdAt: Date;
   revision: number;
   unavailable: boolean;
   unreadCount: number;
@@ -87,6 +88,7 @@ export function presentChat(context: Context, row: ChatRow): Chat {
     id: row.id,
     kind: row.kind,
     title: person?.displayName ?? row.hang?.title ?? row.community?.name ?? '',
+    createdAt: row.createdAt.toISOString(),
     lastMessage: row.lastMessage && presentMessage(context, row.lastMessage),
     unreadCount: row.unreadCount,
     revision: row.revision,

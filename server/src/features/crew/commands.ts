@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { CrewDismissal, CrewLink } from '../../db/models';
 import { inTransaction } from '../../db/transaction';
 import { Refusal } from '../../refusal';
+import { lockAccount } from '../auth/commands/sessions';
 import { notConnected, requireRelation } from '../people/policy';
 
 async function stopSuggesting(ownerId: string, memberId: string): Promise<void> {
@@ -16,11 +17,16 @@ export async function addToCrew(
 ): Promise<void> {
   if (ownerId === memberId)
     throw new Refusal('not_allowed', 'You cannot add yourself to your Crew');
-  const relation = await requireRelation(context, ownerId, memberId);
-  if (!relation.isConnected) throw notConnected('add someone to your Crew');
 
-  const link = { ownerId, memberId, addedAt: context.clock.now() };
-  await CrewLink.bulkCreate([link], { ignoreDuplicates: true });
+  await inTransaction(context, async () => {
+    // A block takes this lock too, so it either refuses the link or deletes it.
+    await lockAccount(ownerId);
+    const relation = await requireRelation(context, ownerId, memberId);
+    if (!relation.isConnected) throw notConnected('add someone to your Crew');
+
+    const link = { ownerId, memberId, addedAt: context.clock.now() };
+    await CrewLink.bulkCreate([link], { ignoreDuplicates: true });
+  });
 }
 
 export function removeFromCrew(context: Context, ownerId: string, memberId: string): Promise<void> {

@@ -109,6 +109,13 @@ const CANNOT_BE_INVITED = `EXISTS (
     AND (${BARS_INVITATION} OR NOT ${USER_IS_ADMISSIBLE})
 )`;
 
+/** True if the `users` row `u` has a seat in `$guestsOf`, and `$viewerId` hosts that hang. */
+const IS_MY_GUEST = `EXISTS (
+  SELECT FROM hangs h JOIN hang_participants p ON p.hang_id = h.id
+  WHERE h.id = $guestsOf AND h.host_id = $viewerId
+    AND p.user_id = u.id AND p.state = 'joined' AND ${USER_IS_ADMISSIBLE}
+)`;
+
 export async function listConnections(
   context: Context,
   viewerId: string,
@@ -121,10 +128,12 @@ export async function listConnections(
      FROM users u
      WHERE u.id IN (${CONNECTIONS}) AND ${USER_IS_VISIBLE}
        AND strpos(u.search_name, $search) > 0 AND NOT ${CANNOT_BE_INVITED}
+       AND ($guestsOf::uuid IS NULL OR ${IS_MY_GUEST})
      ${paging.tail}`,
     {
       viewerId,
       hangId: query.hangId ?? null,
+      guestsOf: query.guestsOf ?? null,
       search: foldForSearch(query.search ?? ''),
       ...paging.bind,
     },

@@ -35,6 +35,7 @@ export async function recordUpdates(
   const updates = await Update.bulkCreate(userIds.map((userId) => ({ ...entry, userId })));
 
   afterCommit('push updates', async () => {
+    context.live.emit(userIds, 'updates:changed');
     for (const row of await findUpdatesToPush(
       context,
       updates.map((update) => update.id),

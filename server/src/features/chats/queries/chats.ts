@@ -26,7 +26,7 @@ export const UNREAD_COUNT = `(
 )`;
 
 const CHAT_COLUMNS = `
-  chat.id, chat.kind, chat.revision,
+  chat.id, chat.kind, chat.revision, chat.created_at AS "createdAt",
   ${CHAT_IS_UNAVAILABLE} AS unavailable,
   ${UNREAD_COUNT} AS "unreadCount",
   ${personJson(OTHER_PERSON_ID)} AS person,

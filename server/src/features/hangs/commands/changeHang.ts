@@ -4,6 +4,7 @@ import { LOCKED } from '../../../db/locks';
 import { Hang } from '../../../db/models';
 import { selectIds } from '../../../db/sql';
 import { afterCommit, inTransaction } from '../../../db/transaction';
+import { lockAccount } from '../../auth/commands/sessions';
 import type { Standing } from '../actionPolicy';
 import { getHang, hangNotFound, requireHangView, type Visit } from '../queries/detail';
 import { standingIn } from '../view';
@@ -40,6 +41,7 @@ export async function changeHang(
   change: (hang: Hang, standing: Standing) => Promise<void>,
 ): Promise<HangReply> {
   await inTransaction(context, async () => {
+    await lockAccount(visit.userId);
     const hang = await Hang.findByPk(visit.hangId, LOCKED);
     if (!hang) throw hangNotFound();
 

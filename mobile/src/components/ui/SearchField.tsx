@@ -1,0 +1,47 @@
+import { TEXT_LIMITS } from '@stoopside/contract';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { colors, radius, space, TOUCH_TARGET, typography } from '../../core/theme';
+import { Line } from './Layout';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+  return (
+    <Line style={styles.box}>
+      <Search size={18} color={colors.thirdText} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.thirdText}
+        value={value}
+        onChangeText={onChange}
+        maxLength={TEXT_LIMITS.search.max}
+        autoCorrect={false}
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+        style={styles.input}
+      />
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.subtle,
+  },
+  input: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+});

@@ -1,0 +1,85 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, space } from '../../core/theme';
+import { t } from '../../i18n';
+import { Text } from './Text';
+
+interface SheetProps {
+  title?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.35}
+      accessibilityLabel={t('common.close')}
+    />
+  );
+}
+
+/** Open for as long as it is mounted, so it is never dismissed before it was presented. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const sheet = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current?.present();
+  }, []);
+
+  useEffect(() => {
+    // The library ignores Android's Back.
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // An unmounted sheet reports its dismissal late, when another may be open in its place.
+      onDismiss={() => sheet.current && onClose()}
+      // Otherwise screen readers take the sheet as one element, and miss what is in it.
+      accessible={false}
+      topInset={insets.top + space.xxl}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.sheet}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView>
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+        >
+          {title !== undefined && (
+            <Text role="heading" variant="header">
+              {title}
+            </Text>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderRadius: radius.sheet, backgroundColor: colors.surface },
+  handle: { width: 40, backgroundColor: colors.strongBorder },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.xs },
+});

@@ -1,0 +1,51 @@
+/** The stretch of a chat that the phone holds, and how messages join it. */
+import type { Message, MessagePage } from '@stoopside/contract';
+
+export interface History {
+  /** In `seq` order, whatever any clock says. */
+  messages: Message[];
+  /** Nothing is missing up to this `seq`. Messages past it came live, after a gap. */
+  syncedSeq: number;
+  revision: number;
+  hasOlder: boolean;
+}
+
+function merge(held: Message[], added: Message[]): Message[] {
+  const heldSeqs = new Set(held.map((message) => message.seq));
+  const fresh = added.filter((message) => !heldSeqs.has(message.seq));
+  return fresh.length === 0 ? held : [...held, ...fresh].sort((a, b) => a.seq - b.seq);
+}
+
+export function fromLatestPage({ items, nextCursor, revision }: MessagePage): History {
+  return {
+    messages: items,
+    syncedSeq: items.at(-1)?.seq ?? 0,
+    revision,
+    hasOlder: nextCursor !== null,
+  };
+}
+
+export function withOlderPage(history: History, { items, nextCursor }: MessagePage): History {
+  return { ...history, messages: merge(history.messages, items), hasOlder: nextCursor !== null };
+}
+
+/** Adds what the server gave for `since`. Any gap that is left among those is a true one. */
+export function withCaughtUp(history: History, missed: Message[]): History {
+  const syncedSeq = Math.max(history.syncedSeq, missed.at(-1)?.seq ?? 0);
+  return { ...history, messages: merge(history.messages, missed), syncedSeq };
+}
+
+export function withLiveMessage(history: History, message: Message): History {
+  const syncedSeq = message.seq === history.syncedSeq + 1 ? message.seq : history.syncedSeq;
+  return { ...history, messages: merge(history.messages, [message]), syncedSeq };
+}
+
+/** The end of a history, without anything that came after a gap. */
+export function latestOf(history: History, count: number): History {
+  const synced = history.messages.filter((message) => message.seq <= history.syncedSeq);
+  return {
+    ...history,
+    messages: synced.slice(-count),
+    hasOlder: history.hasOlder || synced.length > count,
+  };
+}

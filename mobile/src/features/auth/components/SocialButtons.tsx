@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Column, Text } from '../../../components/ui';
+import { colors } from '../../../core/theme';
+import { t } from '../../../i18n';
+import { useServices } from '../../../services';
+import { useSocialSignIn } from '../hooks/useSigningIn';
+
+export function SocialButtons(): ReactElement | null {
+  const { providers, Button } = useServices().device.social;
+  const signIn = useSocialSignIn();
+
+  if (providers.length === 0) return null;
+  if (signIn.isPending)
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />;
+  return (
+    <Column gap="md">
+      <Text variant="caption" color={colors.thirdText} centered>
+        {t('auth.or')}
+      </Text>
+      {providers.map((provider) => (
+        <Button key={provider} provider={provider} onPress={() => signIn.mutate(provider)} />
+      ))}
+    </Column>
+  );
+}

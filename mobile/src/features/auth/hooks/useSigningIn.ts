@@ -1,0 +1,29 @@
+import type { CodeVerifyInput, SocialProvider } from '@stoopside/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { Action } from '../../../core/loadable';
+import { beginSession } from '../../../core/signIn';
+import { useServices } from '../../../services';
+
+// These two show their failure in the form, not as a toast.
+export function useRequestCode(): Action<string> {
+  const { api } = useServices();
+  return useMutation({ mutationFn: (email) => api.account.requestCode(email), onError: undefined });
+}
+
+export function useVerifyCode(): Action<CodeVerifyInput> {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async (input) => beginSession(await api.account.verifyCode(input)),
+    onError: undefined,
+  });
+}
+
+export function useSocialSignIn(): Action<SocialProvider> {
+  const { api, device } = useServices();
+  return useMutation({
+    async mutationFn(provider) {
+      const credential = await device.social.signIn(provider);
+      if (credential) beginSession(await api.account.signInWith(credential), credential.name);
+    },
+  });
+}

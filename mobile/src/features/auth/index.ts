@@ -1,0 +1,2 @@
+export { EnterCodeScreen } from './screens/EnterCodeScreen';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,31 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Line, Text } from '../../../components/ui';
+import { colors } from '../../../core/theme';
+
+interface BalloonFootnoteProps {
+  problem?: string;
+  /** Buttons. Inside the balloon, screen readers could not reach them. */
+  children: ReactNode;
+}
+
+export function BalloonFootnote({ problem, children }: BalloonFootnoteProps): ReactElement {
+  return (
+    <Line gap="xs" style={styles.footnote}>
+      {problem !== undefined && (
+        <>
+          <CircleAlert size={14} color={colors.danger} />
+          <Text variant="caption" color={colors.danger} aria-live="polite">
+            {problem}
+          </Text>
+        </>
+      )}
+      {children}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { maxWidth: '100%' },
+});

@@ -1,0 +1,64 @@
+import type { Chat } from '@stoopside/contract';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Column, CountBadge, IconTile, Row, Text } from '../../../components/ui';
+import { useStack } from '../../../core/routes';
+import { isMe } from '../../../core/signIn';
+import { colors, hangLooks, placeLooks } from '../../../core/theme';
+import { t } from '../../../i18n';
+import { rowStamp } from '../../../utils/time';
+import { dotted, withUnread } from '../../../utils/words';
+
+function ChatMark({ chat }: { chat: Chat }): ReactElement {
+  if (chat.hang) return <IconTile {...hangLooks[chat.hang.type]} />;
+  if (chat.community) return <IconTile {...placeLooks[chat.community.placeType]} />;
+  if (chat.person && !chat.unavailable) return <Avatar person={chat.person} />;
+  return <IconTile icon={EyeOff} tone="neutral" round />;
+}
+
+function preview({ lastMessage, kind, unavailable }: Chat): string | undefined {
+  if (unavailable) return undefined;
+  if (!lastMessage) return t('chat.empty');
+
+  const { sender, text, attachment } = lastMessage;
+  const words = (text ?? attachment?.name ?? '').replace(/\s+/g, ' ');
+  if (isMe(sender.id)) return `${t('common.you')}: ${words}`;
+  return kind === 'direct' ? words : `${sender.displayName}: ${words}`;
+}
+
+export const ChatRow = memo(function ChatRow({
+  chat,
+  now,
+}: {
+  chat: Chat;
+  now: Date;
+}): ReactElement {
+  const stack = useStack();
+  const detail = preview(chat);
+  return (
+    <Row
+      compact
+      title={chat.title}
+      detail={detail}
+      detailColor={chat.unreadCount > 0 ? colors.text : undefined}
+      aria-label={dotted(withUnread(chat.title, chat.unreadCount), detail)}
+      leading={<ChatMark chat={chat} />}
+      trailing={
+        <Column gap="xs" style={styles.marks}>
+          {chat.lastMessage && (
+            <Text variant="tiny" color={colors.thirdText}>
+              {rowStamp(chat.lastMessage.createdAt, now)}
+            </Text>
+          )}
+          <CountBadge count={chat.unreadCount} />
+        </Column>
+      }
+      onPress={() => stack.navigate('Chat', { chatId: chat.id })}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  marks: { alignItems: 'flex-end' },
+});

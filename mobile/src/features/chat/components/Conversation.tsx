@@ -1,0 +1,83 @@
+import type { Message } from '@stoopside/contract';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+import { Column, EmptyState, NotLoaded } from '../../../components/ui';
+import { isRefusal } from '../../../core/errors';
+import { useStack, type Whereabouts } from '../../../core/routes';
+import { isMe } from '../../../core/signIn';
+import { t } from '../../../i18n';
+import { useHistory } from '../hooks/useHistory';
+import { useMarkRead } from '../hooks/useMarkRead';
+import { useOutbox } from '../store/outbox';
+import { buildTimeline, isSent } from '../timeline';
+import { Composer } from './Composer';
+import { MessageActions } from './MessageActions';
+import { MessageList } from './MessageList';
+
+/** The messages and the composer, the same for every kind of chat. */
+export function Conversation({
+  chatId,
+  communityId,
+  hangId,
+}: { chatId: string } & Whereabouts): ReactElement {
+  const stack = useStack();
+  const { bottom } = useSafeAreaInsets();
+  const history = useHistory(chatId);
+  const messages = history.data?.messages;
+  const unsent = useOutbox(
+    useShallow((outbox) => outbox.unsent.filter((message) => message.chatId === chatId)),
+  );
+  const timeline = useMemo(() => buildTimeline(messages ?? [], unsent), [messages, unsent]);
+  const [pressed, setPressed] = useState<Message | null>(null);
+  const openSender = useCallback(
+    (userId: string) => stack.navigate('Person', { userId, communityId, hangId }),
+    [stack, communityId, hangId],
+  );
+  useMarkRead(chatId, timeline.filter(isSent).find(({ sender }) => !isMe(sender.id))?.seq);
+
+  const hasAccess = !isRefusal(history.error);
+  const isBlank = hasAccess && timeline.length === 0;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-bottom}
+      style={styles.conversation}
+    >
+      <Column fill>
+        {!hasAccess && (
+          <EmptyState
+            icon={Lock}
+            title={t('chat.accessEnded')}
+            message={t('chat.accessEndedHint')}
+          />
+        )}
+        {isBlank && !messages && <NotLoaded source={history} />}
+        {isBlank && messages && (
+          <EmptyState icon={MessageCircle} title={t('chat.empty')} message={t('chat.emptyHint')} />
+        )}
+        {timeline.length > 0 && (
+          <MessageList
+            timeline={timeline}
+            isLoadingOlder={history.isLoadingOlder}
+            onReachOldest={history.loadOlder}
+            onOpenSender={openSender}
+            onLongPress={setPressed}
+          />
+        )}
+      </Column>
+      {hasAccess && <Composer chatId={chatId} />}
+      {pressed && <MessageActions message={pressed} onClose={() => setPressed(null)} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import type { Community } from '@stoopside/contract';
+import type { ReactElement } from 'react';
+import { Heading } from '../../../components/ui';
+import { placeLooks } from '../../../core/theme';
+import { describeCommunity } from '../describeCommunity';
+
+export function CommunityHeading({ community }: { community: Community }): ReactElement {
+  return (
+    <Heading
+      look={placeLooks[community.placeType]}
+      title={community.name}
+      detail={describeCommunity(community)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { coarsen, metersBetween } from '@stoopside/contract';
+import type { Community, Member, MyCommunity, Position } from '@stoopside/contract';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { Loadable, PagedList } from '../../../core/loadable';
+import {
+  findInLists,
+  keys,
+  useDetail,
+  usePagedList,
+  useServices,
+  type Services,
+} from '../../../services';
+
+export const SAME_PLACE_M = 200;
+
+export function listenForCommunityChanges({ live, refreshSoon }: Services): void {
+  live.socket.on('community:changed', ({ communityId }) => {
+    refreshSoon(keys.community(communityId), keys.myCommunities, keys.peopleOnMap);
+  });
+}
+
+export function useMyCommunities(): PagedList<MyCommunity> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.myCommunities,
+    fetchPage: (cursor) => api.communities.mine(cursor),
+    eagerPages: Infinity,
+  });
+}
+
+export function useCommunity(id: string): Loadable<Community> {
+  const { api, queryClient } = useServices();
+  return useDetail({
+    queryKey: keys.community(id),
+    fetch: () => api.communities.get(id),
+    findListed: () =>
+      findInLists<Community>(queryClient, keys.myCommunities, (community) => community.id === id),
+  });
+}
+
+/** For moderation, the list includes people whom a block hides. */
+export function useMembers(id: string, { moderation }: { moderation: boolean }): PagedList<Member> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.members(id, moderation),
+    fetchPage: (cursor) => api.communities.members(id, moderation, cursor),
+  });
+}
+
+/** Communities so close to a spot that they are probably for the same place. */
+export function useCommunitiesAt(spot: Position | null): Community[] {
+  const { api } = useServices();
+  const rounded = spot && coarsen(spot);
+  const { data } = useQuery({
+    queryKey: keys.communitiesAround(rounded),
+    queryFn: rounded ? () => api.communities.nearest(rounded) : skipToken,
+    gcTime: 0,
+  });
+  return spot && data
+    ? data.items.filter((community) => metersBetween(spot, community) <= SAME_PLACE_M)
+    : [];
+}

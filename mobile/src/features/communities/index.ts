@@ -1,0 +1,16 @@
+export { CommunityHeading } from './components/CommunityHeading';
+export { FindCommunityPrompt } from './components/FindCommunityPrompt';
+export { describeCommunity } from './describeCommunity';
+export { listenForCommunityChanges, useMyCommunities } from './hooks/useCommunities';
+export { showCommunityChange } from './hooks/useCommunityActions';
+export { CommunitiesScreen } from './screens/CommunitiesScreen';
+export { CommunityScreen } from './screens/CommunityScreen';
+export { CommunitySettingsScreen } from './screens/CommunitySettingsScreen';
+export { CreateCommunityScreen } from './screens/CreateCommunityScreen';
+export { EditCommunityScreen } from './screens/EditCommunityScreen';
+export { EnterInviteScreen } from './screens/EnterInviteScreen';
+export { InviteLinksScreen } from './screens/InviteLinksScreen';
+export { JoinByInviteScreen } from './screens/JoinByInviteScreen';
+export { ManageMembersScreen } from './screens/ManageMembersScreen';
+export { ReviewReportsScreen } from './screens/ReviewReportsScreen';
+export { usePendingInvite, watchInviteLinks } from './store/pendingInvite';

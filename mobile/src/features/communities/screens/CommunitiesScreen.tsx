@@ -1,0 +1,79 @@
+import Link from 'lucide-react-native/icons/link';
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  CountBadge,
+  IconButton,
+  IconTile,
+  ListView,
+  Row,
+  Screen,
+  TabHeader,
+} from '../../../components/ui';
+import { useOpenTab, useStack } from '../../../core/routes';
+import { placeLooks } from '../../../core/theme';
+import { t } from '../../../i18n';
+import { dotted, withUnread } from '../../../utils/words';
+import { FindCommunityPrompt } from '../components/FindCommunityPrompt';
+import { describeCommunity } from '../describeCommunity';
+import { useMyCommunities } from '../hooks/useCommunities';
+
+export function CommunitiesScreen(): ReactElement {
+  const stack = useStack();
+  const openTab = useOpenTab();
+  const communities = useMyCommunities();
+
+  const header = (
+    <TabHeader title={t('tabs.Communities')}>
+      <IconButton
+        icon={Plus}
+        variant="main"
+        label={t('communityForm.new')}
+        onPress={() => stack.navigate('CreateCommunity')}
+      />
+    </TabHeader>
+  );
+
+  const waysToJoin = (
+    <>
+      <Button
+        variant="soft"
+        icon={MapIcon}
+        label={t('communities.findOnMap')}
+        onPress={() => openTab('Map')}
+      />
+      <Button
+        variant="soft"
+        icon={Link}
+        label={t('invites.enter')}
+        onPress={() => stack.navigate('EnterInvite')}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <ListView
+        grouped
+        list={communities}
+        empty={<FindCommunityPrompt />}
+        footer={communities.data?.length ? waysToJoin : undefined}
+        renderItem={(community) => (
+          <Row
+            title={community.name}
+            detail={describeCommunity(community)}
+            aria-label={dotted(
+              withUnread(community.name, community.unreadCount),
+              describeCommunity(community),
+            )}
+            leading={<IconTile {...placeLooks[community.placeType]} />}
+            trailing={<CountBadge count={community.unreadCount} />}
+            onPress={() => stack.navigate('Community', { communityId: community.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

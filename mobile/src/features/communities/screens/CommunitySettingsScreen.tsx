@@ -1,0 +1,87 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import {
+  Group,
+  LinkRow,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  Section,
+  WaitingScreen,
+} from '../../../components/ui';
+import type { ScreenProps } from '../../../core/routes';
+import { t } from '../../../i18n';
+import { useAsk } from '../../../services';
+import { CommunityHeading } from '../components/CommunityHeading';
+import { useCommunity } from '../hooks/useCommunities';
+import { useQuitCommunity } from '../hooks/useCommunityActions';
+import { useReports } from '../hooks/useReports';
+
+export function CommunitySettingsScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'CommunitySettings'>): ReactElement {
+  const source = useCommunity(params.communityId);
+  const openReports = useReports(params.communityId).data?.filter(
+    ({ status }) => status === 'open',
+  ).length;
+  const deletion = useQuitCommunity(params.communityId, 'delete');
+  const ask = useAsk();
+  const community = source.data;
+  if (!community) return <WaitingScreen title={t('admin.settings')} source={source} />;
+
+  return (
+    <Screen header={<ScreenHeader title={t('admin.settings')} />}>
+      <ScrollBody>
+        <CommunityHeading community={community} />
+        <Section capitals title={t('admin.thePlace')}>
+          <Group>
+            <LinkRow
+              icon={Pencil}
+              title={t('communityForm.edit')}
+              onPress={() => navigation.navigate('EditCommunity', params)}
+            />
+            <LinkRow
+              icon={Link}
+              title={t('invites.title')}
+              onPress={() => navigation.navigate('InviteLinks', params)}
+            />
+          </Group>
+        </Section>
+        <Section capitals title={t('admin.itsPeople')}>
+          <Group>
+            <LinkRow
+              icon={Users}
+              title={t('admin.members')}
+              detail={t('admin.membersHint')}
+              onPress={() => navigation.navigate('ManageMembers', params)}
+            />
+            <LinkRow
+              icon={Flag}
+              title={t('admin.reports')}
+              detail={openReports ? t('admin.openReports', { count: openReports }) : undefined}
+              onPress={() => navigation.navigate('ReviewReports', params)}
+            />
+          </Group>
+        </Section>
+        {community.memberCount === 1 && (
+          <Group>
+            <LinkRow
+              destructive
+              icon={Trash}
+              title={t('admin.deleteCommunity')}
+              busy={deletion.isPending}
+              onPress={() =>
+                ask('deleteCommunity', { name: community.name, onYes: deletion.mutate })
+              }
+            />
+          </Group>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Community } from '@stoopside/contract';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  WaitingScreen,
+} from '../../../components/ui';
+import { hasCode } from '../../../core/errors';
+import type { ScreenProps } from '../../../core/routes';
+import { t } from '../../../i18n';
+import { CommunityHeading } from '../components/CommunityHeading';
+import { useInvitePreview, useRedeemInvite } from '../hooks/useInvites';
+
+/** Shows the community behind a link, and asks before joining it. */
+export function JoinByInviteScreen({
+  route,
+  navigation,
+}: ScreenProps<'JoinByInvite'>): ReactElement {
+  const source = useInvitePreview(route.params.code);
+  const redeem = useRedeemInvite(route.params.code);
+  const community = source.data;
+  const header = <ScreenHeader title={t('invites.invitation')} />;
+
+  function enter({ id }: Community): void {
+    navigation.replace('Community', { communityId: id });
+  }
+
+  if (source.error && hasCode(source.error, 'invite_invalid')) {
+    const tryAnother = {
+      label: t('invites.enterAnother'),
+      onPress: () => navigation.replace('EnterInvite'),
+    };
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Unlink}
+          title={source.error.message}
+          message={t('invites.invalidHint')}
+          action={tryAnother}
+        />
+      </Screen>
+    );
+  }
+  if (!community) return <WaitingScreen title={t('invites.invitation')} source={source} />;
+
+  const isMember = community.myRole !== null;
+  const footer = isMember ? (
+    <Button label={t('communities.open')} onPress={() => enter(community)} />
+  ) : (
+    <>
+      <Button
+        label={t('map.join')}
+        busy={redeem.isPending}
+        onPress={() => redeem.mutate(undefined, { onSuccess: enter })}
+      />
+      <Button
+        small
+        variant="quiet"
+        label={t('common.notNow')}
+        onPress={() => navigation.goBack()}
+      />
+    </>
+  );
+
+  return (
+    <Screen white header={header} footer={footer}>
+      <ScrollBody gutter="xl">
+        <CommunityHeading community={community} />
+        <Notice
+          tone="warm"
+          message={isMember ? t('invites.alreadyMember') : t('invites.whatJoiningMeans')}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

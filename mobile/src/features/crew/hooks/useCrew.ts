@@ -1,0 +1,84 @@
+import type { Connection, CrewMember, CrewSuggestion, Person } from '@stoopside/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { Action, PagedList } from '../../../core/loadable';
+import { showFailure, showToast } from '../../../core/toasts';
+import { t } from '../../../i18n';
+import { keys, usePagedList, useServices, type Services } from '../../../services';
+import { lastPosition } from '../../location';
+
+/** The whole Crew, so that search works on the phone, offline too. */
+export function useCrew(): PagedList<CrewMember> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.crew,
+    fetchPage: (cursor) => api.people.crew(lastPosition(), cursor),
+    eagerPages: Infinity,
+  });
+}
+
+export function useSuggestions(hangId?: string): PagedList<CrewSuggestion> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.suggestions(hangId),
+    fetchPage: (cursor) => api.people.suggestions(hangId, cursor),
+  });
+}
+
+export function useConnections(hangId: string | undefined, search: string): PagedList<Connection> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.connections({ hangId, search }),
+    fetchPage: (cursor) => api.people.connections({ hangId, search }, cursor),
+    isTransient: true,
+  });
+}
+
+/** Those of an earlier hang's guests who can be invited to another. */
+export function useEarlierGuests(guestsOf: string | undefined): Connection[] {
+  const { api } = useServices();
+  const guests = usePagedList({
+    queryKey: keys.connections({ guestsOf }),
+    fetchPage: (cursor) => api.people.connections({ guestsOf }, cursor),
+    enabled: guestsOf !== undefined,
+  });
+  return guests.data ?? [];
+}
+
+async function changeCrew({ queryClient }: Services, change: Promise<void>): Promise<void> {
+  await change;
+  // Hangs mark who is from your Crew.
+  void queryClient.invalidateQueries({ queryKey: keys.hangLists });
+  void queryClient.invalidateQueries({ queryKey: keys.hangDetails });
+  await queryClient.invalidateQueries({ queryKey: keys.people });
+}
+
+export function useAddToCrew({ id }: Person): Action {
+  const services = useServices();
+  return useMutation({ mutationFn: () => changeCrew(services, services.api.people.addToCrew(id)) });
+}
+
+export function useRemoveFromCrew({ id, displayName: name }: Person): Action {
+  const services = useServices();
+
+  function undo(): void {
+    changeCrew(services, services.api.people.addToCrew(id)).catch(showFailure);
+  }
+
+  return useMutation({
+    mutationFn: () => changeCrew(services, services.api.people.removeFromCrew(id)),
+    onSuccess: () =>
+      showToast({
+        tone: 'warm',
+        message: t('crew.removed', { name }),
+        action: { label: t('common.undo'), onPress: undo },
+      }),
+  });
+}
+
+export function useDismissSuggestion({ id }: Person): Action {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: () => api.people.dismissSuggestion(id),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: keys.people }),
+  });
+}

@@ -1,0 +1,21 @@
+import type { Hang } from '@stoopside/contract';
+import type { ReactElement } from 'react';
+import { Heading } from '../../../../components/ui';
+import { isMe } from '../../../../core/signIn';
+import { hangLooks } from '../../../../core/theme';
+import { t } from '../../../../i18n';
+import { dotted } from '../../../../utils/words';
+import { describeWhereabouts } from '../../wording';
+
+export function HangHeading({ hang }: { hang: Hang }): ReactElement {
+  const hostedBy = isMe(hang.hostId)
+    ? t('hangs.hostedByYou')
+    : t('hangs.hostedBy', { name: hang.host.displayName });
+  return (
+    <Heading
+      look={hangLooks[hang.type]}
+      title={hang.title}
+      detail={dotted(hostedBy, describeWhereabouts(hang))}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { Asker, Hang, HostDecision } from '@stoopside/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, Column, Group, Line, PersonRow, Text } from '../../../../components/ui';
+import { colors, space } from '../../../../core/theme';
+import { t } from '../../../../i18n';
+import { dotted } from '../../../../utils/words';
+import { useDecision } from '../../hooks/useHangActions';
+
+function describeCommonGround({ sharedCommunities, hangsTogether }: Asker): string {
+  const communities = sharedCommunities.map((community) => community.name).join(', ');
+  const met = hangsTogether > 0 && t('hosting.met', { count: hangsTogether });
+  return dotted(communities || t('hosting.noSharedCommunity'), met);
+}
+
+export function RequestCard({ hang, asker }: { hang: Hang; asker: Asker }): ReactElement {
+  const deciding = useDecision(hang.id, asker.id);
+
+  function decisionButton(decision: Exclude<HostDecision, 'remove'>): ReactElement {
+    return (
+      <Button
+        fill
+        small
+        variant={decision === 'decline' ? 'neutral' : 'solid'}
+        label={t(`hosting.${decision}`)}
+        spokenLabel={t(`hosting.${decision}Name`, { name: asker.displayName })}
+        busy={deciding.isPending && deciding.variables === decision}
+        disabled={deciding.isPending && deciding.variables !== decision}
+        onPress={() => deciding.mutate(decision)}
+      />
+    );
+  }
+
+  return (
+    <Group>
+      <Column style={styles.card}>
+        <PersonRow
+          person={asker}
+          metIn={{ hangId: hang.id }}
+          detail={describeCommonGround(asker)}
+          trailing={asker.inCrew && <Badge label={t('tabs.Crew')} />}
+        />
+        {asker.note !== null && (
+          <Text variant="small" color={colors.secondText} style={styles.note}>
+            {t('common.quoted', { text: asker.note })}
+          </Text>
+        )}
+        <Line wrap>
+          {hang.can.decline && decisionButton('decline')}
+          {hang.can.approve && decisionButton('approve')}
+          {hang.can.waitlist && decisionButton('waitlist')}
+        </Line>
+      </Column>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.md },
+  note: { marginBottom: space.md },
+});

@@ -1,0 +1,68 @@
+import type { Community } from '@stoopside/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import {
+  ChoiceRow,
+  Column,
+  Field,
+  fieldBox,
+  IconTile,
+  Sheet,
+  Tappable,
+  Text,
+} from '../../../../components/ui';
+import { colors, placeLooks } from '../../../../core/theme';
+import { t } from '../../../../i18n';
+import { dotted } from '../../../../utils/words';
+
+interface CommunityFieldProps {
+  communities: Community[];
+  chosen: Community;
+  onChange: (communityId: string) => void;
+}
+
+export function CommunityField({
+  communities,
+  chosen,
+  onChange,
+}: CommunityFieldProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('hangForm.community');
+  const Icon = placeLooks[chosen.placeType].icon;
+
+  function choose(communityId: string): void {
+    onChange(communityId);
+    setIsOpen(false);
+  }
+
+  return (
+    <Field label={label}>
+      <Tappable
+        aria-label={dotted(label, chosen.name)}
+        onPress={() => setIsOpen(true)}
+        style={fieldBox}
+      >
+        <Icon size={20} color={colors.thirdText} />
+        <Column fill>
+          <Text numberOfLines={1}>{chosen.name}</Text>
+        </Column>
+        <ChevronDown size={20} color={colors.thirdText} />
+      </Tappable>
+      {isOpen && (
+        <Sheet title={t('hangForm.postIn')} onClose={() => setIsOpen(false)}>
+          <Column>
+            {communities.map(({ id, name, placeType }) => (
+              <ChoiceRow
+                key={id}
+                title={name}
+                leading={<IconTile {...placeLooks[placeType]} size={36} />}
+                checked={id === chosen.id}
+                onPress={() => choose(id)}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,99 @@
+import type { Community, Hang, Person } from '@stoopside/contract';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Group, SwitchRow } from '../../../../components/ui';
+import { t } from '../../../../i18n';
+import { useServices } from '../../../../services';
+import { useEarlierGuests } from '../../../crew';
+import { usePostHang } from '../../hooks/useHangActions';
+import { useHangForm, valuesOf, type HangValues } from '../../hooks/useHangForm';
+import { nextWeeklyStart, quickStartTime } from '../../startTimes';
+import { CommunityField } from './CommunityField';
+import { HangFields } from './HangFields';
+import { HangFormScreen } from './HangFormScreen';
+import { InviteesField, namesOf } from './InviteesField';
+
+interface NewHangFormProps {
+  communities: Community[];
+  firstChoice: Community;
+  /** The hang that is being hosted again. */
+  earlier?: Hang;
+  startsWithCrew: boolean;
+  onPosted: (hang: Hang) => void;
+}
+
+function startingValues(communityId: string, earlier: Hang | undefined, now: Date): HangValues {
+  if (earlier) {
+    const startsAt = nextWeeklyStart(new Date(earlier.startsAt), now).toISOString();
+    return { ...valuesOf(earlier), communityId, startsAt };
+  }
+  return {
+    communityId,
+    type: 'coffee',
+    title: t('hangForm.titles.coffee'),
+    startsAt: quickStartTime('inAnHour', now).toISOString(),
+    placeText: '',
+    note: '',
+    cap: null,
+    showNearby: true,
+  };
+}
+
+export function NewHangForm({
+  communities,
+  firstChoice,
+  earlier,
+  startsWithCrew,
+  onPosted,
+}: NewHangFormProps): ReactElement {
+  const { clock } = useServices().device;
+  const [defaults] = useState(() => startingValues(firstChoice.id, earlier, clock.now()));
+  const form = useHangForm(defaults);
+  const post = usePostHang();
+  const [invitees, setInvitees] = useState<Person[]>([]);
+  const earlierGuests = useEarlierGuests(earlier?.id);
+
+  const communityId = useController({ control: form.control, name: 'communityId' }).field;
+  const community = communities.find(({ id }) => id === communityId.value) ?? firstChoice;
+
+  return (
+    <HangFormScreen
+      form={form}
+      title={earlier ? t('hangs.hostAgain') : t('hangForm.new')}
+      communityName={community.name}
+      saveLabel={
+        invitees.length > 0
+          ? t('hangForm.postAndInvite', { count: invitees.length })
+          : t('hangForm.post')
+      }
+      isSaving={post.isPending}
+      save={(hang, outcome) => post.mutate({ hang, invitees }, outcome)}
+      onSaved={onPosted}
+    >
+      {earlierGuests.length > 0 && (
+        <Group>
+          <SwitchRow
+            title={t('hangForm.inviteSameGuests')}
+            detail={namesOf(earlierGuests)}
+            value={earlierGuests.every((guest) => invitees.some(({ id }) => id === guest.id))}
+            onChange={(isOn) => setInvitees(isOn ? earlierGuests : [])}
+          />
+        </Group>
+      )}
+      <HangFields
+        form={form}
+        initialStart={earlier ? undefined : 'inAnHour'}
+        communityField={
+          <CommunityField
+            communities={communities}
+            chosen={community}
+            onChange={communityId.onChange}
+          />
+        }
+        inviteesField={
+          <InviteesField invitees={invitees} startsOpen={startsWithCrew} onChange={setInvitees} />
+        }
+      />
+    </HangFormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useAccount } from '../../../core/signIn';
+import { useServices, type Services } from '../../../services';
+import { ignoreFailure } from '../../../utils/promises';
+import { remindersFor } from '../reminders';
+import { useMyHangs } from './useHangLists';
+
+async function registerDevice({ api, device }: Services): Promise<void> {
+  const token = await device.notifications.readDeviceToken();
+  if (token) await api.account.registerDevice(token);
+}
+
+/** Keeps the phone's reminders in step with the seats that the user holds. */
+export function useReminders(): void {
+  const services = useServices();
+  const { notifications } = services.device;
+  const upcoming = useMyHangs('upcoming').data;
+  const isEnabled = useAccount()?.notificationsEnabled ?? false;
+
+  useEffect(() => {
+    if (!upcoming) return;
+    const reminders = isEnabled ? remindersFor(upcoming) : [];
+    let isCurrent = true;
+
+    async function schedule(): Promise<void> {
+      // The phone asks for permission only now, when there is a hang to be reminded of.
+      if (reminders.length > 0) await notifications.requestPermission();
+      if (isCurrent) await notifications.setReminders(reminders);
+    }
+
+    ignoreFailure(schedule());
+    return () => {
+      isCurrent = false;
+    };
+  }, [notifications, upcoming, isEnabled]);
+
+  useEffect(() => {
+    if (isEnabled) ignoreFailure(registerDevice(services));
+  }, [services, isEnabled]);
+}

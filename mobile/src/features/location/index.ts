@@ -1,0 +1,8 @@
+export { LocationNotice } from './components/LocationNotice';
+export {
+  askForLocation,
+  lastPosition,
+  refreshPosition,
+  useLocation,
+  watchLocationAccess,
+} from './store/location';

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Column, Group, SwitchRow } from '../../../components/ui';
+import { t } from '../../../i18n';
+import { LocationNotice, useLocation } from '../../location';
+import { useSwitchVisibility } from '../hooks/useSwitchVisibility';
+import { useVisibility } from '../store/visibility';
+
+export function VisibilitySwitch(): ReactElement {
+  const isVisible = useVisibility((visibility) => visibility.isVisible);
+  const isDenied = useLocation((location) => location.access === 'denied');
+  const switching = useSwitchVisibility();
+
+  return (
+    <Column gap="sm">
+      <Group>
+        <SwitchRow
+          title={t('map.showMe')}
+          detail={isVisible ? t('map.visible') : t('map.hidden')}
+          value={isVisible}
+          disabled={isDenied || switching.isPending}
+          onChange={switching.mutate}
+        />
+      </Group>
+      <LocationNotice reason={t('location.forMap')} />
+    </Column>
+  );
+}

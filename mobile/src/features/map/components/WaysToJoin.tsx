@@ -1,0 +1,82 @@
+import { metersBetween, type Community } from '@stoopside/contract';
+import Link from 'lucide-react-native/icons/link';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, type ReactElement } from 'react';
+import { Button, Column, Notice, Text } from '../../../components/ui';
+import { colors } from '../../../core/theme';
+import { t } from '../../../i18n';
+import { useServices } from '../../../services';
+import { LocationFailure } from '../../../services/device/location';
+import { ignoreFailure } from '../../../utils/promises';
+import { LocationNotice, refreshPosition, useLocation } from '../../location';
+import { useJoin } from '../hooks/useJoin';
+
+/** How far rounding can have moved the position that the app holds. The server has the last word. */
+const ROUNDING_SLACK_M = 80;
+
+interface WaysToJoinProps {
+  community: Community;
+  onJoined: () => void;
+  onEnterLink: () => void;
+}
+
+function JoinFailure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+  const { device } = useServices();
+  const needsSettings = error instanceof LocationFailure && error.reason === 'approximate';
+  const action = needsSettings
+    ? { label: t('common.openSettings'), onPress: () => void device.openSettings() }
+    : { label: t('common.retry'), onPress: onRetry };
+  return (
+    <Notice tone="danger" message={error.message} action={{ ...action, variant: 'quietDanger' }} />
+  );
+}
+
+export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps): ReactElement {
+  const { access, position } = useLocation();
+  const join = useJoin(community, onJoined);
+  const wasRemoved = community.myStatus === 'removed';
+  const isOpen = community.joinPolicy === 'open' && !wasRemoved;
+  const isAtPlace =
+    !wasRemoved &&
+    position !== undefined &&
+    metersBetween(position, community) <= community.radiusM + ROUNDING_SLACK_M;
+
+  useEffect(() => {
+    if (access === 'granted') ignoreFailure(refreshPosition());
+  }, [access]);
+
+  const joinAtPlace = (
+    <Button
+      variant={isAtPlace ? 'main' : 'link'}
+      icon={MapPin}
+      label={t('map.joinAtPlace')}
+      disabled={access === 'denied'}
+      busy={join.isPending && join.variables === 'place'}
+      onPress={() => join.mutate('place')}
+    />
+  );
+
+  return (
+    <Column gap="sm">
+      <Text variant="small" color={colors.secondText}>
+        {wasRemoved ? t('map.removedReason') : t(`map.reasons.${community.joinPolicy}`)}
+      </Text>
+      {join.isError && (
+        <JoinFailure error={join.error} onRetry={() => join.mutate(join.variables)} />
+      )}
+      {isAtPlace && joinAtPlace}
+      {isOpen ? (
+        <Button
+          variant={isAtPlace ? 'soft' : 'main'}
+          label={t('map.join')}
+          busy={join.isPending && join.variables === 'map'}
+          onPress={() => join.mutate('map')}
+        />
+      ) : (
+        <Button variant="soft" icon={Link} label={t('map.joinWithLink')} onPress={onEnterLink} />
+      )}
+      {!isAtPlace && !wasRemoved && joinAtPlace}
+      {access === 'denied' && !wasRemoved && <LocationNotice reason={t('location.forPlaceJoin')} />}
+    </Column>
+  );
+}

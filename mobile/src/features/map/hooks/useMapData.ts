@@ -1,0 +1,37 @@
+import type { Area, Community, NearbyCommunity, VisiblePerson } from '@stoopside/contract';
+import type { PagedList } from '../../../core/loadable';
+import { keys, usePagedList, useServices } from '../../../services';
+import { refreshPosition } from '../../location';
+
+/** A crowded area shows a sample of its pins until the user zooms in. */
+const MAX_PAGES = 3;
+const WHOLE_WORLD: Area = { north: 90, south: -90, east: 180, west: -180 };
+
+/** Loads nothing until the map has said what area it shows. */
+export function usePins(area: Area | null): PagedList<Community> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.communitiesInArea(area),
+    fetchPage: (cursor) => api.communities.inArea(area ?? WHOLE_WORLD, cursor),
+    enabled: area !== null,
+    eagerPages: MAX_PAGES,
+    isTransient: true,
+  });
+}
+
+export function usePeopleOnMap(): PagedList<VisiblePerson> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.peopleOnMap,
+    fetchPage: (cursor) => api.people.onMap(cursor),
+    eagerPages: MAX_PAGES,
+  });
+}
+
+export function useNearestCommunities(): PagedList<NearbyCommunity> {
+  const { api } = useServices();
+  return usePagedList({
+    queryKey: keys.nearestCommunities,
+    fetchPage: async (cursor) => api.communities.nearest(await refreshPosition(), cursor),
+  });
+}

@@ -1,0 +1,2 @@
+export { MapScreen } from './screens/MapScreen';
+export { watchMapVisibility } from './store/visibility';

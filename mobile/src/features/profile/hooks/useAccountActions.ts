@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Action } from '../../../core/loadable';
+import { endSession, setAccount } from '../../../core/signIn';
+import { showToast } from '../../../core/toasts';
+import { t } from '../../../i18n';
+import { useServices } from '../../../services';
+
+/** Signs out on the phone even with no server: whoever picks it up next must not find it open. */
+export function useSignOut(): Action {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: () => api.account.signOut(),
+    onError: undefined,
+    onSettled: endSession,
+  });
+}
+
+export function useDeleteAccount(): Action {
+  const { api } = useServices();
+  return useMutation({ mutationFn: () => api.account.delete(), onSuccess: endSession });
+}
+
+export function useSwitchNotifications(): Action<boolean> {
+  const { api, device } = useServices();
+  return useMutation({
+    async mutationFn(notificationsEnabled) {
+      setAccount(await api.account.change({ notificationsEnabled }));
+      if (!notificationsEnabled || (await device.notifications.requestPermission())) return;
+
+      const action = { label: t('common.openSettings'), onPress: () => void device.openSettings() };
+      showToast({ tone: 'warm', message: t('settings.remindersNeedPermission'), action });
+    },
+  });
+}

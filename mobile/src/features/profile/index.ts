@@ -1,0 +1,7 @@
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { EditProfileScreen } from './screens/EditProfileScreen';
+export { PersonScreen } from './screens/PersonScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
+export { ProfileSetupScreen } from './screens/ProfileSetupScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,0 +1,3 @@
+export { SafetyRows } from './components/SafetyRows';
+export { BlockedPeopleScreen } from './screens/BlockedPeopleScreen';
+export { ReportScreen } from './screens/ReportScreen';

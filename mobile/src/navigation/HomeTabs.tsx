@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import type { ScreenProps, TabRoutes } from '../core/routes';
+import { ChatsScreen, useOfflineChats } from '../features/chat';
+import { CommunitiesScreen, useMyCommunities, usePendingInvite } from '../features/communities';
+import { CrewScreen, useCrew } from '../features/crew';
+import { ActivityScreen, useReminders } from '../features/hangs';
+import { MapScreen } from '../features/map';
+import { ProfileScreen } from '../features/profile';
+import { useNotificationRouting } from '../features/updates';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
+  usePendingInvite();
+  useNotificationRouting(navigation);
+  useReminders();
+  // Loaded before their tabs are opened, so that they can be read offline.
+  useOfflineChats();
+  useMyCommunities();
+  useCrew();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen name="Communities" component={CommunitiesScreen} />
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Chats" component={ChatsScreen} />
+      <Tabs.Screen name="Crew" component={CrewScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

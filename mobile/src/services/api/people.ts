@@ -1,0 +1,55 @@
+import type {
+  Connection,
+  ConnectionsQuery,
+  CrewMember,
+  CrewSuggestion,
+  Page,
+  Position,
+  Profile,
+  VisiblePerson,
+} from '@stoopside/contract';
+import type { Http } from './http';
+
+export class PeopleApi {
+  constructor(private readonly http: Http) {}
+
+  profile(userId: string): Promise<Profile> {
+    return this.http.get(`/users/${userId}`);
+  }
+
+  connections(filter: Partial<ConnectionsQuery>, cursor?: string): Promise<Page<Connection>> {
+    return this.http.get('/connections', { ...filter, cursor });
+  }
+
+  crew(position: Position | undefined, cursor?: string): Promise<Page<CrewMember>> {
+    return this.http.get('/crew', { ...position, cursor });
+  }
+
+  addToCrew(userId: string): Promise<void> {
+    return this.http.put(`/crew/${userId}`);
+  }
+
+  removeFromCrew(userId: string): Promise<void> {
+    return this.http.delete(`/crew/${userId}`);
+  }
+
+  suggestions(hangId: string | undefined, cursor?: string): Promise<Page<CrewSuggestion>> {
+    return this.http.get('/crew/suggestions', { hangId, cursor });
+  }
+
+  dismissSuggestion(userId: string): Promise<void> {
+    return this.http.delete(`/crew/suggestions/${userId}`);
+  }
+
+  onMap(cursor?: string): Promise<Page<VisiblePerson>> {
+    return this.http.get('/presence', { cursor });
+  }
+
+  showMeOnMap(position: Position): Promise<VisiblePerson> {
+    return this.http.put('/presence', { ...position, consent: true });
+  }
+
+  hideMeOnMap(): Promise<void> {
+    return this.http.delete('/presence');
+  }
+}

@@ -1,0 +1,112 @@
+/** Keeps the lists that are worth reading offline in AsyncStorage, within a bounded size. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY_MS, DEFAULT_PAGE_SIZE } from '@stoopside/contract';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  partialMatchKey,
+  type DehydratedState,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import { latestOf, type History } from '../../core/history';
+import { keys } from './keys';
+
+type StoredQuery = DehydratedState['queries'][number];
+
+/** Raise it when a stored reply's shape changes. The old cache is then dropped and fetched again. */
+const CACHE_FORMAT = '1';
+// Android holds about 2 MB in one entry, and a character takes up to three bytes.
+const MAX_STORED_CHARACTERS = 600_000;
+
+/** Most needed first. */
+const KEPT_OFFLINE: QueryKey[] = [
+  keys.allMyHangs,
+  keys.chats,
+  keys.myCommunities,
+  keys.crew,
+  keys.board(),
+  keys.nearbyBoard(),
+  keys.updates,
+  keys.histories,
+  keys.hangDetails,
+];
+
+function rankOf(queryKey: QueryKey): number {
+  return KEPT_OFFLINE.findIndex((prefix) => partialMatchKey(queryKey, prefix));
+}
+
+export function isKeptOffline(queryKey: QueryKey): boolean {
+  return rankOf(queryKey) !== -1;
+}
+
+function shorten({ queryKey, state }: StoredQuery): unknown {
+  if (partialMatchKey(queryKey, keys.hangDetails)) return state.data;
+  if (partialMatchKey(queryKey, keys.histories))
+    return latestOf(state.data as History, DEFAULT_PAGE_SIZE);
+
+  const { pages, pageParams } = state.data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, 2), pageParams: pageParams.slice(0, 2) };
+}
+
+function serialize(client: PersistedClient): string {
+  const byNeed = [...client.clientState.queries].sort(
+    (a, b) =>
+      rankOf(a.queryKey) - rankOf(b.queryKey) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+
+  const queries: StoredQuery[] = [];
+  let room = MAX_STORED_CHARACTERS;
+  for (const query of byNeed) {
+    const stored: StoredQuery = {
+      ...query,
+      state: {
+        ...query.state,
+        data: shorten(query),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
+    };
+    const size = JSON.stringify(stored).length;
+    if (size > room) continue;
+    room -= size;
+    queries.push(stored);
+  }
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'stoopside.cache',
+  serialize,
+});
+
+export function restoreCache(queryClient: QueryClient): Promise<void> {
+  return persistQueryClientRestore({
+    queryClient,
+    persister,
+    buster: CACHE_FORMAT,
+    maxAge: 30 * DAY_MS,
+  });
+}
+
+/** Stores the cache whenever it changes. Returns a function that stops doing so. */
+export function keepStoringCache(queryClient: QueryClient): () => void {
+  return persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    buster: CACHE_FORMAT,
+    dehydrateOptions: {
+      // The default keeps only successes, so one start without a server would empty the store.
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined && isKeptOffline(queryKey),
+      shouldDehydrateMutation: () => false,
+    },
+  });
+}

@@ -1,0 +1,28 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { useConnectivity } from '../core/connectivity';
+
+/** Tells the app, and react-query, about the network and the foreground. Returns its stopper. */
+export function watchConnectivity(): () => void {
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    const hasNetwork = isConnected !== false;
+    useConnectivity.setState({ hasNetwork });
+    onlineManager.setOnline(hasNetwork);
+  });
+
+  const appState = AppState.addEventListener('change', (state) => {
+    // iOS is `inactive` behind every system prompt, while the app is still on screen.
+    if (state !== 'active' && state !== 'background') return;
+    const inForeground = state === 'active';
+    useConnectivity.setState({ inForeground });
+    focusManager.setFocused(inForeground);
+    // A suspended app is not told of network changes.
+    if (inForeground) void NetInfo.refresh();
+  });
+
+  return () => {
+    stopWatchingNetwork();
+    appState.remove();
+  };
+}

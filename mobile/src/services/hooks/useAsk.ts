@@ -1,0 +1,28 @@
+import { t } from '../../i18n';
+import type { questions } from '../../i18n/en/questions';
+import { useServices } from '../services';
+
+export type QuestionName = keyof typeof questions;
+
+interface Asking {
+  /** Who or what the question is about. */
+  name?: string;
+  onYes: () => void;
+}
+
+/** Asks one of the catalogue's questions before something that cannot be undone. */
+export function useAsk(): (question: QuestionName, asking: Asking) => void {
+  const { dialogs } = useServices().device;
+
+  return (question, { name = '', onYes }) => {
+    void dialogs
+      .confirm({
+        title: t(`questions.${question}.title`, { name }),
+        message: t(`questions.${question}.message`),
+        confirmLabel: t(`questions.${question}.yes`),
+        cancelLabel: t(`questions.${question}.no`),
+        destructive: true,
+      })
+      .then((isYes) => isYes && onYes());
+  };
+}

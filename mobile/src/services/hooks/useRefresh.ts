@@ -1,0 +1,18 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+/** Loads again everything under a key, for a pull on a screen that shows several lists. */
+export function useRefresh(queryKey: QueryKey): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }),
+    [queryClient, queryKey],
+  );
+}
+
+/** A tab stays mounted, so what no live event covers is loaded again when it comes back into view. */
+export function useRefreshOnReturn(queryKey: QueryKey): void {
+  const refresh = useRefresh(queryKey);
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+}

@@ -1,0 +1,11 @@
+export { keys } from './cache/keys';
+export { findInLists, updateLists } from './cache/lists';
+export { refreshAfterAccessChange, refreshEverything } from './cache/refresh';
+export { watchConnectivity } from './connectivity';
+export { useAsk } from './hooks/useAsk';
+export { useDetail } from './hooks/useDetail';
+export { useDiscardQuestion } from './hooks/useDiscardQuestion';
+export { useNow } from './hooks/useNow';
+export { usePagedList } from './hooks/usePagedList';
+export { useRefresh, useRefreshOnReturn } from './hooks/useRefresh';
+export { createServices, ServicesContext, useServices, type Services } from './services';
