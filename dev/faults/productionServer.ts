@@ -61,7 +61,7 @@ export async function buildProductionServer(): Promise<void> {
 /** Gives the process these settings and no others. Rejects with an EarlyExit if it does not start. */
 export async function startProductionServer(settings: Settings): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--enable-source-maps', ENTRY], {
-    env: { HOST: '127.0.0.1', PORT: '0', ...settings },
+    env: { NODE_ENV: 'production', HOST: '127.0.0.1', PORT: '0', ...settings },
   });
   const exited = once(child, 'close').then(() => child.exitCode);
   const output: string[] = [];

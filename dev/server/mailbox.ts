@@ -5,8 +5,7 @@ export class Mailbox implements Mailer {
   readonly sent: Mail[] = [];
   /** While true, sending fails as it does when the mail server is down. */
   isDown = false;
-
-  constructor(private readonly onMail?: (mail: Mail) => void) {}
+  onMail?: (mail: Mail) => void;
 
   send(mail: Mail): Promise<void> {
     if (this.isDown) return Promise.reject(new Error('The mail server is down'));

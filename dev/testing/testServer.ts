@@ -1,5 +1,6 @@
 /** The real server inside the test process, with mail and push in memory, on its own database. */
 import { mkdtemp, rm } from 'node:fs/promises';
+import type { Server } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { ServerConfig } from '../../server/src/config';
@@ -25,6 +26,7 @@ export interface TestServer {
   databaseUrl: string;
   filesDir: string;
   context: Context;
+  httpServer: Server;
   clock: TestClock;
   mailbox: Mailbox;
   pushes: PushRecorder;
@@ -59,7 +61,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     port: 0,
     ...options.config,
   };
-  const { context, port, stop } = await startServer(config, {
+  const { context, httpServer, port, stop } = await startServer(config, {
     clock,
     log: openLog('info', { write: (line) => logLines.push(line) }),
     mailer: mailbox,
@@ -79,6 +81,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     databaseUrl: database.url,
     filesDir,
     context,
+    httpServer,
     clock,
     mailbox,
     pushes,

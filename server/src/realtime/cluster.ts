@@ -23,6 +23,7 @@ function asPool(link: DatabaseLink): pg.Pool {
   const listener = {
     on: link.on.bind(link),
     query: () => Promise.resolve(),
+    removeAllListeners: () => undefined,
     release: () => undefined,
   };
   const pool = { query: link.query.bind(link), connect: () => Promise.resolve(listener) };

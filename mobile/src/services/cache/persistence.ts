@@ -13,6 +13,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 import { latestOf, type History } from '../../core/history';
 import { keys } from './keys';
@@ -81,13 +82,13 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'stoopside.cache',
-  serialize,
-});
+function createPersister(setItem: (key: string, value: string) => unknown): Persister {
+  const storage = { ...AsyncStorage, setItem };
+  return createAsyncStoragePersister({ storage, key: 'stoopside.cache', serialize });
+}
 
 export function restoreCache(queryClient: QueryClient): Promise<void> {
+  const persister = createPersister(AsyncStorage.setItem);
   return persistQueryClientRestore({
     queryClient,
     persister,
@@ -98,9 +99,11 @@ export function restoreCache(queryClient: QueryClient): Promise<void> {
 
 /** Stores the cache whenever it changes. Returns a function that stops doing so. */
 export function keepStoringCache(queryClient: QueryClient): () => void {
-  return persistQueryClientSubscribe({
+  let isStoring = true;
+  const unsubscribe = persistQueryClientSubscribe({
     queryClient,
-    persister,
+    // Writes are held back for up to a second, and one must not land after a sign-out's wipe.
+    persister: createPersister((key, value) => isStoring && AsyncStorage.setItem(key, value)),
     buster: CACHE_FORMAT,
     dehydrateOptions: {
       // The default keeps only successes, so one start without a server would empty the store.
@@ -109,4 +112,9 @@ export function keepStoringCache(queryClient: QueryClient): () => void {
       shouldDehydrateMutation: () => false,
     },
   });
+
+  return () => {
+    isStoring = false;
+    unsubscribe();
+  };
 }

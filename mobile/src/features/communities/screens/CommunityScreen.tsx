@@ -1,3 +1,4 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
@@ -53,6 +54,11 @@ export function CommunityScreen({
 
   const header = (
     <ScreenHeader title={name} subtitle={describeCommunity(community)}>
+      <IconButton
+        icon={FolderOpen}
+        label={t('files.title')}
+        onPress={() => navigation.navigate('ChatFiles', { chatId })}
+      />
       {community.myRole === 'admin' && (
         <IconButton
           icon={Settings}

@@ -1,0 +1,20 @@
+import type { Neighbourhood } from '../../server/sample/neighbourhood';
+import type { Stage } from '../visitor';
+import { tourAccount } from './account';
+import { tourChats } from './chats';
+import { tourCommunities } from './communities';
+import { tourCrew } from './crew';
+import { tourHangs } from './hangs';
+import { tourLongText } from './longText';
+import { tourNewcomer } from './newcomer';
+
+export const TOURS: Record<string, (stage: Stage, neighbourhood: Neighbourhood) => Promise<void>> =
+  {
+    newcomer: tourNewcomer,
+    hangs: tourHangs,
+    chats: tourChats,
+    crew: tourCrew,
+    communities: tourCommunities,
+    account: tourAccount,
+    'long-text': tourLongText,
+  };
