@@ -67,7 +67,7 @@ const NOT_IN_HERMES = 'Hermes does not have this.';
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'mobile/ios', 'mobile/android', 'dev/.data']),
   js.configs.recommended,
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommended],

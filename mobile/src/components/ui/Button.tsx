@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   small: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, gap: 6, paddingHorizontal: space.md },
-  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 120, alignSelf: 'stretch' },
 });

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
+    minWidth: 0,
     minHeight: TOUCH_TARGET,
     fontSize: typography.body.fontSize,
     color: colors.text,
