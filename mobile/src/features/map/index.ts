@@ -1,2 +1,2 @@
 export { MapScreen } from './screens/MapScreen';
-export { watchMapVisibility } from './store/visibility';
+export { useMayPrompt, watchMapVisibility } from './store/visibility';

@@ -38,6 +38,7 @@ export const communityForm = {
 
 export const admin = {
   settings: 'Community settings',
+  notAdmin: "You're no longer an admin here",
   thePlace: 'The place',
   itsPeople: 'Its people',
   members: 'Manage members',
@@ -94,6 +95,7 @@ export const map = {
   showMe: 'Show me on map',
   hidden: 'Nobody can see where you are',
   visible: 'Your communities see roughly where you are',
+  visibilityEnded: "You're no longer shown on the map",
   consent: {
     title: 'Show you on the map?',
     message:
@@ -105,6 +107,8 @@ export const map = {
   goToMe: 'Go to my position',
   noneNear: 'No communities near you yet',
   noneNearHint: 'Start one for your building, office or gym.',
+  listNeedsLocation: 'Find communities near you',
+  listNeedsLocationHint: 'Allow location to list them here, or join yours with an invite link.',
   joined: 'Joined',
   join: 'Join',
   joinAtPlace: 'Join at place',

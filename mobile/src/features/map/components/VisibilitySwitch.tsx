@@ -3,10 +3,10 @@ import { Column, Group, SwitchRow } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { LocationNotice, useLocation } from '../../location';
 import { useSwitchVisibility } from '../hooks/useSwitchVisibility';
-import { useVisibility } from '../store/visibility';
+import { useIsVisible } from '../store/visibility';
 
 export function VisibilitySwitch(): ReactElement {
-  const isVisible = useVisibility((visibility) => visibility.isVisible);
+  const isVisible = useIsVisible();
   const isDenied = useLocation((location) => location.access === 'denied');
   const switching = useSwitchVisibility();
 

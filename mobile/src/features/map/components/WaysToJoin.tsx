@@ -1,4 +1,4 @@
-import { metersBetween, type Community } from '@stoopside/contract';
+import { metersBetween, type Community, type JoinInput } from '@stoopside/contract';
 import Link from 'lucide-react-native/icons/link';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, type ReactElement } from 'react';
@@ -33,7 +33,7 @@ function JoinFailure({ error, onRetry }: { error: Error; onRetry: () => void }):
 
 export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps): ReactElement {
   const { access, position } = useLocation();
-  const join = useJoin(community, onJoined);
+  const join = useJoin(community);
   const wasRemoved = community.myStatus === 'removed';
   const isOpen = community.joinPolicy === 'open' && !wasRemoved;
   const isAtPlace =
@@ -45,6 +45,11 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
     if (access === 'granted') ignoreFailure(refreshPosition());
   }, [access]);
 
+  function joinVia(via: JoinInput['via']): void {
+    // A reading can be slow. This callback is dropped if the sheet has been closed by then.
+    join.mutate(via, { onSuccess: (hasJoined) => hasJoined && onJoined() });
+  }
+
   const joinAtPlace = (
     <Button
       variant={isAtPlace ? 'main' : 'link'}
@@ -52,7 +57,7 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
       label={t('map.joinAtPlace')}
       disabled={access === 'denied'}
       busy={join.isPending && join.variables === 'place'}
-      onPress={() => join.mutate('place')}
+      onPress={() => joinVia('place')}
     />
   );
 
@@ -61,16 +66,14 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
       <Text variant="small" color={colors.secondText}>
         {wasRemoved ? t('map.removedReason') : t(`map.reasons.${community.joinPolicy}`)}
       </Text>
-      {join.isError && (
-        <JoinFailure error={join.error} onRetry={() => join.mutate(join.variables)} />
-      )}
+      {join.isError && <JoinFailure error={join.error} onRetry={() => joinVia(join.variables)} />}
       {isAtPlace && joinAtPlace}
       {isOpen ? (
         <Button
           variant={isAtPlace ? 'soft' : 'main'}
           label={t('map.join')}
           busy={join.isPending && join.variables === 'map'}
-          onPress={() => join.mutate('map')}
+          onPress={() => joinVia('map')}
         />
       ) : (
         <Button variant="soft" icon={Link} label={t('map.joinWithLink')} onPress={onEnterLink} />

@@ -13,15 +13,16 @@ async function prepareJoin(via: JoinInput['via']): Promise<JoinInput | null> {
   return (await askForLocation()) ? { via, ...(await readExactPosition()) } : null;
 }
 
-export function useJoin({ id }: Community, onJoined: () => void): Action<JoinInput['via']> {
+/** Its result says whether the user joined. */
+export function useJoin({ id }: Community): Action<JoinInput['via'], boolean> {
   const { api, queryClient } = useServices();
   return useMutation({
     async mutationFn(via) {
       const input = await prepareJoin(via);
-      if (!input) return;
+      if (!input) return false;
       showCommunityChange(queryClient, await api.communities.join(id, input));
       feelSuccess();
-      onJoined();
+      return true;
     },
     // The sheet shows the reason, with Retry.
     onError: undefined,

@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Screen, TabHeader } from '../../../components/ui';
+import { EmptyState, IconButton, Screen, ScrollBody, TabHeader } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { space } from '../../../core/theme';
 import { t } from '../../../i18n';
@@ -22,7 +22,7 @@ export function MapScreen(): ReactElement {
   const hasLocation = useLocation((location) => location.access === 'granted');
   const [prefersList, setPrefersList] = useState(false);
   const [chosen, setChosen] = useState<Community | null>(null);
-  const showsList = hasLocation && (prefersList || !MapCanvas);
+  const showsList = hasLocation && prefersList;
 
   const header = (
     <TabHeader title={t('tabs.Map')}>
@@ -43,16 +43,27 @@ export function MapScreen(): ReactElement {
     </TabHeader>
   );
 
+  function renderCommunities(): ReactElement {
+    if (MapCanvas && !showsList) return <PinMap MapCanvas={MapCanvas} onChoose={setChosen} />;
+    if (hasLocation) return <NearestList onChoose={setChosen} />;
+    return (
+      <ScrollBody>
+        <EmptyState
+          icon={MapIcon}
+          title={t('map.listNeedsLocation')}
+          message={t('map.listNeedsLocationHint')}
+          action={{ label: t('invites.enter'), onPress: () => stack.navigate('EnterInvite') }}
+        />
+      </ScrollBody>
+    );
+  }
+
   return (
     <Screen header={header}>
       <View style={styles.controls}>
         <VisibilitySwitch />
       </View>
-      {showsList ? (
-        <NearestList onChoose={setChosen} />
-      ) : (
-        MapCanvas && <PinMap MapCanvas={MapCanvas} onChoose={setChosen} />
-      )}
+      {renderCommunities()}
       {chosen && <CommunitySheet community={chosen} onClose={() => setChosen(null)} />}
     </Screen>
   );
