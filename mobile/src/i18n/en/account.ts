@@ -5,6 +5,7 @@ export const auth = {
   emailExample: 'you@example.com',
   sendCode: 'Send me a code',
   or: 'or',
+  socialFailed: "That sign-in didn't work. Try again, or use your e-mail",
   reassurance: 'No password needed. Nobody else ever sees your e-mail address.',
   checkEmail: 'Check your e-mail',
   codeSent: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',

@@ -2,6 +2,7 @@ import type { CodeVerifyInput, SocialProvider } from '@stoopside/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { Action } from '../../../core/loadable';
 import { beginSession } from '../../../core/signIn';
+import { t } from '../../../i18n';
 import { useServices } from '../../../services';
 
 // These two show their failure in the form, not as a toast.
@@ -22,7 +23,10 @@ export function useSocialSignIn(): Action<SocialProvider> {
   const { api, device } = useServices();
   return useMutation({
     async mutationFn(provider) {
-      const credential = await device.social.signIn(provider);
+      const credential = await device.social.signIn(provider).catch((cause: unknown) => {
+        // Apple's and Google's own messages are written for developers.
+        throw new Error(t('auth.socialFailed'), { cause });
+      });
       if (credential) beginSession(await api.account.signInWith(credential), credential.name);
     },
   });

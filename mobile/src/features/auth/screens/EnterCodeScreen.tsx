@@ -9,7 +9,7 @@ import {
   ScrollBody,
   Text,
 } from '../../../components/ui';
-import { isRefusal } from '../../../core/errors';
+import { hasCode, isRefusal } from '../../../core/errors';
 import type { ScreenProps } from '../../../core/routes';
 import { colors } from '../../../core/theme';
 import { showFailure, showToast } from '../../../core/toasts';
@@ -23,11 +23,20 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>): ReactEleme
   const verify = useVerifyCode();
   const resend = useRequestCode();
 
+  function submit(typed: string): void {
+    verify.mutate({ email, code: typed }, { onError: clearIfWrong });
+  }
+
+  /** A full field has no room for the next code to be typed or pasted. */
+  function clearIfWrong(error: Error): void {
+    if (hasCode(error, 'wrong_code')) setCode('');
+  }
+
   function changeCode(typed: string): void {
     if (typed === code || verify.isPending) return;
     setCode(typed);
     verify.reset();
-    if (typed.length === SIGN_IN_CODE_LENGTH) verify.mutate({ email, code: typed });
+    if (typed.length === SIGN_IN_CODE_LENGTH) submit(typed);
   }
 
   function startOver(): void {
@@ -54,7 +63,7 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>): ReactEleme
             label={verify.error && !isRefusal(verify.error) ? t('common.retry') : t('auth.signIn')}
             disabled={code.length < SIGN_IN_CODE_LENGTH}
             busy={verify.isPending}
-            onPress={() => verify.mutate({ email, code })}
+            onPress={() => submit(code)}
           />
           <Button
             variant="link"

@@ -4,6 +4,7 @@ import { endSession, setAccount } from '../../../core/signIn';
 import { showToast } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
+import { useMayPrompt } from '../../map';
 
 /** Signs out on the phone even with no server: whoever picks it up next must not find it open. */
 export function useSignOut(): Action {
@@ -22,10 +23,12 @@ export function useDeleteAccount(): Action {
 
 export function useSwitchNotifications(): Action<boolean> {
   const { api, device } = useServices();
+  const mayPrompt = useMayPrompt();
   return useMutation({
     async mutationFn(notificationsEnabled) {
       setAccount(await api.account.change({ notificationsEnabled }));
-      if (!notificationsEnabled || (await device.notifications.requestPermission())) return;
+      if (!notificationsEnabled || !mayPrompt) return;
+      if (await device.notifications.requestPermission()) return;
 
       const action = { label: t('common.openSettings'), onPress: () => void device.openSettings() };
       showToast({ tone: 'warm', message: t('settings.remindersNeedPermission'), action });

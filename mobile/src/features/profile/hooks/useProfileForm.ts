@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema } from '@stoopside/contract';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { showFormFailure } from '../../../core/formFailures';
@@ -39,12 +40,16 @@ export function useProfileForm(): ProfileForm {
       photoUrl: account?.photoUrl ?? null,
     },
   });
-  const hasNewPhoto = form.formState.dirtyFields.photoUrl;
+  // Not the form's default, since a save can fail after its photo has gone through.
+  const savedPhotoUrl = useRef(account?.photoUrl ?? null);
 
   const saving = useMutation({
     async mutationFn({ photoUrl, ...profile }: ProfileValues) {
       // The photo goes first, since saving a name ends Profile setup.
-      if (hasNewPhoto) await savePhoto(services, photoUrl);
+      if (photoUrl !== savedPhotoUrl.current) {
+        await savePhoto(services, photoUrl);
+        savedPhotoUrl.current = photoUrl;
+      }
       setAccount(await services.api.account.change(profile));
       void refreshEverything(services.queryClient);
     },

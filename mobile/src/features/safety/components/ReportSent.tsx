@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button, EmptyState, Screen, ScreenHeader, ScrollBody } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { t } from '../../../i18n';
-import { useBlock } from '../hooks/useBlocking';
+import { useBlock, useBlockedPeople } from '../hooks/useBlocking';
 
 interface ReportSentProps {
   receipt: ReportReceipt;
@@ -14,6 +14,8 @@ interface ReportSentProps {
 export function ReportSent({ receipt, targetUserId }: ReportSentProps): ReactElement {
   const stack = useStack();
   const { askToBlock, isBlocking } = useBlock(targetUserId);
+  const isBlocked = useBlockedPeople().data?.some(({ id }) => id === targetUserId);
+  const blockToo = { label: t('safety.blockToo'), busy: isBlocking, onPress: askToBlock };
 
   return (
     <Screen
@@ -26,12 +28,7 @@ export function ReportSent({ receipt, targetUserId }: ReportSentProps): ReactEle
           icon={ShieldCheck}
           title={t('safety.reportSent')}
           message={t(`safety.audience.${receipt.audience}`)}
-          action={{
-            variant: 'soft',
-            label: t('safety.blockToo'),
-            busy: isBlocking,
-            onPress: askToBlock,
-          }}
+          action={isBlocked ? undefined : { ...blockToo, variant: 'soft' }}
         />
       </ScrollBody>
     </Screen>
