@@ -62,11 +62,11 @@ export function CommunityForm({ community, onSaved }: CommunityFormProps): React
   } = useWatch({ control });
   const spot = lat === undefined || lng === undefined ? null : { lat, lng };
   const save = useSaveCommunity(community?.id);
-  const markSaved = useDiscardQuestion(formState.dirtyFields.name === true);
+  const markSaved = useDiscardQuestion(Object.keys(formState.dirtyFields).length > 0);
 
-  function setSpot(position: Position): void {
-    setValue('lng', position.lng);
-    setValue('lat', position.lat, { shouldValidate: true });
+  function setSpot(position: Position, { isChosen }: { isChosen: boolean }): void {
+    setValue('lng', position.lng, { shouldDirty: isChosen });
+    setValue('lat', position.lat, { shouldDirty: isChosen, shouldValidate: true });
   }
 
   function finish(saved: Community): void {
@@ -106,7 +106,7 @@ export function CommunityForm({ community, onSaved }: CommunityFormProps): React
             looks={placeLooks}
             value={placeType}
             labelOf={(option) => t(`communities.placeTypes.${option}`)}
-            onChange={(option) => setValue('placeType', option)}
+            onChange={(option) => setValue('placeType', option, { shouldDirty: true })}
           />
         </Field>
         <SpotField
@@ -123,7 +123,7 @@ export function CommunityForm({ community, onSaved }: CommunityFormProps): React
           valueText={t('units.meters', { amount: radiusM })}
           range={COMMUNITY_RADIUS_M}
           step={RADIUS_STEP_M}
-          onChange={(meters) => setValue('radiusM', meters)}
+          onChange={(meters) => setValue('radiusM', meters, { shouldDirty: true })}
         />
         <Field label={t('communityForm.joinPolicy')}>
           <Group>
@@ -133,7 +133,7 @@ export function CommunityForm({ community, onSaved }: CommunityFormProps): React
                 title={t(`communityForm.policies.${policy}`)}
                 detail={t(`communityForm.policyHints.${policy}`)}
                 checked={policy === joinPolicy}
-                onPress={() => setValue('joinPolicy', policy)}
+                onPress={() => setValue('joinPolicy', policy, { shouldDirty: true })}
               />
             ))}
           </Group>

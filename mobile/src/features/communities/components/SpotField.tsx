@@ -13,7 +13,8 @@ interface SpotFieldProps {
   spot: Position | null;
   radiusM: number;
   isMissing: boolean;
-  onChange: (spot: Position) => void;
+  /** `isChosen` is false for the position that the field starts at by itself. */
+  onChange: (spot: Position, how: { isChosen: boolean }) => void;
 }
 
 /** Starts at the current position, unless the community has a spot already. */
@@ -23,12 +24,12 @@ export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps
   const [focus, setFocus] = useState(spot ?? lastPosition() ?? null);
   const finding = useFindOwnSpot();
 
-  function moveToOwnSpot(): void {
+  function moveToOwnSpot(how: { isChosen: boolean }): void {
     finding.mutate(undefined, {
       onSuccess(position) {
         if (!position) return;
         setFocus(position);
-        onChange(position);
+        onChange(position, how);
       },
     });
   }
@@ -36,11 +37,11 @@ export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps
   function moveToTapped(position: Position): void {
     // A reading that is still on its way must not undo the choice.
     finding.reset();
-    onChange(position);
+    onChange(position, { isChosen: true });
   }
 
   const start = useEffectEvent(() => {
-    if (!spot && !isDenied) moveToOwnSpot();
+    if (!spot && !isDenied) moveToOwnSpot({ isChosen: false });
   });
   useEffect(() => start(), []);
 
@@ -72,7 +73,7 @@ export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps
           icon={LocateFixed}
           label={t('communityForm.useMyPosition')}
           busy={finding.isPending}
-          onPress={moveToOwnSpot}
+          onPress={() => moveToOwnSpot({ isChosen: true })}
         />
       )}
     </Field>

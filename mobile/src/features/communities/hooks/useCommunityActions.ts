@@ -1,9 +1,10 @@
+import { WORST_PLACE_ACCURACY_M } from '@stoopside/contract';
 import type { Community, NewCommunity, Position, Role } from '@stoopside/contract';
 import { useMutation, type QueryClient } from '@tanstack/react-query';
 import type { Action } from '../../../core/loadable';
 import { useOpenTab } from '../../../core/routes';
 import { keys, refreshAfterAccessChange, useServices } from '../../../services';
-import { readExactPosition } from '../../../services/device/location';
+import { LocationFailure, readExactPosition } from '../../../services/device/location';
 import { askForLocation } from '../../location';
 
 /** Joining or editing a community touches the board, the chats and the map as well. */
@@ -25,7 +26,13 @@ export function useSaveCommunity(id?: string): Action<NewCommunity, Community> {
 /** Its result is null without permission. The form shows a failure beside the map. */
 export function useFindOwnSpot(): Action<void, Position | null> {
   return useMutation({
-    mutationFn: async () => ((await askForLocation()) ? readExactPosition() : null),
+    async mutationFn() {
+      if (!(await askForLocation())) return null;
+      const { accuracyM, ...position } = await readExactPosition();
+      // Nobody could join at the place if its pin stood streets away.
+      if ((accuracyM ?? Infinity) > WORST_PLACE_ACCURACY_M) throw new LocationFailure('no_fix');
+      return position;
+    },
     onError: undefined,
   });
 }

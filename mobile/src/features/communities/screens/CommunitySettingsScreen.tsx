@@ -1,10 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Link from 'lucide-react-native/icons/link';
+import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import {
+  EmptyState,
   Group,
   LinkRow,
   Screen,
@@ -34,8 +36,17 @@ export function CommunitySettingsScreen({
   const community = source.data;
   if (!community) return <WaitingScreen title={t('admin.settings')} source={source} />;
 
+  const header = <ScreenHeader title={t('admin.settings')} />;
+  if (community.myRole !== 'admin') {
+    return (
+      <Screen header={header}>
+        <EmptyState icon={Lock} title={t('admin.notAdmin')} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={<ScreenHeader title={t('admin.settings')} />}>
+    <Screen header={header}>
       <ScrollBody>
         <CommunityHeading community={community} />
         <Section capitals title={t('admin.thePlace')}>

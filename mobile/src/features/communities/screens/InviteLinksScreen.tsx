@@ -25,7 +25,7 @@ export function InviteLinksScreen({ route }: ScreenProps<'InviteLinks'>): ReactE
         grouped
         list={useInvites(communityId)}
         renderItem={(invite) => (
-          <InviteRow invite={invite} communityName={communityName} now={now} />
+          <InviteRow key={invite.id} invite={invite} communityName={communityName} now={now} />
         )}
         empty={<EmptyState icon={Link} title={t('invites.none')} message={t('invites.noneHint')} />}
       />

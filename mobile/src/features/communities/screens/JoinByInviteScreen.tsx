@@ -30,6 +30,11 @@ export function JoinByInviteScreen({
     navigation.replace('Community', { communityId: id });
   }
 
+  function join(): void {
+    // The link may have been revoked or used up since it was opened.
+    redeem.mutate(undefined, { onSuccess: enter, onError: () => void source.refetch() });
+  }
+
   if (source.error && hasCode(source.error, 'invite_invalid')) {
     const tryAnother = {
       label: t('invites.enterAnother'),
@@ -53,11 +58,7 @@ export function JoinByInviteScreen({
     <Button label={t('communities.open')} onPress={() => enter(community)} />
   ) : (
     <>
-      <Button
-        label={t('map.join')}
-        busy={redeem.isPending}
-        onPress={() => redeem.mutate(undefined, { onSuccess: enter })}
-      />
+      <Button label={t('map.join')} busy={redeem.isPending} onPress={join} />
       <Button
         small
         variant="quiet"

@@ -14,7 +14,9 @@ export function ReviewReportsScreen({ route }: ScreenProps<'ReviewReports'>): Re
     <Screen header={<ScreenHeader title={t('admin.reports')} />}>
       <ListView
         list={useReports(communityId)}
-        renderItem={(report) => <ReportCard communityId={communityId} report={report} now={now} />}
+        renderItem={(report) => (
+          <ReportCard key={report.id} communityId={communityId} report={report} now={now} />
+        )}
         empty={
           <EmptyState
             icon={ShieldCheck}

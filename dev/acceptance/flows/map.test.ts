@@ -1,0 +1,194 @@
+import { MINUTE_MS } from '@stoopside/contract';
+import {
+  createCommunity,
+  createMember,
+  createUser,
+  eventually,
+  handset,
+  metersNorthOf,
+  openApp,
+  openTab,
+  screen,
+  setSwitch,
+  shown,
+  switchState,
+  tap,
+  typeInto,
+} from '../support';
+
+const SHOW_ME = 'Show me on map';
+const ENDED = "You're no longer shown on the map";
+
+describe('"Show me on map"', () => {
+  async function openMap() {
+    const { community, admin: neighbour } = await createCommunity();
+    const phone = await openApp(await createMember(community), { at: community });
+    await openTab('Map');
+    return { phone, seenByNeighbour: () => neighbour.list('/presence') };
+  }
+
+  async function becomeVisible() {
+    const setup = await openMap();
+    await setSwitch(SHOW_ME, true);
+    await shown('Your communities see roughly where you are');
+    return setup;
+  }
+
+  it('stores no position when the consent dialog is dismissed', async () => {
+    const { phone, seenByNeighbour } = await openMap();
+    let answer;
+    const answered = new Promise<boolean>((resolve) => (answer = resolve));
+    phone.dialogs.confirm = () => answered;
+    await setSwitch(SHOW_ME, true);
+    await eventually(() => expect(switchState(SHOW_ME).isEnabled).toBe(false));
+
+    answer(false);
+
+    await eventually(() => expect(switchState(SHOW_ME)).toEqual({ isOn: false, isEnabled: true }));
+    expect(await seenByNeighbour()).toEqual([]);
+  });
+
+  it('ends when it is switched off', async () => {
+    const { seenByNeighbour } = await becomeVisible();
+
+    await setSwitch(SHOW_ME, false);
+
+    await shown('Nobody can see where you are');
+    expect(await seenByNeighbour()).toEqual([]);
+  });
+
+  it('ends after 60 minutes', async () => {
+    const { phone, seenByNeighbour } = await becomeVisible();
+    phone.clock.advance(59 * MINUTE_MS);
+    expect(await seenByNeighbour()).toHaveLength(1);
+
+    phone.clock.advance(MINUTE_MS);
+
+    await shown(ENDED);
+    await eventually(async () => expect(await seenByNeighbour()).toEqual([]));
+  });
+
+  it('says that it has ended once the user is back in the app', async () => {
+    const { phone } = await becomeVisible();
+    phone.setAppState('background');
+    expect(screen.queryByText(ENDED)).toBeNull();
+
+    phone.setAppState('active');
+
+    expect(await shown(ENDED)).toBeOnTheScreen();
+  });
+});
+
+describe('with location denied', () => {
+  it('disables "Show me on map", and links to settings', async () => {
+    const phone = await openApp(await createUser(), { locationPermission: 'denied' });
+    await openTab('Map');
+
+    await tap('Open settings');
+
+    await eventually(() => expect(phone.settingsVisits).toHaveLength(1));
+    expect(switchState(SHOW_ME).isEnabled).toBe(false);
+  });
+
+  it('disables "Join at place", and says why', async () => {
+    await createCommunity({ name: 'Birch Works', joinPolicy: 'link_or_place' });
+    await openApp(await createUser(), { locationPermission: 'denied' });
+    await openTab('Map');
+
+    await tap('Birch Works');
+
+    await shown('Joining at the place needs your location.');
+    expect(screen.getByRole('button', { name: 'Join at place' })).toBeDisabled();
+  });
+
+  it('still joins an open community from its pin', async () => {
+    await createCommunity({ name: 'Cedar Gym', placeType: 'gym' });
+    await openApp(await createUser(), { locationPermission: 'denied' });
+    await openTab('Map');
+    await tap('Cedar Gym');
+
+    await tap('Join');
+
+    expect(await shown('Gym · 2 members')).toBeOnTheScreen();
+  });
+});
+
+describe('Join at place', () => {
+  it('offers Retry after a poor reading, and joins with a better one', async () => {
+    const { community } = await createCommunity({ name: 'Oak Yard', joinPolicy: 'link_or_place' });
+    await openApp(await createUser(), { at: community, accuracyM: 101 });
+    await openTab('Map');
+    await tap('Oak Yard');
+    await tap('Join at place');
+    await shown('Retry');
+
+    handset.accuracyM = 100;
+    await tap('Retry');
+
+    expect(await shown('Apartments · 2 members')).toBeOnTheScreen();
+  });
+});
+
+describe('a build with no map', () => {
+  it('lists communities, the nearest first', async () => {
+    const { community: far } = await createCommunity({ name: 'Far Mill' });
+    await createCommunity({ name: 'Near Mill', ...metersNorthOf(far, 900) });
+    await openApp(await createUser(), { at: metersNorthOf(far, 1000), phone: { MapCanvas: null } });
+
+    await openTab('Map');
+
+    expect(await shown(/ Mill$/)).toHaveTextContent('Near Mill');
+    expect(screen.getByText('Far Mill')).toBeOnTheScreen();
+  });
+
+  it('offers the invite link when it has no location either', async () => {
+    await openApp(await createUser(), { locationPermission: 'denied', phone: { MapCanvas: null } });
+
+    await openTab('Map');
+
+    expect(await shown(/or join yours with an invite link/)).toBeOnTheScreen();
+  });
+});
+
+describe('New community', () => {
+  const HERE = { lat: -33.5, lng: 151.25 };
+
+  async function openForm(handsetState = {}) {
+    const user = await createUser();
+    const phone = await openApp(user, { at: HERE, phone: { MapCanvas: null }, ...handsetState });
+    await openTab('Map');
+    await tap('New community');
+    return { user, phone };
+  }
+
+  it('is made where the user is, for "link or place", with them as its admin', async () => {
+    const { user } = await openForm();
+    await typeInto('Name', 'Harbour Flats');
+    await shown(/^The spot is set/);
+
+    await tap('Create community');
+
+    await screen.findByRole('button', { name: 'Community settings' });
+    expect(await user.list('/communities')).toMatchObject([
+      { name: 'Harbour Flats', ...HERE, joinPolicy: 'link_or_place', myRole: 'admin' },
+    ]);
+  });
+
+  it('takes no spot from a poor reading', async () => {
+    await openForm({ accuracyM: 2000 });
+
+    await shown(/^We couldn’t find where you are/);
+
+    expect(screen.queryByText(/^The spot is set/)).toBeNull();
+  });
+
+  it('does not count the spot that it found by itself as a change to discard', async () => {
+    const { phone } = await openForm();
+    await shown(/^The spot is set/);
+
+    await tap('Back');
+
+    await shown(SHOW_ME);
+    expect(phone.questions).toEqual([]);
+  });
+});
