@@ -11,3 +11,7 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+svg {
+  flex-shrink: 0;
+}
