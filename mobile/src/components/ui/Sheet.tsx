@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +34,10 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+
+  // It is drawn above the whole stack, and would stay over a screen that a link or a toast opens.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();
