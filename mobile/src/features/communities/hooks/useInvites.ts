@@ -1,7 +1,7 @@
 import type { Community, Invite, NewInvite } from '@stoopside/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Action, Loadable, PagedList } from '../../../core/loadable';
-import { keys, usePagedList, useServices } from '../../../services';
+import { keys, usePagedList, useServices, useStandingError } from '../../../services';
 import { feelSuccess } from '../../../services/device/haptics';
 import { showCommunityChange, useAdminAction } from './useCommunityActions';
 
@@ -25,11 +25,12 @@ export function useRevokeInvite({ id, communityId }: Invite): Action {
 
 export function useInvitePreview(code: string): Loadable<Community> {
   const { api } = useServices();
-  return useQuery({
+  const preview = useQuery({
     queryKey: keys.invitePreview(code),
     queryFn: () => api.communities.previewInvite(code),
     gcTime: 0,
   });
+  return { ...preview, error: useStandingError(preview) };
 }
 
 export function useRedeemInvite(code: string): Action<void, Community> {
