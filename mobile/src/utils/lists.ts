@@ -6,3 +6,7 @@ export function withoutRepeats<Item extends { id: string }>(items: Item[]): Item
   }
   return [...firstById.values()];
 }
+
+export function isAmong(item: { id: string }, items: { id: string }[]): boolean {
+  return items.some(({ id }) => id === item.id);
+}

@@ -15,9 +15,9 @@ export function fileSize(bytes: number): string {
 }
 
 export function distance(meters: number): string {
-  if (meters < 950)
-    return t('units.meters', { amount: Math.max(100, Math.round(meters / 100) * 100) });
-  return t('units.kilometers', { amount: Number((meters / 1000).toFixed(1)) });
+  const rounded = Math.max(100, Math.round(meters / 100) * 100);
+  if (rounded < 1000) return t('units.meters', { amount: rounded });
+  return t('units.kilometers', { amount: rounded / 1000 });
 }
 
 export function shortCount(count: number): string {

@@ -1,8 +1,7 @@
-import { latestStart } from '@stoopside/contract';
+import { latestStart, MINUTE_MS } from '@stoopside/contract';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { addWeeks } from 'date-fns/addWeeks';
-import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 import { set } from 'date-fns/set';
 
 export type QuickStart = 'now' | 'inAnHour' | 'tonight' | 'tomorrow';
@@ -19,8 +18,10 @@ export function quickStartsAt(now: Date): QuickStart[] {
 }
 
 export function quickStartTime(choice: QuickStart, now: Date): Date {
-  if (choice === 'now') return now;
-  if (choice === 'inAnHour') return addHours(now, 1);
+  // date-fns rounds in local time, which is an hour out in the hour that repeats in autumn.
+  const thisMinute = new Date(now.getTime() - (now.getTime() % MINUTE_MS));
+  if (choice === 'now') return thisMinute;
+  if (choice === 'inAnHour') return addHours(thisMinute, 1);
   return choice === 'tonight' ? atHour(now, EVENING_HOUR) : atHour(addDays(now, 1), MORNING_HOUR);
 }
 
@@ -29,7 +30,8 @@ export function quickStartTime(choice: QuickStart, now: Date): Date {
  * Where that is too far ahead to post, it is the latest such time that is not.
  */
 export function nextWeeklyStart(earlierStart: Date, now: Date): Date {
-  const weeks = Math.max(0, differenceInWeeks(now, earlierStart)) + 1;
+  let weeks = 1;
+  while (addWeeks(earlierStart, weeks) <= now) weeks += 1;
   const next = addWeeks(earlierStart, weeks);
   return next <= latestStart(now) ? next : addWeeks(earlierStart, weeks - 1);
 }

@@ -1,5 +1,5 @@
 /** Short phrases about a hang, shared by its card and its detail. */
-import type { HangSummary } from '@stoopside/contract';
+import type { HangSummary, Person } from '@stoopside/contract';
 import { t } from '../../i18n';
 
 export function describeHeadcount({ joinedCount, cap }: HangSummary): string {
@@ -17,6 +17,10 @@ export function describeAudience(community: string, showNearby: boolean): string
   return showNearby
     ? t('hangs.seenNearby', { community })
     : t('hangs.seenByMembers', { community });
+}
+
+export function namesOf(people: Person[]): string {
+  return people.map((person) => person.displayName).join(', ');
 }
 
 export function isOver({ status }: HangSummary): boolean {

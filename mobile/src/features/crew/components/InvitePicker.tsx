@@ -15,6 +15,7 @@ import {
 } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
+import { isAmong } from '../../../utils/lists';
 import { useConnections } from '../hooks/useCrew';
 
 interface InvitePickerProps {
@@ -42,12 +43,10 @@ export function InvitePicker({
   const isTooMany = chosen.length > MAX_INVITEES_AT_ONCE;
   const warning = isTooMany ? t('crew.tooManyChosen', { count: MAX_INVITEES_AT_ONCE }) : problem;
 
-  function isChosen(person: Person): boolean {
-    return chosen.some(({ id }) => id === person.id);
-  }
-
   function toggle(person: Person): void {
-    setChosen(isChosen(person) ? chosen.filter(({ id }) => id !== person.id) : [...chosen, person]);
+    setChosen(
+      isAmong(person, chosen) ? chosen.filter(({ id }) => id !== person.id) : [...chosen, person],
+    );
   }
 
   const footer = (
@@ -92,7 +91,7 @@ export function InvitePicker({
               detail={person.inCrew ? t('crew.inYourCrew') : undefined}
               detailColor={colors.action}
               leading={<Avatar person={person} />}
-              checked={isChosen(person)}
+              checked={isAmong(person, chosen)}
               onPress={() => toggle(person)}
             />
           )}

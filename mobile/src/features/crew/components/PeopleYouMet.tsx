@@ -16,7 +16,7 @@ function Suggestion({ person, detail }: { person: CrewSuggestion; detail?: strin
   const dismiss = useDismissSuggestion(person);
   const name = person.displayName;
   return (
-    <PersonRow person={person} detail={detail}>
+    <PersonRow person={person} metIn={{ hangId: person.metAt.id }} detail={detail}>
       <Button
         small
         variant="soft"

@@ -34,12 +34,11 @@ export function useConnections(hangId: string | undefined, search: string): Page
 }
 
 /** Those of an earlier hang's guests who can be invited to another. */
-export function useEarlierGuests(guestsOf: string | undefined): Connection[] {
+export function useEarlierGuests(guestsOf: string): Connection[] {
   const { api } = useServices();
   const guests = usePagedList({
     queryKey: keys.connections({ guestsOf }),
     fetchPage: (cursor) => api.people.connections({ guestsOf }, cursor),
-    enabled: guestsOf !== undefined,
   });
   return guests.data ?? [];
 }

@@ -1,7 +1,7 @@
 import type { Hang, HangSummary } from '@stoopside/contract';
 import type { Loadable } from '../../../core/loadable';
 import { findInLists, keys, useDetail, useServices } from '../../../services';
-import { lastPosition } from '../../location';
+import { positionForVisit } from '../nearby';
 
 const UNKNOWN_DETAILS: Omit<Hang, keyof HangSummary> = {
   requests: null,
@@ -17,7 +17,7 @@ export function useHang(hangId: string): Loadable<Hang> {
   const { api, queryClient } = useServices();
   return useDetail({
     queryKey: keys.hang(hangId),
-    fetch: () => api.hangs.get(hangId, lastPosition()),
+    fetch: async () => api.hangs.get(hangId, await positionForVisit(queryClient, hangId)),
     findListed() {
       const card = findInLists<HangSummary>(
         queryClient,

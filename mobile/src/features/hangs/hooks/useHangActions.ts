@@ -14,24 +14,18 @@ import { t } from '../../../i18n';
 import { keys, useServices } from '../../../services';
 import type { HangCommand, HangsApi } from '../../../services/api/hangs';
 import { feelSuccess } from '../../../services/device/haptics';
-import { lastPosition } from '../../location';
-import { refreshAroundHang } from '../liveChanges';
+import { showChangedHang } from '../liveChanges';
+import { positionForVisit } from '../nearby';
 
 function useHangAction<Input = void>(
   act: (hangs: HangsApi, input: Input) => Promise<Hang>,
 ): Action<Input, Hang> {
   const services = useServices();
-  const { api, queryClient, refreshSoon } = services;
+  const { api, refreshSoon } = services;
 
   return useMutation({
     mutationFn: (input) => act(api.hangs, input),
-    onSuccess(hang) {
-      const queryKey = keys.hang(hang.id);
-      queryClient.setQueryData(queryKey, hang);
-      // Another change may have been fetched while this reply was on its way.
-      refreshSoon(queryKey);
-      refreshAroundHang(services, hang.id);
-    },
+    onSuccess: (hang) => showChangedHang(services, hang),
     onError(error) {
       // A refusal means that the hang changed under the tap: say how, and show it as it is now.
       showFailure(error);
@@ -47,7 +41,11 @@ async function withHaptics(action: Promise<Hang>): Promise<Hang> {
 }
 
 export function useAskToJoin(hangId: string): Action<void, Hang> {
-  return useHangAction((hangs) => withHaptics(hangs.ask(hangId, { ...lastPosition() })));
+  const { queryClient } = useServices();
+  return useHangAction(async (hangs) => {
+    const position = await positionForVisit(queryClient, hangId);
+    return withHaptics(hangs.ask(hangId, { ...position }));
+  });
 }
 
 export function useRequestNote(hangId: string): Action<string | null, Hang> {

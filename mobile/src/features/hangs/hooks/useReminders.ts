@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useAccount } from '../../../core/signIn';
 import { useServices, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
+import { useMayPrompt } from '../../map';
 import { remindersFor } from '../reminders';
 import { useMyHangs } from './useHangLists';
 
@@ -16,6 +17,7 @@ export function useReminders(): void {
   const { notifications } = services.device;
   const upcoming = useMyHangs('upcoming').data;
   const isEnabled = useAccount()?.notificationsEnabled ?? false;
+  const mayPrompt = useMayPrompt();
 
   useEffect(() => {
     if (!upcoming) return;
@@ -24,7 +26,7 @@ export function useReminders(): void {
 
     async function schedule(): Promise<void> {
       // The phone asks for permission only now, when there is a hang to be reminded of.
-      if (reminders.length > 0) await notifications.requestPermission();
+      if (reminders.length > 0 && mayPrompt) await notifications.requestPermission();
       if (isCurrent) await notifications.setReminders(reminders);
     }
 
@@ -32,7 +34,7 @@ export function useReminders(): void {
     return () => {
       isCurrent = false;
     };
-  }, [notifications, upcoming, isEnabled]);
+  }, [notifications, upcoming, isEnabled, mayPrompt]);
 
   useEffect(() => {
     if (isEnabled) ignoreFailure(registerDevice(services));

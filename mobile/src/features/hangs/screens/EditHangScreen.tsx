@@ -28,8 +28,7 @@ function EditHangForm({ hang, onSaved }: { hang: Hang; onSaved: () => void }): R
       title={t('hangForm.edit')}
       communityName={hang.community?.name ?? ''}
       saveLabel={t('common.saveChanges')}
-      isSaving={edit.isPending}
-      save={(values, outcome) => edit.mutate(onlyChanged(values), outcome)}
+      save={(values) => edit.mutateAsync(onlyChanged(values))}
       onSaved={onSaved}
     >
       <HangFields form={form} joinedCount={hang.joinedCount} />

@@ -23,12 +23,14 @@ import { QuietActions } from '../components/detail/QuietActions';
 import { RequestCard } from '../components/detail/RequestCard';
 import { RequestNote } from '../components/detail/RequestNote';
 import { useHang } from '../hooks/useHang';
+import { useRefreshAsTimePasses } from '../hooks/useRefreshAsTimePasses';
 
 export function HangScreen({ route, navigation }: ScreenProps<'Hang'>): ReactElement {
   const { hangId } = route.params;
   const source = useHang(hangId);
   const now = useNow();
   const hang = source.data;
+  useRefreshAsTimePasses(hang, now);
   if (!hang) return <WaitingScreen source={source} />;
 
   const { can } = hang;

@@ -1,28 +1,34 @@
 import type { PushPayload } from '@stoopside/contract';
 import { useEffect } from 'react';
 import type { ScreenProps } from '../../../core/routes';
-import { showToast } from '../../../core/toasts';
+import { showToast, type Toast } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
 
 type Stack = ScreenProps<'Home'>['navigation'];
+type Subject = { chatId: string } | { hangId: string };
 
-function isOnScreen(stack: Stack, push: PushPayload): boolean {
+function isOnScreen(stack: Stack, subject: Subject): boolean {
   const { name, params = {} } = stack.getState().routes.at(-1) ?? {};
-  if (push.kind === 'message')
-    return name === 'Chat' && 'chatId' in params && params.chatId === push.chatId;
-  // Hang detail shows every update by itself, except what a changed time or place was before.
-  return (
-    name === 'Hang' &&
-    'hangId' in params &&
-    params.hangId === push.hangId &&
-    push.kind !== 'changed'
-  );
+  if ('chatId' in subject)
+    return name === 'Chat' && 'chatId' in params && params.chatId === subject.chatId;
+  return name === 'Hang' && 'hangId' in params && params.hangId === subject.hangId;
 }
 
-function open(stack: Stack, push: PushPayload): void {
-  if (push.kind === 'message') stack.push('Chat', { chatId: push.chatId });
-  else stack.push('Hang', { hangId: push.hangId });
+function open(stack: Stack, subject: Subject): void {
+  if (isOnScreen(stack, subject)) return;
+  if ('chatId' in subject) stack.push('Chat', { chatId: subject.chatId });
+  else stack.push('Hang', { hangId: subject.hangId });
+}
+
+function announce(stack: Stack, push: PushPayload): void {
+  const toast: Toast = { tone: 'warm', title: push.title, message: push.body };
+  if (!isOnScreen(stack, push)) {
+    showToast({ ...toast, action: { label: t('common.open'), onPress: () => open(stack, push) } });
+  } else if (push.kind === 'changed') {
+    // Hang detail shows every update by itself, except what a changed time or place was before.
+    showToast(toast);
+  }
 }
 
 /** Shows live notifications as toasts, and opens what a toast or a tapped reminder is about. */
@@ -30,17 +36,13 @@ export function useNotificationRouting(stack: Stack): void {
   const { live, device } = useServices();
 
   useEffect(() => {
-    function announce(push: PushPayload): void {
-      if (isOnScreen(stack, push)) return;
-      const action = { label: t('common.open'), onPress: () => open(stack, push) };
-      showToast({ tone: 'warm', title: push.title, message: push.body, action });
-    }
-    live.socket.on('notification', announce);
-    return () => void live.socket.off('notification', announce);
+    const listener = (push: PushPayload): void => announce(stack, push);
+    live.socket.on('notification', listener);
+    return () => void live.socket.off('notification', listener);
   }, [live, stack]);
 
   useEffect(
-    () => device.notifications.onReminderTap((hangId) => stack.push('Hang', { hangId })),
+    () => device.notifications.onReminderTap((hangId) => open(stack, { hangId })),
     [device, stack],
   );
 }

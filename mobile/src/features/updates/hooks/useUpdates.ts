@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { Update } from '@stoopside/contract';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { PagedList } from '../../../core/loadable';
 import { keys, usePagedList, useServices, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
@@ -21,13 +21,20 @@ export function useUpdates(): PagedList<Update> & { unreadCount: number } {
 /** Marks what was shown as read when the reader leaves, so that it stays highlighted until then. */
 export function useMarkReadOnLeaving(newestUnreadId: string | undefined): void {
   const { api, refreshSoon } = useServices();
+  const newestShown = useRef(newestUnreadId);
+  useEffect(() => {
+    newestShown.current = newestUnreadId;
+  }, [newestUnreadId]);
+
+  const markRead = useCallback(async () => {
+    if (!newestShown.current) return;
+    await api.hangs.markUpdatesRead(newestShown.current);
+    refreshSoon(keys.updates);
+  }, [api, refreshSoon]);
+
   useFocusEffect(
     useCallback(() => {
-      if (!newestUnreadId) return;
-      return () =>
-        ignoreFailure(
-          api.hangs.markUpdatesRead(newestUnreadId).then(() => refreshSoon(keys.updates)),
-        );
-    }, [api, refreshSoon, newestUnreadId]),
+      return () => ignoreFailure(markRead());
+    }, [markRead]),
   );
 }

@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Hang, NewHang } from '@stoopside/contract';
-import type { MutateOptions } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Button, Screen, ScreenHeader, ScrollBody, Text } from '../../../../components/ui';
@@ -14,8 +14,7 @@ interface HangFormScreenProps {
   title: string;
   communityName: string;
   saveLabel: string;
-  isSaving: boolean;
-  save: (values: NewHang, outcome: MutateOptions<Hang, Error, unknown>) => void;
+  save: (values: NewHang) => Promise<Hang>;
   onSaved: (hang: Hang) => void;
   children: ReactNode;
 }
@@ -26,32 +25,33 @@ export function HangFormScreen({
   title,
   communityName,
   saveLabel,
-  isSaving,
   save,
   onSaved,
   children,
 }: HangFormScreenProps): ReactElement {
   const { control } = form;
   const showNearby = useWatch({ control, name: 'showNearby' });
-  const markSaved = useDiscardQuestion(useFormState({ control }).isDirty);
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const markSaved = useDiscardQuestion(isDirty);
+  const navigation = useNavigation();
 
-  function finish(hang: Hang): void {
-    markSaved();
-    onSaved(hang);
-  }
-
-  const submit = form.handleSubmit(
-    (values) =>
-      save(values, { onSuccess: finish, onError: (error) => showFormFailure(form, error) }),
-    showFormProblem,
-  );
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      const hang = await save(values);
+      markSaved();
+      // The host may have left the form while it was being saved.
+      if (navigation.isFocused()) onSaved(hang);
+    } catch (error) {
+      showFormFailure(form, error);
+    }
+  }, showFormProblem);
 
   const footer = (
     <>
       <Text variant="caption" color={colors.secondText} centered maxFontSizeMultiplier={1.2}>
         {describeAudience(communityName, showNearby ?? true)}
       </Text>
-      <Button label={saveLabel} busy={isSaving} onPress={() => void submit()} />
+      <Button label={saveLabel} busy={isSubmitting} onPress={() => void submit()} />
     </>
   );
 

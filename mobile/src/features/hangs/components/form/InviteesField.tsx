@@ -4,15 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { LinkRow } from '../../../../components/ui';
 import { t } from '../../../../i18n';
 import { InvitePicker } from '../../../crew';
+import { namesOf } from '../../wording';
 
 interface InviteesFieldProps {
   invitees: Person[];
   startsOpen: boolean;
   onChange: (people: Person[]) => void;
-}
-
-export function namesOf(people: Person[]): string {
-  return people.map((person) => person.displayName).join(', ');
 }
 
 export function InviteesField({

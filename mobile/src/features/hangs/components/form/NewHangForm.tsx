@@ -1,17 +1,16 @@
 import type { Community, Hang, Person } from '@stoopside/contract';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Group, SwitchRow } from '../../../../components/ui';
 import { t } from '../../../../i18n';
 import { useServices } from '../../../../services';
-import { useEarlierGuests } from '../../../crew';
 import { usePostHang } from '../../hooks/useHangActions';
 import { useHangForm, valuesOf, type HangValues } from '../../hooks/useHangForm';
 import { nextWeeklyStart, quickStartTime } from '../../startTimes';
 import { CommunityField } from './CommunityField';
 import { HangFields } from './HangFields';
 import { HangFormScreen } from './HangFormScreen';
-import { InviteesField, namesOf } from './InviteesField';
+import { InviteesField } from './InviteesField';
+import { SameGuestsSwitch } from './SameGuestsSwitch';
 
 interface NewHangFormProps {
   communities: Community[];
@@ -51,7 +50,6 @@ export function NewHangForm({
   const form = useHangForm(defaults);
   const post = usePostHang();
   const [invitees, setInvitees] = useState<Person[]>([]);
-  const earlierGuests = useEarlierGuests(earlier?.id);
 
   const communityId = useController({ control: form.control, name: 'communityId' }).field;
   const community = communities.find(({ id }) => id === communityId.value) ?? firstChoice;
@@ -66,19 +64,11 @@ export function NewHangForm({
           ? t('hangForm.postAndInvite', { count: invitees.length })
           : t('hangForm.post')
       }
-      isSaving={post.isPending}
-      save={(hang, outcome) => post.mutate({ hang, invitees }, outcome)}
+      save={(hang) => post.mutateAsync({ hang, invitees })}
       onSaved={onPosted}
     >
-      {earlierGuests.length > 0 && (
-        <Group>
-          <SwitchRow
-            title={t('hangForm.inviteSameGuests')}
-            detail={namesOf(earlierGuests)}
-            value={earlierGuests.every((guest) => invitees.some(({ id }) => id === guest.id))}
-            onChange={(isOn) => setInvitees(isOn ? earlierGuests : [])}
-          />
-        </Group>
+      {earlier && (
+        <SameGuestsSwitch earlierId={earlier.id} invitees={invitees} onChange={setInvitees} />
       )}
       <HangFields
         form={form}

@@ -1,6 +1,7 @@
 import { latestStart } from '@stoopside/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Chips, Field, Text } from '../../../../components/ui';
 import { colors } from '../../../../core/theme';
 import { t } from '../../../../i18n';
@@ -18,11 +19,17 @@ export function StartField({
   form: HangForm;
   initialChoice?: StartChoice;
 }): ReactElement {
-  const { clock, dialogs } = useServices().device;
+  const { dialogs } = useServices().device;
   const now = useNow();
   const { field, fieldState } = useController({ control: form.control, name: 'startsAt' });
   const [choice, setChoice] = useState(initialChoice);
   const [isPicking, setIsPicking] = useState(false);
+
+  // These two choices follow the clock, or "Now" would have passed by the time of posting.
+  useEffect(() => {
+    if (choice === 'now' || choice === 'inAnHour')
+      form.setValue('startsAt', quickStartTime(choice, now).toISOString());
+  }, [form, choice, now]);
 
   function setStart(time: Date): void {
     field.onChange(time.toISOString());
@@ -32,7 +39,9 @@ export function StartField({
   function choose(option: StartChoice): void {
     setChoice(option);
     setIsPicking(option === 'pick');
-    if (option !== 'pick') setStart(quickStartTime(option, clock.now()));
+    // The keyboard would cover the wheels that iOS shows in the form.
+    if (option === 'pick') Keyboard.dismiss();
+    else setStart(quickStartTime(option, now));
   }
 
   return (

@@ -1,0 +1,201 @@
+import { MINUTE_MS } from '@stoopside/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Location from 'expo-location';
+import {
+  chooseSegment,
+  createCommunity,
+  createHang,
+  createMember,
+  createUser,
+  eventually,
+  handset,
+  metersNorthOf,
+  openApp,
+  postHang,
+  screen,
+  shown,
+  tap,
+} from '../support';
+import {
+  COFFEE,
+  localTime,
+  openAppNow,
+  openMyHang,
+  passTime,
+  row,
+  travelTo,
+  untilConnected,
+} from './hangSteps';
+
+describe('the board', () => {
+  it("shows a neighbour's new hang by itself, in place of the empty state", async () => {
+    const { community, admin } = await createCommunity();
+    await openApp(await createMember(community));
+    await shown('No open hangs — start one');
+
+    await postHang(admin, community);
+
+    expect(await shown(COFFEE)).toBeOnTheScreen();
+  });
+
+  it('shows only the chosen type', async () => {
+    const { community, host, admin } = await createHang();
+    await postHang(host, community, { type: 'walk', title: 'Round the park' });
+    await openApp(admin);
+    await shown(COFFEE);
+
+    await chooseSegment('Walk');
+
+    await shown('Round the park');
+    expect(screen.queryByText(COFFEE)).toBeNull();
+  });
+
+  it('turns "Tomorrow" into "Today" at midnight', async () => {
+    travelTo('2027-03-30T23:50');
+    const { admin } = await createHang({ startsAt: localTime('2027-03-31T08:00') });
+    const phone = await openAppNow(admin);
+    await shown('Tomorrow, 8:00 AM');
+
+    passTime(phone, 10 * MINUTE_MS);
+
+    expect(await shown('Today, 8:00 AM')).toBeOnTheScreen();
+  });
+});
+
+describe('Nearby', () => {
+  async function storedText() {
+    return String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  }
+
+  /** Makes the phone slow to find itself. It does so once the function returned is called. */
+  function delayPosition() {
+    let finish;
+    const found = new Promise((resolve) => (finish = resolve));
+    const reading = jest.spyOn(Location, 'getLastKnownPositionAsync').mockReturnValue(found);
+    return () => {
+      reading.mockRestore();
+      finish(Location.getLastKnownPositionAsync());
+    };
+  }
+
+  it('gives its reason before the phone asks for location', async () => {
+    await openApp(await createUser());
+
+    await shown(/^See open hangs within 5 km/);
+
+    expect(handset.locationPermission).toBe('undetermined');
+  });
+
+  it('lists hangs with their distance once location is allowed', async () => {
+    const { community } = await createHang();
+    await openApp(await createUser(), { position: metersNorthOf(community, 1500) });
+
+    await tap('Use my location');
+
+    await eventually(() => expect(row(COFFEE)).toHaveTextContent(/about 2 km away/));
+  });
+
+  it('is hidden once location is denied', async () => {
+    await openApp(await createUser(), { locationAnswer: 'denied' });
+
+    await tap('Use my location');
+
+    await eventually(() => expect(screen.queryByText('Nearby')).not.toBeOnTheScreen());
+  });
+
+  it('shows an outsider the place only once they have a seat', async () => {
+    const { community, hang, host } = await createHang({ placeText: 'Flat 4B' });
+    const outsider = await createUser();
+    await openApp(outsider, { at: metersNorthOf(community, 1500) });
+    await tap(COFFEE);
+    await tap('Ask to join');
+    await shown('Requested');
+    expect(screen.getByText(/^You'll see where it is once you have a seat/)).toBeOnTheScreen();
+
+    await host.decide(hang.id, outsider.id, 'approve');
+
+    expect(await shown('Flat 4B')).toBeOnTheScreen();
+  });
+
+  it('opens a stored card that is tapped before the phone has found itself', async () => {
+    const { community } = await createHang();
+    const outsider = await createUser();
+    const phone = await openApp(outsider, { at: metersNorthOf(community, 1500) });
+    await eventually(async () => expect(await storedText()).toContain(COFFEE));
+    const findPosition = delayPosition();
+    phone.restart();
+
+    await tap(COFFEE);
+    await tap('Ask to join');
+    findPosition();
+
+    expect(await shown('Requested')).toBeOnTheScreen();
+  });
+});
+
+describe('Updates', () => {
+  it('counts a new update on the bell', async () => {
+    const { hang, host, admin } = await createHang();
+    await openApp(host);
+    await shown(COFFEE);
+
+    await admin.askToJoin(hang.id);
+
+    expect(await screen.findByRole('button', { name: 'Updates, 1 unread' })).toBeOnTheScreen();
+  });
+
+  it('opens the hang from its row', async () => {
+    const { host, askers } = await createHang({ askers: 1 });
+    await openApp(host);
+    await tap('Updates, 1 unread');
+
+    await tap(`${askers[0].name} asked to join`);
+
+    expect(await shown('Asking to join')).toBeOnTheScreen();
+  });
+
+  it('clears the bell once the list has been seen', async () => {
+    const { host } = await createHang({ askers: 1 });
+    await openApp(host);
+    await tap('Updates, 1 unread');
+    await shown('New');
+
+    await tap('Back');
+
+    expect(await screen.findByRole('button', { name: 'Updates' })).toBeOnTheScreen();
+  });
+
+  it('keeps an update new while the list stays open and others arrive', async () => {
+    const { community, hang, host, admin } = await createHang({ askers: 1 });
+    await openApp(host);
+    await tap('Updates, 1 unread');
+
+    await admin.askToJoin(hang.id);
+    await eventually(() => expect(screen.getAllByText('New').length).toBe(2));
+    await (await createMember(community)).askToJoin(hang.id);
+
+    await eventually(() => expect(screen.getAllByText('New').length).toBe(3));
+  });
+
+  it('announces an approval, and opens the hang from there', async () => {
+    const { hang, host, askers } = await createHang({ askers: 1 });
+    await openApp(askers[0]);
+    await untilConnected(askers[0]);
+    await host.decide(hang.id, askers[0].id, 'approve');
+
+    await tap('Open');
+
+    expect(await shown("You're going")).toBeOnTheScreen();
+  });
+
+  it('gives the old and new place of the hang on screen, with nothing to open', async () => {
+    const { hang, host, guests } = await createHang({ guests: 1, placeText: 'Lobby' });
+    await openMyHang(guests[0]);
+    await untilConnected(guests[0]);
+
+    await host.editHang(hang.id, { placeText: 'Roof' });
+
+    await shown('Place changed from “Lobby” to “Roof”');
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+});
