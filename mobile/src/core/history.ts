@@ -36,6 +36,9 @@ export function withCaughtUp(history: History, missed: Message[]): History {
 }
 
 export function withLiveMessage(history: History, message: Message): History {
+  // A repeated ack can bring one from before the oldest held, which would hide the gap between.
+  if (message.seq <= history.syncedSeq) return history;
+
   const syncedSeq = message.seq === history.syncedSeq + 1 ? message.seq : history.syncedSeq;
   return { ...history, messages: merge(history.messages, [message]), syncedSeq };
 }

@@ -24,5 +24,6 @@ export function watchConnectivity(): () => void {
   return () => {
     stopWatchingNetwork();
     appState.remove();
+    focusManager.setFocused(undefined);
   };
 }

@@ -8,4 +8,5 @@ export { useDiscardQuestion } from './hooks/useDiscardQuestion';
 export { useNow } from './hooks/useNow';
 export { usePagedList } from './hooks/usePagedList';
 export { useRefresh, useRefreshOnReturn } from './hooks/useRefresh';
+export { useStandingError } from './hooks/useStandingError';
 export { createServices, ServicesContext, useServices, type Services } from './services';

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@stoopside/contract';
 import type {
+  Ack,
   ErrorBody,
   EventsToPhone,
   EventsToServer,
@@ -46,16 +47,22 @@ export class LiveConnection {
       else if (!socket.active) socket.connect();
     }
 
+    function followAfter(delayMs: number): void {
+      // A forgotten timer could connect as this user after they have signed out.
+      clearTimeout(retry);
+      retry = setTimeout(follow, delayMs);
+    }
+
     socket.io.opts.extraHeaders = authorizationHeader();
     socket.on('connect', () => noteServerAnswers(true));
     // socket.io reconnects by itself, except after the server has closed or refused it.
     socket.on('disconnect', (reason) => {
-      if (reason === 'io server disconnect') retry = setTimeout(follow);
+      if (reason === 'io server disconnect') followAfter(0);
     });
     socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
       if (error.data?.code === 'not_signed_in') return endSession();
       noteServerAnswers(false);
-      if (!socket.active) retry = setTimeout(follow, RETRY_AFTER_REFUSAL_MS);
+      if (!socket.active) followAfter(RETRY_AFTER_REFUSAL_MS);
     });
     const stopFollowing = useConnectivity.subscribe(follow);
     follow();
@@ -68,21 +75,31 @@ export class LiveConnection {
     };
   }
 
-  /** Resolves when the socket next connects, or after the delay, whichever is first. */
-  nextConnection(withinMs: number): Promise<void> {
+  /** Not connected now, with no sign that the next try will fail. */
+  expectsToConnect(): boolean {
+    return !this.socket.connected && useConnectivity.getState().serverAnswers;
+  }
+
+  /** Resolves when the socket next connects, after the delay or on the signal, whichever is first. */
+  nextConnection(withinMs: number, signal?: AbortSignal): Promise<void> {
+    if (signal?.aborted) return Promise.resolve();
+
     return new Promise((resolve) => {
       const finish = (): void => {
         cancelTimer();
         this.socket.off('connect', finish);
+        signal?.removeEventListener('abort', finish);
         resolve();
       };
       const cancelTimer = this.clock.after(withinMs, finish);
       this.socket.on('connect', finish);
+      signal?.addEventListener('abort', finish);
     });
   }
 
-  async requireConnection(): Promise<void> {
-    if (!this.socket.connected && shouldBeConnected()) await this.nextConnection(ANSWER_TIMEOUT_MS);
+  async requireConnection(signal?: AbortSignal): Promise<void> {
+    if (!this.socket.connected && shouldBeConnected())
+      await this.nextConnection(ANSWER_TIMEOUT_MS, signal);
     if (!this.socket.connected) throw new RequestFailure();
   }
 
@@ -90,14 +107,15 @@ export class LiveConnection {
     // socket.io would keep an emit made while disconnected, and send it later by itself.
     if (!this.socket.connected) throw new RequestFailure();
 
-    const ack = await this.socket
+    // socket.io's types lose the ack's type after `timeout`.
+    const answer = this.socket
       .timeout(ANSWER_TIMEOUT_MS)
-      .emitWithAck('message:send', message)
-      .catch(() => {
-        // A connection that died in a lift looks open until its next ping is overdue.
-        if (this.socket.connected) this.socket.disconnect().connect();
-        throw new RequestFailure();
-      });
+      .emitWithAck('message:send', message) as Promise<Ack<{ message: Message }>>;
+    const ack = await answer.catch(() => {
+      // A connection that died in a lift looks open until its next ping is overdue.
+      if (this.socket.connected) this.socket.disconnect().connect();
+      throw new RequestFailure();
+    });
     if (!ack.ok) throw new RequestFailure(ack.error);
     return ack.message;
   }

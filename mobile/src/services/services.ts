@@ -15,10 +15,11 @@ export interface Services {
 }
 
 export function createServices(apiUrl: string, device: Device): Services {
-  const queryClient = createQueryClient();
+  const live = new LiveConnection(apiUrl, device.clock);
+  const queryClient = createQueryClient(live);
   return {
     api: createApi(apiUrl),
-    live: new LiveConnection(apiUrl, device.clock),
+    live,
     queryClient,
     refreshSoon: createRefreshSoon(queryClient),
     device,

@@ -1,14 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useSignIn } from '../../core/signIn';
 import { hideToast } from '../../core/toasts';
 import type { Services } from '../../services';
-import { restoreCache } from '../../services/cache/persistence';
+import { eraseStoredCache, restoreCache } from '../../services/cache/persistence';
 import { clearUnsentWork, restoreOutbox } from '../chat';
 import { cancelDownloads } from '../files';
 import { startSignedInWork } from './signedInWork';
-import { readStoredSession, storeSession } from './storedSession';
+import { eraseStoredSession, readStoredSession, storeSession } from './storedSession';
 
 /** Leaves nothing of one person on the phone for the next. */
 async function forgetUser({ queryClient, device }: Services): Promise<void> {
@@ -17,11 +16,11 @@ async function forgetUser({ queryClient, device }: Services): Promise<void> {
   clearUnsentWork();
   cancelDownloads();
   await Promise.all([
-    device.tokenVault.erase(),
+    eraseStoredSession(device.tokenVault),
+    eraseStoredCache(),
     device.files.clear(),
     device.notifications.clear(),
     Image.clearDiskCache(),
-    AsyncStorage.clear(),
   ]);
 }
 

@@ -15,3 +15,7 @@ export async function storeSession(vault: TokenVault, { token, user }: SignedIn)
   await vault.write(token);
   await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(user));
 }
+
+export async function eraseStoredSession(vault: TokenVault): Promise<void> {
+  await Promise.all([vault.erase(), AsyncStorage.removeItem(ACCOUNT_KEY)]);
+}

@@ -15,6 +15,7 @@ export const chat = {
   sending: 'Sending…',
   waiting: 'Waiting for a connection',
   notSent: 'Not sent',
+  notSentWords: 'Not sent: {{words}}',
   outboxFull: 'Too many messages are waiting. Send or delete some first',
   jumpToLatest: 'Jump to latest',
   moreActions: 'More actions',

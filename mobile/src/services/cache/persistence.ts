@@ -11,15 +11,19 @@ import {
 } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type PersistedQueryClientSaveOptions,
   type Persister,
 } from '@tanstack/react-query-persist-client';
+import { useConnectivity } from '../../core/connectivity';
 import { latestOf, type History } from '../../core/history';
 import { keys } from './keys';
 
 type StoredQuery = DehydratedState['queries'][number];
 
+const CACHE_KEY = 'stoopside.cache';
 /** Raise it when a stored reply's shape changes. The old cache is then dropped and fetched again. */
 const CACHE_FORMAT = '1';
 // Android holds about 2 MB in one entry, and a character takes up to three bytes.
@@ -84,7 +88,7 @@ function serialize(client: PersistedClient): string {
 
 function createPersister(setItem: (key: string, value: string) => unknown): Persister {
   const storage = { ...AsyncStorage, setItem };
-  return createAsyncStoragePersister({ storage, key: 'stoopside.cache', serialize });
+  return createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize });
 }
 
 export function restoreCache(queryClient: QueryClient): Promise<void> {
@@ -97,24 +101,38 @@ export function restoreCache(queryClient: QueryClient): Promise<void> {
   });
 }
 
+export function eraseStoredCache(): Promise<void> {
+  return AsyncStorage.removeItem(CACHE_KEY);
+}
+
 /** Stores the cache whenever it changes. Returns a function that stops doing so. */
 export function keepStoringCache(queryClient: QueryClient): () => void {
   let isStoring = true;
-  const unsubscribe = persistQueryClientSubscribe({
-    queryClient,
-    // Writes are held back for up to a second, and one must not land after a sign-out's wipe.
-    persister: createPersister((key, value) => isStoring && AsyncStorage.setItem(key, value)),
-    buster: CACHE_FORMAT,
-    dehydrateOptions: {
-      // The default keeps only successes, so one start without a server would empty the store.
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && isKeptOffline(queryKey),
-      shouldDehydrateMutation: () => false,
-    },
+
+  function newSaveOptions(): PersistedQueryClientSaveOptions {
+    return {
+      queryClient,
+      // It holds each write but its first for up to a second. None may land after a sign-out's wipe.
+      persister: createPersister((key, value) => isStoring && AsyncStorage.setItem(key, value)),
+      buster: CACHE_FORMAT,
+      dehydrateOptions: {
+        // The default keeps only successes, so one start without a server would empty the store.
+        shouldDehydrateQuery: ({ queryKey, state }) =>
+          state.data !== undefined && isKeptOffline(queryKey),
+        shouldDehydrateMutation: () => false,
+      },
+    };
+  }
+
+  const stopWatchingCache = persistQueryClientSubscribe(newSaveOptions());
+  // Timers stand still in the background, where the app may be ended with a write still held.
+  const stopWatchingApp = useConnectivity.subscribe(({ inForeground }, previous) => {
+    if (previous.inForeground && !inForeground) void persistQueryClientSave(newSaveOptions());
   });
 
   return () => {
     isStoring = false;
-    unsubscribe();
+    stopWatchingCache();
+    stopWatchingApp();
   };
 }

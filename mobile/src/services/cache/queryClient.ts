@@ -2,8 +2,9 @@ import { MINUTE_MS } from '@stoopside/contract';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '../../core/errors';
 import { showFailure } from '../../core/toasts';
+import type { LiveConnection } from '../liveConnection';
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(live: LiveConnection): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
       // What the server now refuses to show must not stay on screen from the cache.
@@ -15,7 +16,10 @@ export function createQueryClient(): QueryClient {
       queries: {
         // Live events keep open screens fresh in between.
         staleTime: 5 * MINUTE_MS,
-        refetchOnMount: 'always',
+        // Connecting loads everything on screen again, so a load just before it would be wasted.
+        refetchOnMount: () => (live.expectsToConnect() ? false : 'always'),
+        refetchOnWindowFocus: false,
+        refetchOnReconnect: false,
         gcTime: Infinity,
         retry: (failures, error) => failures < 1 && !isRefusal(error),
       },

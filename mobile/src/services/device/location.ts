@@ -67,7 +67,9 @@ async function requireLocationServices(): Promise<void> {
 /** The library has no timeout of its own, and indoors a fix may never come. */
 async function readCurrentFix(accuracy: Location.Accuracy): Promise<Location.LocationObject> {
   try {
-    return await withTimeout(Location.getCurrentPositionAsync({ accuracy }), FIX_TIMEOUT_MS);
+    // Google's accuracy dialog pauses the app, whose return would read, and so ask, again.
+    const fix = Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false });
+    return await withTimeout(fix, FIX_TIMEOUT_MS);
   } catch {
     throw new LocationFailure('no_fix');
   }

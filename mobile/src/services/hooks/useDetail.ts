@@ -1,12 +1,13 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { isRefusal } from '../../core/errors';
 import type { Loadable } from '../../core/loadable';
+import { useStandingError } from './useStandingError';
 
 interface DetailOptions<Data> {
   queryKey: QueryKey;
   fetch: () => Promise<Data>;
   /** What a cached list knows of it. That opens the screen at once, and offline too. */
-  findListed: () => Data | undefined;
+  findListed?: () => Data | undefined;
 }
 
 export function useDetail<Data>({
@@ -14,6 +15,13 @@ export function useDetail<Data>({
   fetch,
   findListed,
 }: DetailOptions<Data>): Loadable<Data> {
-  const { data, error, isPaused, refetch } = useQuery({ queryKey, queryFn: fetch });
-  return { data: data ?? (isRefusal(error) ? undefined : findListed()), error, isPaused, refetch };
+  const query = useQuery({ queryKey, queryFn: fetch });
+  const error = useStandingError(query);
+  const { data, isPaused, refetch } = query;
+  return {
+    data: data ?? (isRefusal(error) ? undefined : findListed?.()),
+    error,
+    isPaused,
+    refetch,
+  };
 }

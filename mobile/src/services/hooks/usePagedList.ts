@@ -3,6 +3,7 @@ import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/rea
 import { useEffect, useMemo } from 'react';
 import type { PagedList } from '../../core/loadable';
 import { withoutRepeats } from '../../utils/lists';
+import { useStandingError } from './useStandingError';
 
 interface PagedListOptions<ListPage> {
   queryKey: QueryKey;
@@ -21,16 +22,7 @@ export function usePagedList<ListPage extends Page<{ id: string }>>({
   eagerPages = 1,
   isTransient = false,
 }: PagedListOptions<ListPage>): PagedList<ListPage['items'][number]> & { firstPage?: ListPage } {
-  const {
-    data,
-    error,
-    isPaused,
-    isFetching,
-    isFetchingNextPage,
-    hasNextPage,
-    refetch,
-    fetchNextPage,
-  } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
@@ -38,6 +30,8 @@ export function usePagedList<ListPage extends Page<{ id: string }>>({
     enabled,
     ...(isTransient && { placeholderData: keepPreviousData, gcTime: 0 }),
   });
+  const error = useStandingError(query);
+  const { data, isPaused, isFetching, hasNextPage, refetch, fetchNextPage } = query;
 
   const canLoadMore = hasNextPage && !isFetching;
   const pageCount = data?.pages.length ?? 0;
@@ -54,7 +48,7 @@ export function usePagedList<ListPage extends Page<{ id: string }>>({
     isPaused,
     refetch,
     hasMore: hasNextPage,
-    isLoadingMore: isFetchingNextPage,
+    isLoadingMore: query.isFetchingNextPage,
     loadMore() {
       if (canLoadMore) void fetchNextPage();
     },

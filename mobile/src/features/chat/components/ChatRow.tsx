@@ -2,13 +2,23 @@ import type { Chat } from '@stoopside/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Column, CountBadge, IconTile, Row, Text } from '../../../components/ui';
+import {
+  Avatar,
+  Badge,
+  Column,
+  CountBadge,
+  IconTile,
+  Line,
+  Row,
+  Text,
+} from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
 import { colors, hangLooks, placeLooks } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { rowStamp } from '../../../utils/time';
 import { dotted, withUnread } from '../../../utils/words';
+import { useUnsentIn } from '../store/outbox';
 
 function ChatMark({ chat }: { chat: Chat }): ReactElement {
   if (chat.hang) return <IconTile {...hangLooks[chat.hang.type]} />;
@@ -36,13 +46,15 @@ export const ChatRow = memo(function ChatRow({
 }): ReactElement {
   const stack = useStack();
   const detail = preview(chat);
+  const hasFailure = useUnsentIn(chat.id).some(({ isStopped }) => isStopped);
+  const warning = hasFailure ? t('chat.notSent') : undefined;
   return (
     <Row
       compact
       title={chat.title}
       detail={detail}
       detailColor={chat.unreadCount > 0 ? colors.text : undefined}
-      aria-label={dotted(withUnread(chat.title, chat.unreadCount), detail)}
+      aria-label={dotted(withUnread(chat.title, chat.unreadCount), detail, warning)}
       leading={<ChatMark chat={chat} />}
       trailing={
         <Column gap="xs" style={styles.marks}>
@@ -51,7 +63,10 @@ export const ChatRow = memo(function ChatRow({
               {rowStamp(chat.lastMessage.createdAt, now)}
             </Text>
           )}
-          <CountBadge count={chat.unreadCount} />
+          <Line gap="xs">
+            {warning !== undefined && <Badge tone="danger" label={warning} />}
+            <CountBadge count={chat.unreadCount} />
+          </Line>
         </Column>
       }
       onPress={() => stack.navigate('Chat', { chatId: chat.id })}

@@ -5,7 +5,6 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useShallow } from 'zustand/react/shallow';
 import { Column, EmptyState, NotLoaded } from '../../../components/ui';
 import { isRefusal } from '../../../core/errors';
 import { useStack, type Whereabouts } from '../../../core/routes';
@@ -13,7 +12,7 @@ import { isMe } from '../../../core/signIn';
 import { t } from '../../../i18n';
 import { useHistory } from '../hooks/useHistory';
 import { useMarkRead } from '../hooks/useMarkRead';
-import { useOutbox } from '../store/outbox';
+import { useUnsentIn } from '../store/outbox';
 import { buildTimeline, isSent } from '../timeline';
 import { Composer } from './Composer';
 import { MessageActions } from './MessageActions';
@@ -29,9 +28,7 @@ export function Conversation({
   const { bottom } = useSafeAreaInsets();
   const history = useHistory(chatId);
   const messages = history.data?.messages;
-  const unsent = useOutbox(
-    useShallow((outbox) => outbox.unsent.filter((message) => message.chatId === chatId)),
-  );
+  const unsent = useUnsentIn(chatId);
   const timeline = useMemo(() => buildTimeline(messages ?? [], unsent), [messages, unsent]);
   const [pressed, setPressed] = useState<Message | null>(null);
   const openSender = useCallback(
@@ -42,6 +39,8 @@ export function Conversation({
 
   const hasAccess = !isRefusal(history.error);
   const isBlank = hasAccess && timeline.length === 0;
+  // A block or an admin may hide the message while its actions are on show.
+  if (pressed && !messages?.some(({ id }) => id === pressed.id)) setPressed(null);
 
   return (
     <KeyboardAvoidingView

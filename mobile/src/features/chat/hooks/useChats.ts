@@ -1,5 +1,5 @@
 import type { Chat, Message } from '@stoopside/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useIsFetching, useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { Action, Loadable, PagedList } from '../../../core/loadable';
 import { useStack } from '../../../core/routes';
@@ -32,9 +32,11 @@ export function useUnreadMessageCount(): number {
 export function useOfflineChats(): void {
   const services = useServices();
   const chats = useChats().data;
+  // Also after a load that changed nothing: a history may have been dropped, or have failed to come.
+  const isLoading = useIsFetching({ queryKey: keys.chats }) > 0;
   useEffect(() => {
-    if (chats) syncOfflineHistories(services, chats);
-  }, [services, chats]);
+    if (chats && !isLoading) syncOfflineHistories(services, chats);
+  }, [services, chats, isLoading]);
 }
 
 export function useChat(chatId: string): Loadable<Chat> {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { withOlderPage, type History } from '../../../core/history';
 import type { Loadable } from '../../../core/loadable';
-import { keys, useServices } from '../../../services';
+import { keys, useServices, useStandingError } from '../../../services';
 import { historyQuery } from '../sync/historyQuery';
 
 interface LoadableHistory extends Loadable<History> {
@@ -11,7 +11,9 @@ interface LoadableHistory extends Loadable<History> {
 
 export function useHistory(chatId: string): LoadableHistory {
   const services = useServices();
-  const { data, error, isPaused, refetch } = useQuery(historyQuery(services, chatId));
+  const query = useQuery(historyQuery(services, chatId));
+  const error = useStandingError(query);
+  const { data, isPaused, refetch } = query;
 
   const older = useMutation({
     mutationFn: (before: number) => services.api.chats.messages(chatId, before),

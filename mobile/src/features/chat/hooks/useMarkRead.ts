@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useConnectivity, useIsOffline } from '../../../core/connectivity';
 import { useServices } from '../../../services';
-import { setUnreadCount } from '../sync/unreadCounts';
+import { noteReadUpTo } from '../sync/unreadCounts';
 
 /** Marks a chat read up to `seq` while it is really being looked at, one request at a time. */
 export function useMarkRead(chatId: string, seq: number | undefined): void {
-  const { api, queryClient } = useServices();
+  const services = useServices();
   const isFocused = useIsFocused();
   const inForeground = useConnectivity((state) => state.inForeground);
   const isOffline = useIsOffline();
@@ -18,8 +18,8 @@ export function useMarkRead(chatId: string, seq: number | undefined): void {
     isPending,
     variables: triedSeq,
   } = useMutation({
-    mutationFn: (upTo: number) => api.chats.markRead(chatId, upTo),
-    onSuccess: () => setUnreadCount(queryClient, chatId, 0),
+    mutationFn: (upTo: number) => services.api.chats.markRead(chatId, upTo),
+    onSuccess: (_reply, upTo) => noteReadUpTo(services, chatId, upTo),
     onError: undefined,
   });
 

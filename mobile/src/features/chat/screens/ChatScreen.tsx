@@ -6,17 +6,23 @@ import { t } from '../../../i18n';
 import { SafetyRows } from '../../safety';
 import { ChatTitleBar } from '../components/ChatTitleBar';
 import { Conversation } from '../components/Conversation';
+import { UnsentMessage } from '../components/UnsentMessage';
 import { useChat } from '../hooks/useChats';
+import { useUnsentIn } from '../store/outbox';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { chatId } = route.params;
   const chat = useChat(chatId).data;
+  const unsent = useUnsentIn(chatId);
 
   if (chat?.unavailable && chat.person) {
     return (
       <Screen header={<ScreenHeader title={chat.title} />}>
         <ScrollBody>
           <EmptyState icon={EyeOff} title={t('chat.unavailable')} />
+          {unsent.map((message) => (
+            <UnsentMessage key={message.clientId} unsent={message} />
+          ))}
           <SafetyRows userId={chat.person.id} />
         </ScrollBody>
       </Screen>

@@ -1,8 +1,11 @@
 /** Messages that the app has accepted and the server has not yet confirmed. They survive a restart. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Message } from '@stoopside/contract';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { useShallow } from 'zustand/react/shallow';
+import { isMe } from '../../../core/signIn';
 import type { KeptFile } from '../../files';
 import { useDrafts } from './drafts';
 
@@ -35,6 +38,12 @@ export const useOutbox = create<{ unsent: Unsent[] }>()(
 
 /** From 0 to 1, by `clientId`, for the uploads under way. */
 export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
+
+export function useUnsentIn(chatId: string): Unsent[] {
+  return useOutbox(
+    useShallow(({ unsent }) => unsent.filter((message) => message.chatId === chatId)),
+  );
+}
 
 export async function restoreOutbox(): Promise<void> {
   await useOutbox.persist.rehydrate();
@@ -82,4 +91,11 @@ export function removeUnsent(clientId: string): void {
   useOutbox.setState(({ unsent }) => ({
     unsent: unsent.filter((message) => message.clientId !== clientId),
   }));
+}
+
+/** Takes out of the outbox whichever of these the user wrote: the server has them, ack or no ack. */
+export function confirmSent(messages: Message[]): void {
+  for (const { sender, clientId } of messages) {
+    if (isMe(sender.id)) removeUnsent(clientId);
+  }
 }

@@ -2,6 +2,7 @@ import type { Message, MessagePage } from '@stoopside/contract';
 import type { QueryKey } from '@tanstack/react-query';
 import { fromLatestPage, withCaughtUp, type History } from '../../../core/history';
 import { keys, type Services } from '../../../services';
+import { confirmSent } from '../store/outbox';
 
 export function heldHistory({ queryClient }: Services, chatId: string): History | undefined {
   return queryClient.getQueryData<History>(keys.history(chatId));
@@ -41,7 +42,11 @@ interface HistoryQuery {
 export function historyQuery(services: Services, chatId: string): HistoryQuery {
   return {
     queryKey: keys.history(chatId),
-    queryFn: () => fetchHistory(services, chatId),
+    async queryFn() {
+      const history = await fetchHistory(services, chatId);
+      confirmSent(history.messages);
+      return history;
+    },
     // It compares by position, so an older page would make a new object of every message.
     structuralSharing: false,
   };

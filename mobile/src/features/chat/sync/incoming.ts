@@ -3,7 +3,7 @@ import { withLiveMessage, type History } from '../../../core/history';
 import { isMe } from '../../../core/signIn';
 import { findInLists, keys, updateLists, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
-import { removeUnsent } from '../store/outbox';
+import { confirmSent } from '../store/outbox';
 import { catchUpTo } from './historyQuery';
 import { setUnreadCount } from './unreadCounts';
 
@@ -31,15 +31,21 @@ function addToChatList({ queryClient, refreshSoon }: Services, message: Message)
     listed.id === chat.id ? { ...listed, lastMessage: message } : listed,
   );
   if (!isMe(message.sender.id)) setUnreadCount(queryClient, chat.id, chat.unreadCount + 1);
-  if (message.attachment) refreshSoon(keys.chatFiles(chat.id));
-  if (message.attachment && chat.hang) refreshSoon(keys.hang(chat.hang.id));
+}
+
+/** The chat's Files list, and the count of them on its hang. */
+function refreshFiles({ queryClient, refreshSoon }: Services, chatId: string): void {
+  refreshSoon(keys.chatFiles(chatId));
+  const hang = findInLists<Chat>(queryClient, keys.chats, ({ id }) => id === chatId)?.hang;
+  if (hang) refreshSoon(keys.hang(hang.id));
 }
 
 /** Takes a message from a live event or from an ack. The same one may come both ways. */
 export function receiveMessage(services: Services, message: Message): void {
   addToHistory(services, message);
   addToChatList(services, message);
-  if (isMe(message.sender.id)) removeUnsent(message.clientId);
+  if (message.attachment) refreshFiles(services, message.chatId);
+  confirmSent([message]);
 }
 
 export function listenForMessages(services: Services): void {

@@ -1,74 +1,9 @@
 /** Sends what is in the outbox: once, in order, and again after a failure. */
-import { SECOND_MS } from '@stoopside/contract';
 import { shouldBeConnected, useConnectivity } from '../../../core/connectivity';
-import { isRefusal, messageOf } from '../../../core/errors';
 import type { Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
-import type { KeptFile } from '../../files';
-import {
-  changeUnsent,
-  findUnsent,
-  useOutbox,
-  useUploadProgress,
-  type Unsent,
-} from '../store/outbox';
-import { receiveMessage } from './incoming';
-
-/** The waits after the first and second failures. The third marks the message "Not sent". */
-const BACKOFF_MS = [2 * SECOND_MS, 8 * SECOND_MS];
-
-async function upload(
-  { api, device }: Services,
-  clientId: string,
-  file: KeptFile,
-  signal: AbortSignal,
-): Promise<string> {
-  const showProgress = (progress?: number): void =>
-    useUploadProgress.setState({ [clientId]: progress });
-  const form = new FormData();
-  // React Native percent-encodes the part's own filename.
-  form.append('name', file.name);
-  await device.files.appendTo(form, device.files.keptUri(file.id), file.mime);
-
-  showProgress(0);
-  const { key } = await api.chats
-    .upload(form, { signal, onProgress: showProgress })
-    .finally(showProgress);
-  changeUnsent(clientId, { uploadedKey: key });
-  return key;
-}
-
-async function send(services: Services, unsent: Unsent, signal: AbortSignal): Promise<void> {
-  const { clientId, chatId, text, file } = unsent;
-  const key = file && (unsent.uploadedKey ?? (await upload(services, clientId, file, signal)));
-
-  await services.live.requireConnection();
-  if (signal.aborted) return;
-  const message = await services.live.sendMessage({
-    chatId,
-    clientId,
-    text,
-    attachment: key ? { key } : null,
-  });
-  if (!signal.aborted) receiveMessage(services, message);
-}
-
-async function attempt(services: Services, unsent: Unsent, signal: AbortSignal): Promise<void> {
-  try {
-    await send(services, unsent, signal);
-  } catch (error) {
-    // Time with no network, or in the background, is waiting and not failing.
-    if (signal.aborted || (!shouldBeConnected() && !isRefusal(error))) return;
-
-    const waitMs = isRefusal(error) ? undefined : BACKOFF_MS[unsent.failures];
-    changeUnsent(unsent.clientId, {
-      failures: unsent.failures + 1,
-      isStopped: waitMs === undefined,
-      reason: messageOf(error),
-    });
-    if (waitMs !== undefined) await services.live.nextConnection(waitMs);
-  }
-}
+import { findUnsent, useOutbox, type Unsent } from '../store/outbox';
+import { attempt } from './attempt';
 
 /** A lane sends one message at a time. Files have their own, so that text never waits for an upload. */
 function laneOf({ chatId, file }: Unsent): string {
@@ -99,6 +34,10 @@ export function startSending(services: Services): () => void {
     }
   }
 
+  function giveUpAttempts(): void {
+    attempts.forEach((stopper) => stopper.abort());
+  }
+
   /** For a message that was sent, cancelled or deleted. */
   function tidyAfter({ clientId, file }: Unsent): void {
     attempts.get(clientId)?.abort();
@@ -109,13 +48,17 @@ export function startSending(services: Services): () => void {
     previous.unsent.filter(({ clientId }) => !findUnsent(clientId)).forEach(tidyAfter);
     fillLanes();
   });
-  const stopWatchingNetwork = useConnectivity.subscribe(fillLanes);
+  const stopWatchingNetwork = useConnectivity.subscribe(({ hasNetwork }) => {
+    // An upload on a network that has gone would hold its lane until it timed out.
+    if (hasNetwork) fillLanes();
+    else giveUpAttempts();
+  });
   fillLanes();
 
   return () => {
     isRunning = false;
     stopWatchingOutbox();
     stopWatchingNetwork();
-    attempts.forEach((stopper) => stopper.abort());
+    giveUpAttempts();
   };
 }

@@ -38,6 +38,7 @@ async function handOver(
   try {
     const uri = (await device.files.findSaved(attachment)) ?? (await download());
     setDownload(key, undefined);
+    if (stopper.signal.aborted) return;
     await device.files[to](uri, attachment).catch(() =>
       setDownload(key, { problem: t('files.notOpened') }),
     );

@@ -77,7 +77,10 @@ describe('an exact position', () => {
   it('is asked for with high accuracy', async () => {
     await readExactPosition();
 
-    expect(native.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: Accuracy.High });
+    expect(native.getCurrentPositionAsync).toHaveBeenCalledWith({
+      accuracy: Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    });
   });
 
   it('keeps a null accuracy null', async () => {
