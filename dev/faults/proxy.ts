@@ -7,6 +7,7 @@ import {
   type NetConnectOpts,
   type Socket,
 } from 'node:net';
+import { Transform } from 'node:stream';
 
 export interface Proxy {
   port: number;
@@ -14,10 +15,18 @@ export interface Proxy {
   cut: () => void;
   /** Passes nothing on and closes nothing, as a lost network does. */
   silence: () => void;
-  /** New connections work again. Those that were cut or silenced stay dead. */
+  /** What is sent on the open connections still arrives, and nothing comes back. */
+  loseReplies: () => void;
+  /** Holds up each connection on which a client sends this text. The others go on. */
+  holdAt: (text: string) => void;
+  isHolding: () => boolean;
+  /** Closes each connection on which a client sends this text. The others go on. */
+  cutAt: (text: string) => void;
+  /** New and held connections work again. Those that were cut or silenced stay dead. */
   restore: () => void;
   /** Whether a client has sent this text through. */
   hasCarried: (text: string) => boolean;
+  timesCarried: (text: string) => number;
   close: () => Promise<void>;
 }
 
@@ -27,6 +36,19 @@ export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
   const silenced: Socket[] = [];
   const carried: Buffer[] = [];
   let state: 'open' | 'cut' | 'silent' = 'open';
+  let holdText: string | undefined;
+  let cutText: string | undefined;
+  const held: (() => void)[] = [];
+
+  function createGate(client: Socket): Transform {
+    return new Transform({
+      transform(chunk: Buffer, _encoding, pass) {
+        if (cutText && chunk.includes(cutText)) client.destroy();
+        else if (holdText && chunk.includes(holdText)) held.push(() => pass(null, chunk));
+        else pass(null, chunk);
+      },
+    });
+  }
 
   function forward(client: Socket): void {
     const upstream = connect(target).setNoDelay();
@@ -34,7 +56,7 @@ export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
     upstream.on('error', () => client.destroy());
     client.on('close', () => upstream.destroy());
     client.on('data', (chunk) => carried.push(chunk));
-    client.pipe(upstream).pipe(client);
+    client.pipe(createGate(client)).pipe(upstream).pipe(client);
   }
 
   const server = createServer({ allowHalfOpen: true, noDelay: true }, (client) => {
@@ -56,16 +78,30 @@ export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
     silence() {
       state = 'silent';
       for (const [client, upstream] of upstreams) {
-        client.unpipe(upstream);
+        client.unpipe();
         upstream.unpipe(client);
         silenced.push(upstream);
       }
     },
+    loseReplies() {
+      for (const [client, upstream] of upstreams) upstream.unpipe(client);
+    },
+    holdAt(text) {
+      holdText = text;
+    },
+    isHolding: () => held.length > 0,
+    cutAt(text) {
+      cutText = text;
+    },
     restore() {
       state = 'open';
+      holdText = undefined;
+      cutText = undefined;
+      for (const release of held.splice(0)) release();
       for (const upstream of silenced.splice(0)) upstream.destroy();
     },
     hasCarried: (text) => Buffer.concat(carried).includes(text),
+    timesCarried: (text) => Buffer.concat(carried).toString().split(text).length - 1,
     async close() {
       cut();
       await once(server.close(), 'close');

@@ -3,7 +3,7 @@ import { Blob } from 'node:buffer';
 import { URL } from 'node:url';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Position } from '@stoopside/contract';
-import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, render, screen } from '@testing-library/react-native';
 import { App } from '../../../mobile/App';
 import { storeSession } from '../../../mobile/src/features/session/storedSession';
 import type { TestUser } from '../../testing';
@@ -21,7 +21,7 @@ beforeEach(() => {
 
 /** One app runs at a time, so a test puts one phone away before it opens the app on another. */
 export async function putPhoneAway(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   resetStores();
   resetHandset();
   await AsyncStorage.clear();
@@ -45,7 +45,7 @@ export class Phone extends TestDevice {
 
   /** Ends the app's process and starts it again. Only what it stored is left. */
   restart(): void {
-    cleanup();
+    screen.unmount();
     resetStores();
     this.start();
   }

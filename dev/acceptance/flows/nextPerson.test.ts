@@ -1,0 +1,118 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  buildDocument,
+  createCommunity,
+  createDirectChat,
+  createHangWithChat,
+  createMember,
+  createUser,
+  eventually,
+  openApp,
+  openTab,
+  screen,
+  server,
+  shown,
+  tap,
+  typeInto,
+} from '../support';
+import { conversationReads, delivered, openChat, openChats, send } from '../support/chatting';
+import { openAppOnLine } from '../support/line';
+import { stored, storedText } from '../support/storage';
+
+describe('signing out', () => {
+  /** Leaves lists, a reminder, a download, an unsent message and file, and a draft behind. */
+  async function leaveThingsAndSignOut() {
+    const { community, host } = await createHangWithChat();
+    await host.say(community.chatId, await host.upload('Lease.pdf', buildDocument('pdf')));
+    const phone = await openApp(host);
+    await openChat('Maple Court');
+    await tap('Lease.pdf');
+    await eventually(() => expect([...phone.handedFiles, ...phone.reminders]).toHaveLength(2));
+    phone.setNetwork(false);
+    await send('My secret');
+    phone.willPick({ 'Payslip.pdf': buildDocument('pdf') });
+    await tap('Attach a file');
+    await typeInto('Message', 'My draft');
+    await stored('Coffee on the steps', 'My secret', 'Payslip.pdf');
+    await tap('Back');
+    await signOut();
+    phone.setNetwork(true);
+    return { phone, community, host };
+  }
+
+  async function signOut() {
+    await openTab('Profile');
+    await tap('Sign out');
+    await shown('Send me a code');
+  }
+
+  async function signIn({ email }) {
+    const mailsBefore = server.mailbox.to(email).length;
+    await typeInto('E-mail', email);
+    await tap('Send me a code');
+    await eventually(() => expect(server.mailbox.to(email).length).toBeGreaterThan(mailsBefore));
+    await typeInto('6-digit code', server.mailbox.latestCodeFor(email));
+  }
+
+  it('leaves no list, unsent message, file, reminder or token on the phone', async () => {
+    const { phone, host } = await leaveThingsAndSignOut();
+
+    expect(await storedText()).not.toMatch(new RegExp(`Coffee|secret|Payslip|Lease|${host.id}`));
+    expect(phone).toMatchObject({ token: null, reminders: [] });
+    expect(phone.files.held.size).toBe(0);
+  });
+
+  it("sends and shows none of the last person's words in a chat that the next one shares", async () => {
+    const { community, host } = await leaveThingsAndSignOut();
+
+    await signIn(await createMember(community));
+
+    await openChat('Maple Court');
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+    await send('New here');
+    await delivered(host, community.chatId, ['Lease.pdf', 'New here']);
+    await conversationReads(['Lease.pdf', 'New here']);
+  });
+
+  it("shows the next person none of the last one's lists while their own load", async () => {
+    const { first, second: other } = await createDirectChat();
+    const { line } = await openAppOnLine(first);
+    await openChats();
+    await shown(other.name);
+    await signOut();
+    line.holdAt('GET /chats');
+
+    await signIn(await createUser());
+
+    await openChats();
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText(other.name)).toBeNull();
+  });
+
+  it('drops a file that was still being picked', async () => {
+    const { admin } = await createCommunity();
+    const phone = await openApp(admin);
+    let finishMeasuring;
+    phone.files.sizeOf = () => new Promise((resolve) => (finishMeasuring = resolve));
+    await openChat('Maple Court');
+    phone.willPick({ 'Payslip.pdf': buildDocument('pdf') });
+    await tap('Attach a file');
+    await tap('Back');
+    await signOut();
+    const discard = jest.spyOn(phone.files, 'discard');
+
+    finishMeasuring(1000);
+
+    await eventually(() => expect(discard).toHaveBeenCalled());
+    expect(await storedText()).not.toContain('Payslip.pdf');
+  });
+
+  it('keeps what belongs to the phone, such as having asked about notifications', async () => {
+    await AsyncStorage.setItem('stoopside.askedToNotify', 'true');
+    await openApp(await createUser());
+
+    await signOut();
+
+    expect(await AsyncStorage.getItem('stoopside.askedToNotify')).toBe('true');
+  });
+});
