@@ -20,6 +20,15 @@ export async function endPresence(context: Context, userId: string): Promise<voi
   if (ended > 0) await announceEnd(context, userId);
 }
 
+/** For the transaction that deletes an account, while the person still has their communities. */
+export async function erasePresence(context: Context, userId: string): Promise<void> {
+  const ended = await Presence.destroy({ where: { userId } });
+  if (ended === 0) return;
+
+  const watcherIds = await listCompanionIds(context, userId);
+  afterCommit('announce an erased presence', () => takeOffMaps(context, userId, watcherIds));
+}
+
 export async function endLapsedPresences(context: Context): Promise<void> {
   for (const userId of await selectIds(context.db, DELETE_LAPSED, { now: context.clock.now() })) {
     await announceEnd(context, userId);

@@ -7,7 +7,6 @@ import {
   CrewLink,
   DeviceToken,
   HangParticipant,
-  Presence,
   Session,
   SocialLogin,
   Update,
@@ -21,7 +20,7 @@ import { listChatsTouchedBy } from '../../chats/queries/chats';
 import { quitAllCommunities } from '../../communities/commands/leaving';
 import { removeUnsentFilesOf } from '../../files/commands';
 import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
-import { endPresence } from '../../presence/commands';
+import { erasePresence } from '../../presence/commands';
 
 /** The row stays, so that the person's messages and past hangs still have someone behind them. */
 async function eraseIdentity(context: Context, user: User): Promise<void> {
@@ -43,7 +42,6 @@ async function eraseBelongings(userId: string): Promise<void> {
   await Session.destroy({ where });
   await SocialLogin.destroy({ where });
   await DeviceToken.destroy({ where });
-  await Presence.destroy({ where });
   await Update.destroy({ where });
   await ChatRead.destroy({ where });
   await HangParticipant.update({ note: null }, { where });
@@ -54,14 +52,13 @@ async function eraseBelongings(userId: string): Promise<void> {
 }
 
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
-  await endPresence(context, userId);
-
   const { email, photoKey } = await inTransaction(context, async () => {
     const user = await lockAccount(userId);
     const erased = { email: user.email, photoKey: user.photoKey };
     const chatIds = await listChatsTouchedBy(context, userId);
 
     await eraseIdentity(context, user);
+    await erasePresence(context, userId);
     await quitAllCommunities(context, userId);
     await withdrawFromHangs(context, { userId, byUserId: userId });
     await eraseBelongings(userId);

@@ -3,6 +3,7 @@ import { createCommunity, createMember, eventsDuring } from '@stoopside/dev/test
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { Presence } from '../../../db/models';
+import { inTurn } from '../../blocks/__tests__/inTurn';
 
 const server = await useTestServer();
 
@@ -149,4 +150,32 @@ it('keeps the pin of someone who leaves one of two shared communities', async ()
   const events = await eventsDuring(watcher, () => person.leaveCommunity(community.id));
 
   expect(events).not.toContainEqual(ending(person));
+});
+
+describe('a position shared while the account is being deleted', () => {
+  it('is not stored if it comes just after', async () => {
+    const { person } = await createNeighbours();
+
+    await inTurn('users', person.id, [() => person.deleteAccount(), () => show(person)]);
+
+    expect(await Presence.findByPk(person.id)).toBeNull();
+  });
+
+  it('is erased if it comes just before', async () => {
+    const { person } = await createNeighbours();
+
+    await inTurn('users', person.id, [() => show(person), () => person.deleteAccount()]);
+
+    expect(await Presence.findByPk(person.id)).toBeNull();
+  });
+
+  it('leaves a map that is already open', async () => {
+    const { person, watcher } = await createNeighbours();
+
+    const events = await eventsDuring(watcher, () =>
+      inTurn('users', person.id, [() => show(person), () => person.deleteAccount()]),
+    );
+
+    expect(events).toContainEqual(ending(person));
+  });
 });
