@@ -5,6 +5,7 @@ import { createUser, eventsDuring, metersNorthOf, postHang } from '@stoopside/de
 import type { HangOverrides } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
+import { inTurn } from '../../blocks/__tests__/inTurn';
 import { goToExpiry } from '../../hangs/__tests__/setups';
 
 const server = await useTestServer();
@@ -21,6 +22,20 @@ describe('my Crew', () => {
     await Promise.all([me.addToCrew(neighbour.id), me.addToCrew(neighbour.id)]);
 
     expect(await me.list('/crew')).toMatchObject([{ id: neighbour.id }]);
+  });
+
+  it.each([
+    ['just before', ['add', 'block']],
+    ['just after', ['block', 'add']],
+  ])('keeps no link to someone added %s they block me', async (_when, order) => {
+    const { me, neighbour } = await createNeighbours();
+    const moves = { add: () => me.addToCrew(neighbour.id), block: () => neighbour.block(me.id) };
+    const race = order.map((name) => moves[name]);
+
+    await inTurn('users', me.id, race);
+    await neighbour.call('DELETE', `/blocks/${me.id}`);
+
+    expect(await me.list('/crew')).toEqual([]);
   });
 
   it('loses someone who is removed', async () => {

@@ -192,3 +192,15 @@ describe('the list of my connections', async () => {
     expect(await me.list('/connections', { search: '%' })).toEqual([]);
   });
 });
+
+describe("the connections who were a hang's guests", async () => {
+  const { hang, host, guests } = await createHang({ guests: 2, askers: 1 });
+
+  it('are, for its host, the people with a seat', async () => {
+    expect(idsOf(await host.list('/connections', { guestsOf: hang.id }))).toEqual(idsOf(guests));
+  });
+
+  it('are nobody for anyone else, even a guest', async () => {
+    expect(await guests[0].list('/connections', { guestsOf: hang.id })).toEqual([]);
+  });
+});

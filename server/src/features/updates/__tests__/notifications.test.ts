@@ -162,7 +162,7 @@ describe('a message', () => {
 });
 
 describe('with notifications off', async () => {
-  const { hang, host, admin } = await createHang();
+  const { community, hang, host, admin } = await createHang();
   await host.changeAccount({ notificationsEnabled: false });
   await admin.askToJoin(hang.id);
   await admin.say((await admin.openDirectChat(host.id)).id, 'May I come?');
@@ -174,6 +174,14 @@ describe('with notifications off', async () => {
 
   it('the Updates list still fills', async () => {
     expect(await host.list('/updates')).toMatchObject([{ kind: 'asked' }]);
+  });
+
+  it('an open app still hears that its Updates list has changed', async () => {
+    const { id } = await postHang(host, community);
+
+    const events = await eventsDuring(host, () => admin.askToJoin(id));
+
+    expect(events).toContainEqual({ event: 'updates:changed', payload: undefined });
   });
 });
 
