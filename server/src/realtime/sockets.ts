@@ -19,9 +19,18 @@ const MAX_UNANSWERED_EVENTS = 500;
 
 type Reply = (ack: Ack<object>) => void;
 
+async function acknowledge(context: Context, handling: Promise<object>): Promise<Ack<object>> {
+  try {
+    return { ok: true, ...(await handling) };
+  } catch (error) {
+    return { ok: false, error: explainError(error, context.log) };
+  }
+}
+
 function answerEvents(context: Context, socket: PhoneSocket): void {
   const { userId } = socket.data;
   const line = createTaskLine(context.background, 'answer a socket event');
+  const batches = batchWrites(socket);
 
   function answer(
     event: keyof EventsToServer,
@@ -37,13 +46,9 @@ function answerEvents(context: Context, socket: PhoneSocket): void {
         return;
       }
       line.add(async () => {
-        try {
-          const result = await handle(parts[0]);
-          reply?.({ ok: true, ...result });
-        } catch (error) {
-          const refusal = explainError(error, context.log);
-          reply?.({ ok: false, error: refusal });
-        }
+        const ack = await acknowledge(context, handle(parts[0]));
+        batches.hurry();
+        reply?.(ack);
       });
     });
   }
@@ -63,7 +68,6 @@ function answerEvents(context: Context, socket: PhoneSocket): void {
 function welcome(context: Context, socket: PhoneSocket): void {
   const { userId, sessionId } = socket.data;
   void socket.join([userId, sessionId]);
-  batchWrites(socket);
   answerEvents(context, socket);
 
   // A sign-out during the handshake found no socket to close.
