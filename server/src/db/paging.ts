@@ -2,7 +2,7 @@
 import { idSchema, timeSchema, type Page, type PageQuery } from '@stoopside/contract';
 import { z } from 'zod';
 import { invalidField } from '../refusal';
-import type { Bindings } from './sql';
+import { isoTime, type Bindings } from './sql';
 
 const SORT_VALUES = {
   // Ours are in UTC, and PostgreSQL refuses some offsets that ISO 8601 allows.
@@ -29,6 +29,8 @@ export interface SortedRow {
 export interface Paging {
   /** Selects `sortValue`. */
   column: string;
+  /** The ORDER BY alone, for a query around the paged one. */
+  order: string;
   /** Follows the query's own conditions: the cursor's, then ORDER BY and LIMIT. */
   tail: string;
   bind: Bindings;
@@ -44,17 +46,19 @@ function readCursor(cursor: string, sort: Sort): [unknown, string] {
 }
 
 export function pageBy(sort: Sort, { cursor, limit }: PageQuery): Paging {
-  const column = `${sort.by} AS "sortValue"`;
+  const column = `${sort.type === 'timestamptz' ? isoTime(sort.by) : sort.by} AS "sortValue"`;
   const direction = sort.descending ? 'DESC' : 'ASC';
+  const order = `ORDER BY ${sort.by} ${direction}, ${sort.id} ${direction}`;
+  const ending = `${order} LIMIT $rowLimit`;
   // One row more than the page holds tells whether another page follows.
-  const order = `ORDER BY ${sort.by} ${direction}, ${sort.id} ${direction} LIMIT $rowLimit`;
   const rowLimit = limit + 1;
-  if (cursor === undefined) return { column, tail: order, bind: { rowLimit } };
+  if (cursor === undefined) return { column, order, tail: ending, bind: { rowLimit } };
 
   const [lastValue, lastId] = readCursor(cursor, sort);
   const beyond = sort.descending ? '<' : '>';
   const condition = `(${sort.by}, ${sort.id}) ${beyond} ($lastValue::${sort.type}, $lastId::uuid)`;
-  return { column, tail: `AND ${condition} ${order}`, bind: { rowLimit, lastValue, lastId } };
+  const tail = `AND ${condition} ${ending}`;
+  return { column, order, tail, bind: { rowLimit, lastValue, lastId } };
 }
 
 export function toPage<Row extends SortedRow, Item>(

@@ -1,16 +1,34 @@
 import { DatabaseError, QueryTypes, UniqueConstraintError, type Sequelize } from 'sequelize';
+import { prepared } from './prepared';
 
 const DEADLOCK_DETECTED = '40P01';
 
 /** The values of a statement's `$name` parameters. */
 export type Bindings = Record<string, unknown>;
 
+/** A time as replies give it. Parsing each into a Date, only to write it out again, slows long lists. */
+export function isoTime(time: string): string {
+  return `to_char(${time} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Every value goes in `bind`, and none into `sql`. */
 export function selectRows<Row extends object>(
   db: Sequelize,
   sql: string,
   bind: Bindings,
 ): Promise<Row[]> {
-  return db.query<Row>(sql, { bind, type: QueryTypes.SELECT });
+  return db.query<Row>(prepared(sql), { bind, type: QueryTypes.SELECT });
+}
+
+/** The rows come as one JSON value, which is quicker to read than many columns. Times are text. */
+export async function selectWideRows<Row extends object>(
+  db: Sequelize,
+  sql: string,
+  bind: Bindings,
+): Promise<Row[]> {
+  const asJson = `SELECT json_agg(found) AS rows FROM (${sql}) found`;
+  const result = await selectRow<{ rows: Row[] | null }>(db, asJson, bind);
+  return result?.rows ?? [];
 }
 
 export async function selectRow<Row extends object>(

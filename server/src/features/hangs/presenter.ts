@@ -1,8 +1,10 @@
-import type { HangSummary, ParticipantState } from '@stoopside/contract';
+import type { Guest, HangSummary, ParticipantState } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { presentPerson } from '../people/presenter';
 import { allowedActions } from './actionPolicy';
 import { peopleIn, standingIn, type HangView, type ParticipantRow } from './view';
+
+const FACES_ON_A_CARD = 3;
 
 export function shownPeopleIn(view: HangView, state: ParticipantState): ParticipantRow[] {
   return peopleIn(view, state).filter((person) => !person.hidden);
@@ -16,6 +18,17 @@ function distanceKm({ seesPlace, distanceM }: HangView): number | null {
 function waitlistPlace(view: HangView, viewerId: string): number | null {
   const index = peopleIn(view, 'waitlisted').findIndex((person) => person.id === viewerId);
   return index === -1 ? null : index + 1;
+}
+
+export function presentGuests(
+  context: Context,
+  guests: ParticipantRow[],
+  viewerHasSeat: boolean,
+): Guest[] {
+  return guests.map((guest) => {
+    const { id, displayName, photoUrl } = presentPerson(context, guest);
+    return { id, displayName, photoUrl, arrival: viewerHasSeat ? guest.arrival : null };
+  });
 }
 
 export function presentHangSummary(
@@ -41,18 +54,15 @@ export function presentHangSummary(
     type: view.type,
     title: view.title,
     note: view.note,
-    startsAt: view.startsAt.toISOString(),
+    startsAt: view.startsAt,
     cap: view.cap,
     showNearby: view.showNearby,
     status: view.status,
     chatId: hasSeat ? view.chatId : null,
-    createdAt: view.createdAt.toISOString(),
+    createdAt: view.createdAt,
     joinedCount: standing.joinedCount,
     crewCount: guests.filter((guest) => guest.inCrew).length,
-    participants: guests.map((guest) => ({
-      ...presentPerson(context, guest),
-      arrival: hasSeat ? guest.arrival : null,
-    })),
+    participants: presentGuests(context, guests.slice(0, FACES_ON_A_CARD), hasSeat),
     requestCount: standing.isHost ? shownPeopleIn(view, 'requested').length : null,
     myState: standing.myState,
     myWaitlistPlace: waitlistPlace(view, viewerId),

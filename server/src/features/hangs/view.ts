@@ -2,6 +2,7 @@
 import type { Arrival, ParticipantState } from '@stoopside/contract';
 import type { InferAttributes } from 'sequelize';
 import type { Hang } from '../../db/models';
+import { isoTime } from '../../db/sql';
 import { hiddenFrom } from '../blocks/policy';
 import { DISTANCE_M } from '../communities/geography';
 import { USER_IS_IN_CREW } from '../people/policy';
@@ -19,7 +20,9 @@ export interface ParticipantRow extends PersonRow {
   hidden: boolean;
 }
 
-export interface HangView extends InferAttributes<Hang> {
+export interface HangView extends Omit<InferAttributes<Hang>, 'startsAt' | 'createdAt'> {
+  startsAt: string;
+  createdAt: string;
   communityName: string;
   seesPlace: boolean;
   distanceM: number | null;
@@ -38,8 +41,9 @@ const PEOPLE = `
 
 export const HANG_VIEW_COLUMNS = `
   h.id, h.community_id AS "communityId", h.host_id AS "hostId", h.type, h.title, h.note,
-  h.starts_at AS "startsAt", h.place_text AS "placeText", h.cap, h.show_nearby AS "showNearby",
-  h.status, h.chat_id AS "chatId", h.created_at AS "createdAt",
+  h.place_text AS "placeText", h.cap, h.show_nearby AS "showNearby", h.status, h.chat_id AS "chatId",
+  ${isoTime('h.starts_at')} AS "startsAt",
+  ${isoTime('h.created_at')} AS "createdAt",
   c.name AS "communityName",
   ${placeVisibleTo('$viewerId')} AS "seesPlace",
   ${DISTANCE_M} AS "distanceM",
@@ -56,7 +60,8 @@ export function peopleIn(view: HangView, state: ParticipantState): ParticipantRo
 
 /** Applies the clock: an hour after its start a hang is expired, and its requests have lapsed. */
 export function viewAt(view: HangView, now: Date): HangView {
-  if (statusAt(view, now) !== 'expired') return view;
+  const status = statusAt({ status: view.status, startsAt: new Date(view.startsAt) }, now);
+  if (status !== 'expired') return view;
 
   const people = view.people.map((person): ParticipantRow =>
     PENDING_STATES.includes(person.state) ? { ...person, state: 'left' } : person,
@@ -67,7 +72,7 @@ export function viewAt(view: HangView, now: Date): HangView {
 export function standingIn(view: HangView, viewerId: string, now: Date): Standing {
   return {
     status: view.status,
-    msUntilStart: view.startsAt.getTime() - now.getTime(),
+    msUntilStart: Date.parse(view.startsAt) - now.getTime(),
     joinedCount: peopleIn(view, 'joined').length,
     hasChat: view.chatId !== null,
     isHost: view.hostId === viewerId,

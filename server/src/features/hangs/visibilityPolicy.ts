@@ -5,8 +5,15 @@ import type { Hang } from '../../db/models';
 import { selectIds } from '../../db/sql';
 import { hiddenFrom } from '../blocks/policy';
 
-function membershipOf(viewerId: string): string {
-  return `(SELECT status FROM memberships WHERE community_id = h.community_id AND user_id = ${viewerId})`;
+/** In this form PostgreSQL reads the viewer's memberships once for a list, not once for each hang. */
+function hasMembership(viewerId: string, status: 'active' | 'removed'): string {
+  return `(h.community_id IN (
+    SELECT community_id FROM memberships WHERE user_id = ${viewerId} AND status = '${status}'
+  ))`;
+}
+
+export function hangIsInCommunityOf(viewerId: string): string {
+  return hasMembership(viewerId, 'active');
 }
 
 function stateOf(viewerId: string): string {
@@ -15,17 +22,17 @@ function stateOf(viewerId: string): string {
 
 /** `distanceM` is the viewer's distance from the hang's community, where they gave a position. */
 export function hangVisibleTo(viewerId: string, distanceM = 'NULL'): string {
-  return `(NOT ${hiddenFrom(viewerId, 'h.host_id')} AND CASE ${membershipOf(viewerId)}
-    WHEN 'removed' THEN false
-    WHEN 'active' THEN true
-    ELSE (h.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M}) OR ${stateOf(viewerId)} IS NOT NULL
-  END)`;
+  return `(NOT ${hiddenFrom(viewerId, 'h.host_id')} AND NOT ${hasMembership(viewerId, 'removed')} AND (
+    ${hangIsInCommunityOf(viewerId)}
+    OR (h.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M})
+    OR ${stateOf(viewerId)} IS NOT NULL
+  ))`;
 }
 
 /** True if the `users` row `u` may have a part in the hang: not deleted, blocked or removed. */
 export const USER_IS_ADMISSIBLE = `(u.deleted_at IS NULL
   AND NOT ${hiddenFrom('h.host_id', 'u.id')}
-  AND ${membershipOf('u.id')} IS DISTINCT FROM 'removed')`;
+  AND NOT ${hasMembership('u.id', 'removed')})`;
 
 export function listAdmissible(context: Context, hang: Hang, userIds: string[]): Promise<string[]> {
   return selectIds(
@@ -34,12 +41,6 @@ export function listAdmissible(context: Context, hang: Hang, userIds: string[]):
      WHERE u.id = ANY($userIds) AND h.id = $hangId AND ${USER_IS_ADMISSIBLE}`,
     { hangId: hang.id, userIds },
   );
-}
-
-export function hangIsInCommunityOf(viewerId: string): string {
-  return `(h.community_id IN (
-    SELECT community_id FROM memberships WHERE user_id = ${viewerId} AND status = 'active'
-  ))`;
 }
 
 /** The place text and the community, with the host's name, say where someone lives. */

@@ -24,6 +24,17 @@ describe('the board of my communities', () => {
     expect(await host.list('/board/mine')).toEqual([]);
   });
 
+  it('gives a card its first three people, and the true count', async () => {
+    const { host, guests } = await createHang({ guests: 4 });
+
+    expect(await host.list('/board/mine')).toMatchObject([
+      {
+        joinedCount: 5,
+        participants: [{ id: host.id }, { id: guests[0].id }, { id: guests[1].id }],
+      },
+    ]);
+  });
+
   it('filters by type', async () => {
     const { host, community } = await createHang({ type: 'coffee' });
     const walk = await postHang(host, community, { type: 'walk' });

@@ -7,7 +7,7 @@ import { countFiles } from '../../chats/queries/messages';
 import { positionBindings } from '../../communities/geography';
 import { presentPerson } from '../../people/presenter';
 import { findAcquaintances } from '../../people/queries';
-import { presentHangSummary, shownPeopleIn } from '../presenter';
+import { presentGuests, presentHangSummary, shownPeopleIn } from '../presenter';
 import { FROM_VISIBLE_HANGS, HANG_VIEW_COLUMNS, peopleIn, viewAt, type HangView } from '../view';
 
 /** Someone looking at a hang. An outsider needs a position near it. */
@@ -76,12 +76,14 @@ export async function getHang(context: Context, visit: Visit): Promise<Hang> {
   const now = context.clock.now();
   const view = await requireHangView(context, visit, now);
   const summary = presentHangSummary(context, view, userId, now);
+  const hasSeat = summary.myState === 'joined';
 
   return {
     ...summary,
+    participants: presentGuests(context, shownPeopleIn(view, 'joined'), hasSeat),
     ...(view.hostId === userId ? await findHostLists(context, view) : NO_HOST_LISTS),
     myNote: view.people.find((person) => person.id === userId)?.note ?? null,
     fileCount: summary.chatId === null ? null : await countFiles(context, userId, summary.chatId),
-    hasAvoidedGuest: summary.myState === 'joined' && (await hasBlockedAGuest(view, userId)),
+    hasAvoidedGuest: hasSeat && (await hasBlockedAGuest(view, userId)),
   };
 }

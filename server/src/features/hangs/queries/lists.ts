@@ -9,7 +9,7 @@ import type {
 } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { pageBy, toPage, type SortedRow } from '../../../db/paging';
-import { selectRows, type Bindings } from '../../../db/sql';
+import { selectWideRows, type Bindings } from '../../../db/sql';
 import { areaAround, communityIsIn, DISTANCE_M } from '../../communities/geography';
 import { requireMember } from '../../communities/policy';
 import { presentHangSummary } from '../presenter';
@@ -38,9 +38,13 @@ async function listHangs(
     { by: 'h.starts_at', id: 'h.id', type: 'timestamptz', descending: selection.latestFirst },
     query,
   );
-  const rows = await selectRows<HangView & SortedRow>(
+  const rows = await selectWideRows<HangView & SortedRow>(
     context.db,
-    `SELECT ${HANG_VIEW_COLUMNS}, ${paging.column} ${FROM_VISIBLE_HANGS} AND ${selection.where} ${paging.tail}`,
+    // The page is picked first, so that no column is worked out for a hang that is not on it.
+    `SELECT ${HANG_VIEW_COLUMNS}, ${paging.column}
+     FROM (SELECT h.* ${FROM_VISIBLE_HANGS} AND ${selection.where} ${paging.tail}) h
+     JOIN communities c ON c.id = h.community_id
+     ${paging.order}`,
     {
       viewerId,
       lat: null,
