@@ -30,6 +30,12 @@ function enlargeText(): void {
   }
 }
 
+/** A time zone in which it is now early afternoon, so that the sample hangs fall at likely hours. */
+function afternoonZone(): string {
+  const hoursBehindUtc = new Date().getUTCHours() - 14;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 export class Visitor {
   private constructor(
     readonly page: Page,
@@ -48,6 +54,7 @@ export class Visitor {
     const page = await stage.browser.newPage({
       viewport: stage.isCramped ? { width: 360, height: 720 } : { width: 390, height: 844 },
       deviceScaleFactor: 2,
+      timezoneId: afternoonZone(),
       geolocation: {
         latitude: MAPLE_COURT_POSITION.lat,
         longitude: MAPLE_COURT_POSITION.lng,

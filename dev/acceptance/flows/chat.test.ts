@@ -6,6 +6,7 @@ import {
   createMember,
   eventually,
   gone,
+  handset,
   longPress,
   openApp,
   openTab,
@@ -20,7 +21,6 @@ import {
   delivered,
   numbered,
   openChat,
-  openChats,
   sayAll,
   send,
 } from '../support/chatting';
@@ -42,7 +42,7 @@ describe('the list of chats', () => {
     const { community, admin } = await createCommunity();
     const noor = await createMember(community, { name: 'Noor' });
     await openApp(admin);
-    await openChats();
+    await openTab('Chats');
     await shown('No messages yet');
 
     await sayAll(noor, community.chatId, ['Hello', 'The lift\nis out']);
@@ -238,5 +238,19 @@ describe('coming back online', () => {
     phone.setNetwork(true);
 
     await eventually(async () => expect(await storedText()).not.toContain('Rude words'));
+  });
+});
+
+describe('a long press on a message', () => {
+  it('offers to copy its text', async () => {
+    const { first, second, chatId } = await createDirectChat();
+    await second.say(chatId, 'The door code is 4821');
+    await openApp(first);
+    await openChat(second.name);
+    await longPress('The door code is 4821');
+
+    await tap('Copy text');
+
+    expect(handset.clipboard).toBe('The door code is 4821');
   });
 });

@@ -18,7 +18,7 @@ const JOINED = 'Apartments · 2 members';
 
 async function openCommunity(user) {
   const phone = await openApp(user);
-  await openTab(/^Communities/);
+  await openTab('Communities');
   await tap(/^Maple Court/);
   return phone;
 }

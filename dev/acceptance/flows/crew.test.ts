@@ -139,6 +139,7 @@ describe('inviting', () => {
     await openCrew(me);
 
     await tap('Plan a hang with your Crew');
+    await tap('Invite your Crew');
     await tap('Zoë');
     await tap('Invite 1 person');
     await tap('Post and invite 1');

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { MINUTE_MS } from '@stoopside/contract';
 import {
   createCommunity,
@@ -172,6 +173,19 @@ describe('New community', () => {
     expect(await user.list('/communities')).toMatchObject([
       { name: 'Harbour Flats', ...HERE, joinPolicy: 'link_or_place', myRole: 'admin' },
     ]);
+  });
+
+  it('is made once for a double tap', async () => {
+    const { user } = await openForm();
+    await typeInto('Name', 'Harbour Flats');
+    await shown(/^The spot is set/);
+    const button = screen.getByRole('button', { name: 'Create community' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByRole('button', { name: 'Community settings' });
+    expect(await user.list('/communities')).toHaveLength(1);
   });
 
   it('takes no spot from a poor reading', async () => {

@@ -15,7 +15,7 @@ import {
   tap,
   typeInto,
 } from '../support';
-import { conversationReads, delivered, openChat, openChats, send } from '../support/chatting';
+import { conversationReads, delivered, openChat, send } from '../support/chatting';
 import { openAppOnLine } from '../support/line';
 import { stored, storedText } from '../support/storage';
 
@@ -77,14 +77,14 @@ describe('signing out', () => {
   it("shows the next person none of the last one's lists while their own load", async () => {
     const { first, second: other } = await createDirectChat();
     const { line } = await openAppOnLine(first);
-    await openChats();
+    await openTab('Chats');
     await shown(other.name);
     await signOut();
     line.holdAt('GET /chats');
 
     await signIn(await createUser());
 
-    await openChats();
+    await openTab('Chats');
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
     expect(screen.queryByText(other.name)).toBeNull();
   });
@@ -114,5 +114,16 @@ describe('signing out', () => {
     await signOut();
 
     expect(await AsyncStorage.getItem('stoopside.askedToNotify')).toBe('true');
+  });
+});
+
+describe('a reinstall, which only the secure store survives', () => {
+  it('starts signed out, and erases the old token', async () => {
+    const { token } = await createUser();
+
+    const phone = await openApp(null, { phone: { token } });
+
+    await shown('Send me a code');
+    await eventually(() => expect(phone.token).toBeNull());
   });
 });

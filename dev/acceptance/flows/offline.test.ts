@@ -20,7 +20,6 @@ import {
   delivered,
   numbered,
   openChat,
-  openChats,
   sayAll,
   send,
 } from '../support/chatting';
@@ -192,7 +191,7 @@ describe('the stored cache', () => {
   it('holds what came just before the app went to the background', async () => {
     const { community, admin } = await createCommunity();
     const phone = await openApp(admin);
-    await openChats();
+    await openTab('Chats');
     await admin.say(community.chatId, 'Last word');
     await shown('You: Last word');
 
@@ -201,7 +200,7 @@ describe('the stored cache', () => {
     await shown('Offline');
     phone.restart();
 
-    await openChats();
+    await openTab('Chats');
     expect(await shown('You: Last word')).toBeOnTheScreen();
   });
 

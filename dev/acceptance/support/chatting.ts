@@ -1,16 +1,11 @@
 /** What a user does and sees in a chat. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { isSent, type TimelineEntry } from '../../../mobile/src/features/chat/timeline';
 import type { TestUser } from '../../testing';
-import { eventually, tap, typeInto } from './gestures';
-
-/** The tab's name ends in its unread count, if there is one. */
-export async function openChats(): Promise<void> {
-  fireEvent.press(await eventually(() => screen.getByRole('tab', { name: /^Chats/ })));
-}
+import { eventually, openTab, tap, typeInto } from './gestures';
 
 export async function openChat(title: string): Promise<void> {
-  await openChats();
+  await openTab('Chats');
   await tap(title);
 }
 

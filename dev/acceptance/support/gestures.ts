@@ -6,25 +6,28 @@ import type { ReactTestInstance } from 'react-test-renderer';
 type Name = string | RegExp;
 
 const PRESSABLE = /^(button|radio|checkbox)$/;
+const OFTEN = { interval: 20 };
 
 export async function eventually<Result>(check: () => Result | Promise<Result>): Promise<Result> {
-  return await waitFor(async () => check(), { interval: 20 });
+  return await waitFor(async () => check(), OFTEN);
 }
 
 export async function tap(name: Name): Promise<void> {
-  fireEvent.press(await eventually(() => screen.getByRole(PRESSABLE, { name, disabled: false })));
+  fireEvent.press(await screen.findByRole(PRESSABLE, { name, disabled: false }, OFTEN));
 }
 
 export async function longPress(name: Name): Promise<void> {
-  fireEvent(await eventually(() => screen.getByRole('button', { name })), 'longPress');
+  fireEvent(await screen.findByRole('button', { name }, OFTEN), 'longPress');
 }
 
-export async function openTab(name: string): Promise<void> {
-  fireEvent.press(await eventually(() => screen.getByRole('tab', { name })));
+/** A tab's name ends in its unread count, if it has one. */
+export async function openTab(title: string): Promise<void> {
+  const name = new RegExp(`^${title}(,|$)`);
+  fireEvent.press(await screen.findByRole(/^(tab|button)$/, { name }, OFTEN));
 }
 
 export async function typeInto(label: Name, text: string): Promise<void> {
-  fireEvent.changeText(await eventually(() => screen.getByLabelText(label)), text);
+  fireEvent.changeText(await screen.findByLabelText(label, {}, OFTEN), text);
 }
 
 /** The testing library does not know Android's switch, which has props of its own. */
@@ -53,8 +56,9 @@ export async function chooseSegment(value: string): Promise<void> {
 }
 
 /** The first thing on screen with this text, once there is one. */
-export function shown(text: Name): Promise<ReactTestInstance | undefined> {
-  return eventually(() => screen.getAllByText(text)[0]);
+export async function shown(text: Name): Promise<ReactTestInstance | undefined> {
+  const [first] = await screen.findAllByText(text, {}, OFTEN);
+  return first;
 }
 
 /** Waits until nothing on screen has this text. Make sure first that something did. */

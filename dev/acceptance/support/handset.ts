@@ -18,6 +18,7 @@ export interface Handset {
   /** The link that started the app. */
   launchUrl: string | null;
   hapticsFelt: number;
+  clipboard: string;
 }
 
 const NEW_HANDSET: Handset = {
@@ -30,6 +31,7 @@ const NEW_HANDSET: Handset = {
   pickedPhotoUri: null,
   launchUrl: null,
   hapticsFelt: 0,
+  clipboard: '',
 };
 
 export const handset = { ...NEW_HANDSET };

@@ -64,6 +64,13 @@ export const haptics = {
   },
 };
 
+export const clipboard = {
+  setStringAsync(text: string): Promise<void> {
+    handset.clipboard = text;
+    return Promise.resolve();
+  },
+};
+
 export const linking = {
   getInitialURL: () => Promise.resolve(handset.launchUrl),
   addEventListener: listenTo,

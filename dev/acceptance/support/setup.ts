@@ -6,6 +6,7 @@ import * as mockNative from './nativeModules';
 import { trackStores as mockTrackStores } from './stores';
 
 jest.mock('@react-native-community/netinfo', () => mockNative.netInfo);
+jest.mock('expo-clipboard', () => mockNative.clipboard);
 jest.mock('expo-document-picker', () => mockNative.documentPicker);
 jest.mock('expo-haptics', () => mockNative.haptics);
 jest.mock('expo-image-manipulator', () => mockNative.imageManipulator);
@@ -46,3 +47,8 @@ jest.mock('zustand', () => mockTrackStores(jest.requireActual<typeof Zustand>('z
 jest
   .spyOn(AppState, 'addEventListener')
   .mockImplementation((_type, listener) => listenTo('appState', listener as () => void));
+
+// React's development build takes a stack for each element and reads the time for each component.
+// Jest's deep stacks, and a mock that remembers each reading, would make rendering far slower.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;

@@ -15,7 +15,9 @@ export async function tourCrew(stage: Stage, { people }: Neighbourhood): Promise
   await sam.picture('crew-profile');
   await sam.tap('Remove from Crew');
   await sam.picture('crew-removed');
-  await sam.tap('Undo', /^Back$/, 'Plan a hang', /^Leo/, /^Priya/);
+  await sam.tap('Undo', /^Back$/, 'Plan a hang');
+  await sam.picture('crew-plan');
+  await sam.tap('Invite your Crew', /^Leo/, /^Priya/);
   await sam.picture('crew-invitation-picker');
 
   const maya = await Visitor.arrive(stage, people.maya);

@@ -1,9 +1,9 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useNavigation } from '@react-navigation/native';
+import type { HangType } from '@stoopside/contract';
 
 export type TabRoutes = {
   Activity: undefined;
@@ -29,7 +29,8 @@ export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
   Hang: { hangId: string };
-  CreateHang: { communityId?: string; againFromId?: string; withCrew?: boolean } | undefined;
+  CreateHang:
+    { communityId?: string; type?: HangType; againFromId?: string; withCrew?: boolean } | undefined;
   EditHang: { hangId: string };
   MyHangs: undefined;
   Updates: undefined;

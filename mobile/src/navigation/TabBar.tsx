@@ -8,13 +8,16 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CountBadge, Tappable, Text } from '../components/ui';
 import type { TabRoutes } from '../core/routes';
 import { colors, space, TOUCH_TARGET } from '../core/theme';
 import { useUnreadMessageCount } from '../features/chat';
 import { t } from '../i18n';
 import { withUnread } from '../utils/words';
+
+// iOS has no trait for a tab, and would announce no role at all.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Activity: CalendarHeart,
@@ -39,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Tappable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={withUnread(t(`tabs.${name}`), count)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

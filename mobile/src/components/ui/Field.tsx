@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../core/theme';
 import { t } from '../../i18n';
 import { Column } from './Layout';
@@ -14,6 +14,10 @@ interface FieldProps {
 
 /** A label above a control, and its error under it. */
 export function Field({ label, optional, error, children }: FieldProps): ReactElement {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <Column gap="sm">
       {label !== undefined && (
@@ -28,7 +32,7 @@ export function Field({ label, optional, error, children }: FieldProps): ReactEl
       )}
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color={colors.danger}>
+        <Text role="alert" variant="caption" color={colors.danger}>
           {error}
         </Text>
       )}

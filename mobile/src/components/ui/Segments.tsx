@@ -39,7 +39,8 @@ export function Segments<Value>({
       selectedIndex={options.findIndex((option) => option === value)}
       onValueChange={choose}
       appearance="light"
-      backgroundColor={colors.track}
+      // iOS would paint it as a square behind its own rounded track.
+      backgroundColor={Platform.OS === 'ios' ? undefined : colors.track}
       fontStyle={{ fontSize, color: colors.text }}
       activeFontStyle={{ fontSize, color: colors.text, fontWeight: '600' }}
       style={styles.control}

@@ -30,6 +30,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** Keeps VoiceOver off the screen behind the sheet. */
+function Layer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.layer]}>
+      {children}
+    </View>
+  );
+}
+
 /** Open for as long as it is mounted, so it is never dismissed before it was presented. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
@@ -61,13 +70,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       // Otherwise screen readers take the sheet as one element, and miss what is in it.
       accessible={false}
       topInset={insets.top + space.xxl}
+      containerComponent={Layer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.sheet}
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView>
         <View
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
         >
@@ -84,6 +93,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
   sheet: { borderRadius: radius.sheet, backgroundColor: colors.surface },
   handle: { width: 40, backgroundColor: colors.strongBorder },
   content: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.xs },

@@ -36,7 +36,7 @@ export function Stepper({
         disabled={value <= range.min}
         onPress={() => onChange(Math.max(range.min, value - step))}
       />
-      <Text variant="row" centered aria-live="polite" style={styles.value}>
+      <Text variant="row" centered accessibilityLiveRegion="polite" style={styles.value}>
         {valueText}
       </Text>
       <IconButton

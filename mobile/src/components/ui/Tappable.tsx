@@ -12,9 +12,20 @@ interface TappableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that can be pressed: it has a role, and shows that it was pressed. */
-export function Tappable({ style, role = 'button', ...rest }: TappableProps): ReactElement {
+export function Tappable({
+  style,
+  role = 'button',
+  disabled,
+  ...rest
+}: TappableProps): ReactElement {
   return (
-    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...rest} />
+    <Pressable
+      role={role}
+      // Android enables a view again only when told `false`, and not when the prop goes.
+      disabled={disabled ?? false}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...rest}
+    />
   );
 }
 

@@ -18,6 +18,7 @@ export const chat = {
   notSentWords: 'Not sent: {{words}}',
   outboxFull: 'Too many messages are waiting. Send or delete some first',
   jumpToLatest: 'Jump to latest',
+  copy: 'Copy text',
   moreActions: 'More actions',
   unavailable: 'Messaging is unavailable',
   accessEnded: 'Your access to this chat has ended',

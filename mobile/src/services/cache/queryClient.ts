@@ -1,8 +1,11 @@
 import { MINUTE_MS } from '@stoopside/contract';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '../../core/errors';
 import { showFailure } from '../../core/toasts';
 import type { LiveConnection } from '../liveConnection';
+
+// By default screens hear of a change a timer later, which lets a double tap beat the busy state.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(live: LiveConnection): QueryClient {
   return new QueryClient({

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { colors } from '../../../core/theme';
 import { Row, type RowProps } from './Row';
 
@@ -13,13 +13,20 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps)
   return (
     <Row {...row}>
       <Switch
-        aria-label={row.title}
+        // Switch does not translate aria-* props for the native side.
+        accessibilityLabel={row.title}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
         trackColor={{ true: colors.action, false: colors.strongBorder }}
         thumbColor={colors.surface}
+        style={styles.control}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS a switch aligns itself to the top.
+  control: { alignSelf: 'center' },
+});

@@ -16,7 +16,7 @@ export function BalloonFootnote({ problem, children }: BalloonFootnoteProps): Re
       {problem !== undefined && (
         <>
           <CircleAlert size={14} color={colors.danger} />
-          <Text variant="caption" color={colors.danger} aria-live="polite">
+          <Text variant="caption" color={colors.danger} accessibilityLiveRegion="polite">
             {problem}
           </Text>
         </>

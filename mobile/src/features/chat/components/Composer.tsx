@@ -2,7 +2,7 @@ import { messageTextSchema } from '@stoopside/contract';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Field, IconButton, Line, Notice } from '../../../components/ui';
 import { colors, space, TOUCH_TARGET, typography } from '../../../core/theme';
@@ -14,6 +14,7 @@ import { queueMessage } from '../store/outbox';
 
 export function Composer({ chatId }: { chatId: string }): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const attach = useAttach(chatId);
   const refusals = attach.data ?? [];
   const draft = useDrafts((drafts) => drafts[chatId] ?? '');
@@ -55,7 +56,8 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
             placeholderTextColor={colors.thirdText}
             value={draft}
             onChangeText={setDraft}
-            style={styles.input}
+            // iOS measures a cleared field by the text that it last held.
+            style={[styles.input, draft === '' && { height: TOUCH_TARGET * fontScale }]}
           />
           <IconButton
             icon={Send}

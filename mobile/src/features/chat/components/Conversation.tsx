@@ -2,9 +2,7 @@ import type { Message } from '@stoopside/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView } from 'react-native';
 import { Column, EmptyState, NotLoaded } from '../../../components/ui';
 import { isRefusal } from '../../../core/errors';
 import { useStack, type Whereabouts } from '../../../core/routes';
@@ -14,6 +12,7 @@ import { useHistory } from '../hooks/useHistory';
 import { useMarkRead } from '../hooks/useMarkRead';
 import { useUnsentIn } from '../store/outbox';
 import { buildTimeline, isSent } from '../timeline';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Composer } from './Composer';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
@@ -25,7 +24,6 @@ export function Conversation({
   hangId,
 }: { chatId: string } & Whereabouts): ReactElement {
   const stack = useStack();
-  const { bottom } = useSafeAreaInsets();
   const history = useHistory(chatId);
   const messages = history.data?.messages;
   const unsent = useUnsentIn(chatId);
@@ -43,12 +41,7 @@ export function Conversation({
   if (pressed && !messages?.some(({ id }) => id === pressed.id)) setPressed(null);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-bottom}
-      style={styles.conversation}
-    >
+    <AboveKeyboard>
       <Column fill>
         {!hasAccess && (
           <EmptyState
@@ -57,9 +50,18 @@ export function Conversation({
             message={t('chat.accessEndedHint')}
           />
         )}
-        {isBlank && !messages && <NotLoaded source={history} />}
-        {isBlank && messages && (
-          <EmptyState icon={MessageCircle} title={t('chat.empty')} message={t('chat.emptyHint')} />
+        {isBlank && (
+          <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+            {messages ? (
+              <EmptyState
+                icon={MessageCircle}
+                title={t('chat.empty')}
+                message={t('chat.emptyHint')}
+              />
+            ) : (
+              <NotLoaded source={history} />
+            )}
+          </ScrollView>
         )}
         {timeline.length > 0 && (
           <MessageList
@@ -73,10 +75,6 @@ export function Conversation({
       </Column>
       {hasAccess && <Composer chatId={chatId} />}
       {pressed && <MessageActions message={pressed} onClose={() => setPressed(null)} />}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
-
-const styles = StyleSheet.create({
-  conversation: { flex: 1 },
-});

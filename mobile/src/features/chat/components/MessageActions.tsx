@@ -1,10 +1,13 @@
 import type { Attachment, Message } from '@stoopside/contract';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { Column, LinkRow, Sheet } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
+import { showFailure } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { useOpenableFile } from '../../files';
 
@@ -34,7 +37,12 @@ export function MessageActions({
   onClose: () => void;
 }): ReactElement {
   const stack = useStack();
-  const { attachment, sender } = message;
+  const { attachment, sender, text } = message;
+
+  function copy(words: string): void {
+    onClose();
+    setStringAsync(words).catch(showFailure);
+  }
 
   function report(): void {
     onClose();
@@ -47,6 +55,7 @@ export function MessageActions({
       onClose={onClose}
     >
       <Column>
+        {text !== null && <LinkRow icon={Copy} title={t('chat.copy')} onPress={() => copy(text)} />}
         {attachment && <ShareRow attachment={attachment} onChosen={onClose} />}
         {!isMe(sender.id) && (
           <LinkRow destructive icon={Flag} title={t('safety.reportMessage')} onPress={report} />

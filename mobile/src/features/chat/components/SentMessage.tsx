@@ -74,10 +74,7 @@ function TextMessage(props: MessageProps): ReactElement {
   const isMine = isMe(message.sender.id);
   return (
     <BesideAvatar {...props}>
-      <Balloon
-        look={isMine ? 'mine' : 'theirs'}
-        onLongPress={isMine ? undefined : () => onLongPress(message)}
-      >
+      <Balloon look={isMine ? 'mine' : 'theirs'} onLongPress={() => onLongPress(message)}>
         <Signed {...props}>
           <Text color={isMine ? colors.onAction : colors.text}>{message.text}</Text>
         </Signed>

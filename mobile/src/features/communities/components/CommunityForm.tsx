@@ -86,7 +86,7 @@ export function CommunityForm({ community, onSaved }: CommunityFormProps): React
       footer={
         <Button
           label={community ? t('common.saveChanges') : t('communityForm.create')}
-          busy={save.isPending}
+          busy={formState.isSubmitting || save.isPending}
           onPress={() => void submit()}
         />
       }

@@ -1,4 +1,4 @@
-import { HANG_TYPES } from '@stoopside/contract';
+import { HANG_TYPES, type HangType } from '@stoopside/contract';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -26,12 +26,12 @@ import { useMyBoard, useNearbyBoard } from '../hooks/useHangLists';
 
 const FILTERS = ['all', ...HANG_TYPES] as const;
 
-function NoOpenHangs(): ReactElement {
+function NoOpenHangs({ type }: { type?: HangType }): ReactElement {
   const stack = useStack();
   const isNewcomer = useMyCommunities().data?.length === 0;
   if (isNewcomer) return <FindCommunityPrompt />;
 
-  const start = { label: t('board.start'), onPress: () => stack.navigate('CreateHang') };
+  const start = { label: t('board.start'), onPress: () => stack.navigate('CreateHang', { type }) };
   return (
     <EmptyState
       icon={Coffee}
@@ -52,7 +52,7 @@ export function ActivityScreen(): ReactElement {
   const nearby = useNearbyBoard(type);
   const isLocationUndecided = useLocation((location) => location.access === 'undecided');
 
-  const rows = sectionRows(t('board.myCommunities'), mine, <NoOpenHangs />);
+  const rows = sectionRows(t('board.myCommunities'), mine, <NoOpenHangs type={type} />);
   if (nearby)
     rows.push(
       ...sectionRows(t('board.nearby'), nearby, <Notice message={t('board.nothingNearby')} />),

@@ -27,6 +27,7 @@ function NewHang({ route, navigation, earlier }: Props & { earlier?: Hang }): Re
     <NewHangForm
       communities={communities}
       firstChoice={firstChoice}
+      firstType={route.params?.type ?? 'coffee'}
       earlier={earlier}
       startsWithCrew={route.params?.withCrew ?? false}
       onPosted={(hang) => navigation.replace('Hang', { hangId: hang.id })}

@@ -41,7 +41,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
       footer={
         <Button
           label={t('safety.sendReport')}
-          busy={send.isPending}
+          busy={form.formState.isSubmitting || send.isPending}
           onPress={() => void submit()}
         />
       }

@@ -8,16 +8,11 @@ import { namesOf } from '../../wording';
 
 interface InviteesFieldProps {
   invitees: Person[];
-  startsOpen: boolean;
   onChange: (people: Person[]) => void;
 }
 
-export function InviteesField({
-  invitees,
-  startsOpen,
-  onChange,
-}: InviteesFieldProps): ReactElement {
-  const [isPicking, setIsPicking] = useState(startsOpen);
+export function InviteesField({ invitees, onChange }: InviteesFieldProps): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
 
   function confirm(people: Person[]): void {
     onChange(people);

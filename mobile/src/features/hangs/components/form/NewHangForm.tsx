@@ -1,6 +1,7 @@
-import type { Community, Hang, Person } from '@stoopside/contract';
+import type { Community, Hang, HangType, Person } from '@stoopside/contract';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { Group } from '../../../../components/ui';
 import { t } from '../../../../i18n';
 import { useServices } from '../../../../services';
 import { usePostHang } from '../../hooks/useHangActions';
@@ -15,21 +16,28 @@ import { SameGuestsSwitch } from './SameGuestsSwitch';
 interface NewHangFormProps {
   communities: Community[];
   firstChoice: Community;
+  firstType: HangType;
   /** The hang that is being hosted again. */
   earlier?: Hang;
+  /** Puts the choice of people first. */
   startsWithCrew: boolean;
   onPosted: (hang: Hang) => void;
 }
 
-function startingValues(communityId: string, earlier: Hang | undefined, now: Date): HangValues {
+function startingValues(
+  communityId: string,
+  type: HangType,
+  earlier: Hang | undefined,
+  now: Date,
+): HangValues {
   if (earlier) {
     const startsAt = nextWeeklyStart(new Date(earlier.startsAt), now).toISOString();
     return { ...valuesOf(earlier), communityId, startsAt };
   }
   return {
     communityId,
-    type: 'coffee',
-    title: t('hangForm.titles.coffee'),
+    type,
+    title: t(`hangForm.titles.${type}`),
     startsAt: quickStartTime('inAnHour', now).toISOString(),
     placeText: '',
     note: '',
@@ -41,18 +49,22 @@ function startingValues(communityId: string, earlier: Hang | undefined, now: Dat
 export function NewHangForm({
   communities,
   firstChoice,
+  firstType,
   earlier,
   startsWithCrew,
   onPosted,
 }: NewHangFormProps): ReactElement {
   const { clock } = useServices().device;
-  const [defaults] = useState(() => startingValues(firstChoice.id, earlier, clock.now()));
+  const [defaults] = useState(() =>
+    startingValues(firstChoice.id, firstType, earlier, clock.now()),
+  );
   const form = useHangForm(defaults);
   const post = usePostHang();
   const [invitees, setInvitees] = useState<Person[]>([]);
 
   const communityId = useController({ control: form.control, name: 'communityId' }).field;
   const community = communities.find(({ id }) => id === communityId.value) ?? firstChoice;
+  const inviteesField = <InviteesField invitees={invitees} onChange={setInvitees} />;
 
   return (
     <HangFormScreen
@@ -67,6 +79,7 @@ export function NewHangForm({
       save={(hang) => post.mutateAsync({ hang, invitees })}
       onSaved={onPosted}
     >
+      {startsWithCrew && <Group>{inviteesField}</Group>}
       {earlier && (
         <SameGuestsSwitch earlierId={earlier.id} invitees={invitees} onChange={setInvitees} />
       )}
@@ -80,9 +93,7 @@ export function NewHangForm({
             onChange={communityId.onChange}
           />
         }
-        inviteesField={
-          <InviteesField invitees={invitees} startsOpen={startsWithCrew} onChange={setInvitees} />
-        }
+        inviteesField={!startsWithCrew && inviteesField}
       />
     </HangFormScreen>
   );

@@ -52,7 +52,7 @@ export function StartField({
         labelOf={(option) => t(`hangForm.starts.${option}`)}
         onChange={choose}
       />
-      <Text variant="smallStrong" color={colors.action} aria-live="polite">
+      <Text variant="smallStrong" color={colors.action} accessibilityLiveRegion="polite">
         {dayAndTime(field.value, now)}
       </Text>
       {isPicking && (
