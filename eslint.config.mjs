@@ -72,6 +72,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommended],
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',

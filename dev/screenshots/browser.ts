@@ -10,8 +10,9 @@ export function launchChromium(): Promise<Browser> {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = folders.flatMap((folder) => PROGRAM_NAMES.map((name) => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return chromium.launch({ executablePath, args: ['--disable-quic'] });
 }
 

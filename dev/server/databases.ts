@@ -53,8 +53,9 @@ export async function ensureDevelopmentDatabase(): Promise<string> {
   try {
     await runSql(url, 'SELECT 1');
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError) || error.code !== NO_SUCH_DATABASE)
+    if (!(error instanceof pg.DatabaseError) || error.code !== NO_SUCH_DATABASE) {
       explainFailure(error);
+    }
     const name = decodeURIComponent(new URL(url).pathname.slice(1));
     await administer(
       `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,

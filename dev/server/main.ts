@@ -38,8 +38,9 @@ await runUntilStopped(async () => {
     createPushSender: new PushRecorder().createSender,
   });
 
-  if ((await User.count()) === 0)
+  if ((await User.count()) === 0) {
     await seedNeighbourhood(server.context, `http://localhost:${server.port}`);
+  }
   mailbox.sent.length = 0;
   mailbox.onMail = ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`);
 

@@ -46,8 +46,9 @@ export class MemoryFiles implements FileService {
 
   async download({ key }: Attachment, { url, headers, signal }: Download): Promise<string> {
     const response = await fetch(url, { headers, signal }).catch(() => null);
-    if (!response?.ok)
+    if (!response?.ok) {
       throw new Error(response ? t('device.files.gone') : t('device.files.interrupted'));
+    }
     this.held.set(key, await response.blob());
     return key;
   }

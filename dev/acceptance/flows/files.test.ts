@@ -45,8 +45,9 @@ function viewed(name, content) {
 /** Opens a direct chat in which the other person has sent these [name, content] pairs. */
 async function openDirectChat(received = []) {
   const { first, second: other, chatId } = await createDirectChat();
-  for (const [name, content] of received)
+  for (const [name, content] of received) {
     await other.say(chatId, await other.upload(name, content));
+  }
   const { phone, line } = await openAppOnLine(first);
   await openChat(other.name);
   return { phone, line, other, chatId };

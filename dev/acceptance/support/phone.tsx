@@ -93,8 +93,9 @@ export async function openApp(
 ): Promise<Phone> {
   Object.assign(handset, at && { locationPermission: 'granted', position: at }, state);
   const phone = Object.assign(new Phone(), overrides);
-  if (user)
+  if (user) {
     await storeSession(phone.tokenVault, { token: user.token, user: await user.get('/me') });
+  }
   phone.start();
   return phone;
 }

@@ -14,8 +14,9 @@ export const useConnectivity = create<Connectivity>(() => ({
 }));
 
 export function noteServerAnswers(serverAnswers: boolean): void {
-  if (useConnectivity.getState().serverAnswers !== serverAnswers)
+  if (useConnectivity.getState().serverAnswers !== serverAnswers) {
     useConnectivity.setState({ serverAnswers });
+  }
 }
 
 /** Whether the app should hold a socket open, and try to send what is waiting. */

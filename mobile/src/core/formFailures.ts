@@ -10,8 +10,9 @@ export function showFormFailure<Values extends FieldValues, Output>(
 ): void {
   showFailure(error);
   if (!(error instanceof RequestFailure)) return;
-  for (const [name, message] of Object.entries(error.fields))
+  for (const [name, message] of Object.entries(error.fields)) {
     form.setError(name as Path<Values>, { message });
+  }
 }
 
 /** For long forms, where the field at fault may be scrolled out of sight. */

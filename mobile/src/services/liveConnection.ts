@@ -98,8 +98,9 @@ export class LiveConnection {
   }
 
   async requireConnection(signal?: AbortSignal): Promise<void> {
-    if (!this.socket.connected && shouldBeConnected())
+    if (!this.socket.connected && shouldBeConnected()) {
       await this.nextConnection(ANSWER_TIMEOUT_MS, signal);
+    }
     if (!this.socket.connected) throw new RequestFailure();
   }
 

@@ -19,8 +19,9 @@ export async function showChangedHang(services: Services, hang: Hang): Promise<v
   // A load from before the action would put the old buttons back.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, hang);
-  for (const lists of [keys.allMyHangs, keys.allCommunityHangs])
+  for (const lists of [keys.allMyHangs, keys.allCommunityHangs]) {
     updateLists<HangSummary>(queryClient, lists, (card) => (card.id === hang.id ? hang : card));
+  }
 
   // Someone else may have changed it while this reply was on its way.
   refreshSoon(queryKey);

@@ -52,8 +52,9 @@ export function isKeptOffline(queryKey: QueryKey): boolean {
 
 function shorten({ queryKey, state }: StoredQuery): unknown {
   if (partialMatchKey(queryKey, keys.hangDetails)) return state.data;
-  if (partialMatchKey(queryKey, keys.histories))
+  if (partialMatchKey(queryKey, keys.histories)) {
     return latestOf(state.data as History, DEFAULT_PAGE_SIZE);
+  }
 
   const { pages, pageParams } = state.data as InfiniteData<unknown>;
   return { pages: pages.slice(0, 2), pageParams: pageParams.slice(0, 2) };

@@ -36,8 +36,9 @@ export function usePagedList<ListPage extends Page<{ id: string }>>({
   const canLoadMore = hasNextPage && !isFetching;
   const pageCount = data?.pages.length ?? 0;
   useEffect(() => {
-    if (canLoadMore && !error && !isPaused && pageCount < eagerPages)
+    if (canLoadMore && !error && !isPaused && pageCount < eagerPages) {
       void fetchNextPage({ cancelRefetch: false });
+    }
   }, [canLoadMore, error, isPaused, pageCount, eagerPages, fetchNextPage]);
 
   return {

@@ -15,8 +15,9 @@ export async function addToCrew(
   ownerId: string,
   memberId: string,
 ): Promise<void> {
-  if (ownerId === memberId)
+  if (ownerId === memberId) {
     throw new Refusal('not_allowed', 'You cannot add yourself to your Crew');
+  }
 
   await inTransaction(context, async () => {
     // A block takes this lock too, so it either refuses the link or deletes it.

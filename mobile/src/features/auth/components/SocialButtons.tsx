@@ -11,8 +11,9 @@ export function SocialButtons(): ReactElement | null {
   const signIn = useSocialSignIn();
 
   if (providers.length === 0) return null;
-  if (signIn.isPending)
+  if (signIn.isPending) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />;
+  }
   return (
     <Column gap="md">
       <Text variant="caption" color={colors.thirdText} centered>

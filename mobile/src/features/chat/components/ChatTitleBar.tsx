@@ -23,8 +23,9 @@ export function ChatTitleBar({ chat }: { chat: Chat }): ReactElement {
 
   function openSubject(): void {
     if (chat.hang) stack.navigate('Hang', { hangId: chat.hang.id }, { pop: true });
-    if (chat.community)
+    if (chat.community) {
       stack.navigate('Community', { communityId: chat.community.id, tab: 'members' });
+    }
     if (chat.person) stack.navigate('Person', { userId: chat.person.id });
   }
 

@@ -25,7 +25,8 @@ export function useMarkRead(chatId: string, seq: number | undefined): void {
 
   useEffect(() => {
     if (isOffline) reset();
-    else if (isFocused && inForeground && !isPending && seq !== undefined && seq !== triedSeq)
+    else if (isFocused && inForeground && !isPending && seq !== undefined && seq !== triedSeq) {
       mutate(seq);
+    }
   }, [isOffline, isFocused, inForeground, isPending, seq, triedSeq, mutate, reset]);
 }

@@ -33,7 +33,8 @@ export function syncOfflineHistories(services: Services, chats: Chat[]): void {
 
   for (const { id, lastMessage } of chats.slice(0, CHATS_KEPT_OFFLINE)) {
     const syncedSeq = heldHistory(services, id)?.syncedSeq ?? 0;
-    if (lastMessage && lastMessage.seq > syncedSeq)
+    if (lastMessage && lastMessage.seq > syncedSeq) {
       ignoreFailure(catchUpTo(services, id, lastMessage.seq));
+    }
   }
 }

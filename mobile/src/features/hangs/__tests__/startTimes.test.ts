@@ -61,8 +61,9 @@ describe('the start that "Host again" offers', () => {
 describe('the quick choices of a start', () => {
   it('can all be posted, at any time of day', () => {
     const property = fc.property(anyMoment, (now) => {
-      for (const choice of quickStartsAt(now))
+      for (const choice of quickStartsAt(now)) {
         expect(startTimeProblem(quickStartTime(choice, now), now)).toBeNull();
+      }
     });
     fc.assert(property, { ...SEEDED, examples: [[new Date('2027-04-04T02:30+12:00')]] });
   });

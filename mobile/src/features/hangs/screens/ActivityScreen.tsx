@@ -53,10 +53,11 @@ export function ActivityScreen(): ReactElement {
   const isLocationUndecided = useLocation((location) => location.access === 'undecided');
 
   const rows = sectionRows(t('board.myCommunities'), mine, <NoOpenHangs type={type} />);
-  if (nearby)
+  if (nearby) {
     rows.push(
       ...sectionRows(t('board.nearby'), nearby, <Notice message={t('board.nothingNearby')} />),
     );
+  }
   if (isLocationUndecided) {
     rows.push(titleRow(t('board.nearby')), {
       id: 'location',

@@ -10,8 +10,9 @@ type Subject = { chatId: string } | { hangId: string };
 
 function isOnScreen(stack: Stack, subject: Subject): boolean {
   const { name, params = {} } = stack.getState().routes.at(-1) ?? {};
-  if ('chatId' in subject)
+  if ('chatId' in subject) {
     return name === 'Chat' && 'chatId' in params && params.chatId === subject.chatId;
+  }
   return name === 'Hang' && 'hangId' in params && params.hangId === subject.hangId;
 }
 

@@ -50,8 +50,9 @@ export async function signInWithCode(context: Context, input: CodeVerifyInput): 
   // A wrong guess returns instead of throwing, so that its count is committed.
   const signedIn = await inTransaction(context, async () => {
     const sent = await SignInCode.findByPk(sha256(input.email), { lock: true });
-    if (!sent || sent.attempts >= MAX_ATTEMPTS || sent.expiresAt <= context.clock.now())
+    if (!sent || sent.attempts >= MAX_ATTEMPTS || sent.expiresAt <= context.clock.now()) {
       return null;
+    }
     if (sent.codeHash !== hashCode(input.email, input.code)) {
       await sent.increment('attempts');
       return null;

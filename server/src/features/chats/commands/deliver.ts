@@ -17,8 +17,9 @@ async function writePush(chat: ChatAccess, message: Message): Promise<MessagePus
   const preview = Array.from(words).slice(0, PREVIEW_LENGTH).join('');
   const hang = chat.hangId ? await Hang.findByPk(chat.hangId, { attributes: ['title'] }) : null;
 
-  if (hang)
+  if (hang) {
     return { kind: 'message', chatId: chat.id, title: hang.title, body: `${name}: ${preview}` };
+  }
   return { kind: 'message', chatId: chat.id, title: name, body: preview };
 }
 

@@ -147,8 +147,9 @@ describe('the last admin', () => {
 describe('deleting a community', () => {
   async function createHangInDesertedCommunity() {
     const setup = await createHangWithChat();
-    for (const member of [setup.host, ...setup.guests])
+    for (const member of [setup.host, ...setup.guests]) {
       await member.leaveCommunity(setup.community.id);
+    }
     return setup;
   }
 

@@ -144,8 +144,9 @@ describe('an upload', () => {
   });
 
   it('is refused when it is the 201st in an hour', async () => {
-    for (let spent = 0; spent < 199; spent += 1)
+    for (let spent = 0; spent < 199; spent += 1) {
       await server.context.limits.spend('uploads', user.id);
+    }
     await user.upload('notes.txt', NOTES);
 
     await expect(user.upload('notes.txt', NOTES)).rejects.toMatchObject({ status: 429 });

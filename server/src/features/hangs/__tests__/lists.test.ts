@@ -106,8 +106,9 @@ describe('the number of queries', () => {
     }
     const withOneRow = await countQueries(readBoards);
 
-    for (let row = 0; row < 5; row += 1)
+    for (let row = 0; row < 5; row += 1) {
       await admin.askToJoin((await postHang(host, community)).id);
+    }
 
     expect(await countQueries(readBoards)).toBe(withOneRow);
   });

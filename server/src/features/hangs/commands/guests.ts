@@ -42,8 +42,9 @@ export function leaveHang(context: Context, visit: Visit): Promise<HangReply> {
     await moveTo(context, hang, visit.userId, 'left');
 
     const kind = standing.myState && LEAVING_NEWS[standing.myState];
-    if (kind)
+    if (kind) {
       await recordUpdates(context, hang, { kind, to: [hang.hostId], actorId: visit.userId });
+    }
     await settleSeats(context, hang);
   });
 }

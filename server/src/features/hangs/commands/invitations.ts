@@ -64,16 +64,18 @@ async function assertInvitable(context: Context, hang: Hang, userIds: string[]):
 export function invite(context: Context, visit: Visit, userIds: string[]): Promise<HangReply> {
   return changeHang(context, visit, 'people', async (hang, standing) => {
     assertMay('invite', standing);
-    if (userIds.includes(hang.hostId))
+    if (userIds.includes(hang.hostId)) {
       throw new Refusal('not_allowed', 'You cannot invite yourself');
+    }
 
     const needless = await listUserIds(hang, ['invited', 'joined']);
     const newIds = [...new Set(userIds)].filter((userId) => !needless.includes(userId));
     await assertInvitable(context, hang, newIds);
 
     const invitedAt = context.clock.now();
-    for (const userId of newIds)
+    for (const userId of newIds) {
       await moveTo(context, hang, userId, 'invited', { invitedAt, note: null });
+    }
     await recordUpdates(context, hang, { kind: 'invited', to: newIds, actorId: hang.hostId });
   });
 }

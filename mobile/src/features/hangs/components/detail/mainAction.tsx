@@ -64,11 +64,13 @@ function Afterwards({ hang }: { hang: Hang }): ReactElement {
 
 /** What the screen's footer holds, or null if this viewer has nothing to do. */
 export function mainActionFor(hang: Hang): ReactElement | null {
-  if (isOver(hang))
+  if (isOver(hang)) {
     return hang.chatId !== null || hang.can.hostAgain ? <Afterwards hang={hang} /> : null;
+  }
   if (hang.can.ask) return <AskButton hang={hang} />;
   if (hang.can.accept) return <InvitationAnswers hangId={hang.id} />;
-  if (hang.myState === 'requested')
+  if (hang.myState === 'requested') {
     return <Button disabled icon={Check} label={t('hangs.requested')} />;
+  }
   return hang.myState === 'joined' ? <GroupChatButton hang={hang} /> : null;
 }

@@ -31,11 +31,12 @@ export function HangFields({
   function chooseType(chosen: HangType): void {
     const title = form.getValues('title').trim();
     const isHostsOwnTitle = title !== '' && title !== t(`hangForm.titles.${type.value}`);
-    if (!isHostsOwnTitle)
+    if (!isHostsOwnTitle) {
       form.setValue('title', t(`hangForm.titles.${chosen}`), {
         shouldDirty: true,
         shouldValidate: true,
       });
+    }
     type.onChange(chosen);
   }
 

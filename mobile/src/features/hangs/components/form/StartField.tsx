@@ -27,8 +27,9 @@ export function StartField({
 
   // These two choices follow the clock, or "Now" would have passed by the time of posting.
   useEffect(() => {
-    if (choice === 'now' || choice === 'inAnHour')
+    if (choice === 'now' || choice === 'inAnHour') {
       form.setValue('startsAt', quickStartTime(choice, now).toISOString());
+    }
   }, [form, choice, now]);
 
   function setStart(time: Date): void {
