@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../core/theme';
 import { t } from '../../i18n';
@@ -55,6 +55,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 
   useEffect(() => {
     // The library ignores Android's Back.
+    if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
