@@ -48,6 +48,7 @@ export const people = `
     user_id uuid PRIMARY KEY REFERENCES users,
     lat float8 NOT NULL,
     lng float8 NOT NULL,
-    visible_until timestamptz NOT NULL
+    visible_until timestamptz NOT NULL,
+    last_connected_at timestamptz
   );
 `;

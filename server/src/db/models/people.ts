@@ -35,6 +35,8 @@ export class Presence extends Model<InferAttributes<Presence>> {
   declare lat: number;
   declare lng: number;
   declare visibleUntil: Date;
+  /** When the person was last seen to have a socket open, if ever. */
+  declare lastConnectedAt: Date | null;
 }
 
 export function definePeopleModels(sequelize: Sequelize): void {
@@ -64,6 +66,7 @@ export function definePeopleModels(sequelize: Sequelize): void {
       lat: DataTypes.DOUBLE,
       lng: DataTypes.DOUBLE,
       visibleUntil: DataTypes.DATE,
+      lastConnectedAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'presences' },
   );

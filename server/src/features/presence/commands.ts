@@ -5,7 +5,15 @@ import { selectIds } from '../../db/sql';
 import { afterCommit } from '../../db/transaction';
 import { listCompanionIds } from './policy';
 
-const DELETE_LAPSED = `DELETE FROM presences WHERE visible_until <= $now RETURNING user_id AS id`;
+const NOTE_CONNECTED = `
+  UPDATE presences SET last_connected_at = $now
+  WHERE user_id IN (SELECT user_id FROM sessions WHERE id = ANY($sessionIds))`;
+
+/** A process that is killed ends nobody's presence. It only stops saying that they are connected. */
+const DELETE_LAPSED = `
+  DELETE FROM presences
+  WHERE visible_until <= $now OR last_connected_at + interval '1 minute' <= $now
+  RETURNING user_id AS id`;
 
 function takeOffMaps(context: Context, userId: string, watcherIds: string[]): void {
   context.live.emit(watcherIds, 'presence:update', { userId, presence: null });
@@ -30,7 +38,11 @@ export async function erasePresence(context: Context, userId: string): Promise<v
 }
 
 export async function endLapsedPresences(context: Context): Promise<void> {
-  for (const userId of await selectIds(context.db, DELETE_LAPSED, { now: context.clock.now() })) {
+  const now = context.clock.now();
+  await context.db.query(NOTE_CONNECTED, {
+    bind: { now, sessionIds: context.live.sessionsHere() },
+  });
+  for (const userId of await selectIds(context.db, DELETE_LAPSED, { now })) {
     await announceEnd(context, userId);
   }
 }

@@ -7,16 +7,23 @@ import { lockAccount } from '../auth/commands/sessions';
 import { listCompanionIds } from './policy';
 import { presentVisiblePerson } from './presenter';
 
-export function showOnMap(
+export async function showOnMap(
   context: Context,
   userId: string,
   position: Position,
 ): Promise<VisiblePerson> {
+  const lastConnectedAt = (await context.live.isConnected(userId)) ? context.clock.now() : null;
+
   return inTransaction(context, async () => {
     // A block locks the account too, so none can land while we work out whom to tell.
     const user = await lockAccount(userId);
     const visibleUntil = shiftTime(context.clock.now(), MAP_VISIBILITY_MS);
-    const [row] = await Presence.upsert({ userId, ...coarsen(position), visibleUntil });
+    const [row] = await Presence.upsert({
+      userId,
+      ...coarsen(position),
+      visibleUntil,
+      lastConnectedAt,
+    });
 
     const presence = presentVisiblePerson(context, user, row);
     const companionIds = await listCompanionIds(context, userId);
