@@ -199,3 +199,15 @@ describe('Updates', () => {
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   });
 });
+
+describe('an empty board for one type', () => {
+  it('starts a hang of that type', async () => {
+    const { admin } = await createCommunity();
+    await openApp(admin);
+    await chooseSegment('Walk');
+
+    await tap('Start a hang');
+
+    expect(await screen.findByRole('radio', { name: 'Walk' })).toBeChecked();
+  });
+});

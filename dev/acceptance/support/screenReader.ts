@@ -17,7 +17,6 @@ function isUnspoken(node: ReactTestInstance): boolean {
 }
 
 export function findUnspokenControls(): string[] {
-  if (screen.isDetached) return [];
   return screen.UNSAFE_root.findAll(isUnspoken).map(
     (node) => `${String(node.type)}: ${wordsIn(node)}`,
   );

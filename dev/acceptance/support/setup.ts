@@ -1,3 +1,5 @@
+// phone.tsx unmounts the app itself, once it has checked the controls that are on screen.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 import type * as Zustand from 'zustand';
 import { AppState } from 'react-native';

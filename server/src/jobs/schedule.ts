@@ -1,4 +1,4 @@
-/** Housekeeping. No rule depends on it, and each job is safe to run in several processes at once. */
+/** Housekeeping. Each job is safe to run in several processes at once. */
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stoopside/contract';
 import type { Context } from '../context';
 import { removeLapsedCodes } from '../features/auth/commands/codes';
