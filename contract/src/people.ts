@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from './limits';
-import { optionalText, requiredText } from './text';
+import { foldForSearch, optionalText, requiredLine } from './text';
+
+/** What the app shows where it has no name to show. Nobody may take one as their own. */
+export const PLACEHOLDER_NAMES = {
+  deleted: 'Deleted user',
+  hidden: 'Unavailable',
+  unnamed: 'Someone new',
+};
 
 export interface Person {
   id: string;
@@ -48,8 +55,16 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+function isPlaceholderName(name: string): boolean {
+  const folded = foldForSearch(name.normalize('NFKC'));
+  return Object.values(PLACEHOLDER_NAMES).map(foldForSearch).includes(folded);
+}
+
 export const profileSchema = z.object({
-  displayName: requiredText(TEXT_LIMITS.displayName),
+  displayName: requiredLine(TEXT_LIMITS.displayName).refine(
+    (name) => !isPlaceholderName(name),
+    'That name is reserved. Choose another',
+  ),
   bio: optionalText(TEXT_LIMITS.bio),
 });
 
@@ -62,7 +77,7 @@ export const accountChangesSchema = profileSchema
 export type AccountChanges = z.output<typeof accountChangesSchema>;
 
 export const deviceTokenSchema = z.object({
-  token: requiredText({ min: 1, max: 512 }),
-  platform: requiredText({ min: 1, max: 20 }),
+  token: requiredLine({ min: 1, max: 512 }),
+  platform: requiredLine({ min: 1, max: 20 }),
 });
 export type DeviceTokenInput = z.output<typeof deviceTokenSchema>;

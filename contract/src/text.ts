@@ -1,27 +1,89 @@
+/** Tidies text as people type or paste it. The phone's forms and the server share these rules. */
 import { z } from 'zod';
 import type { Range } from './limits';
 
+type RequiredSchema = z.ZodString;
+type OptionalSchema = z.ZodOptional<z.ZodType<string | null, string | null>>;
+
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+// U+2800, the blank Braille cell, shows as a space although Unicode calls it a symbol.
+const VISIBLE = /[^\s\p{Control}\p{Default_Ignorable_Code_Point}\u2800]/u;
+const LINE_BREAK = /\r\n|[\n\v\f\r\x85\p{Line_Separator}\p{Paragraph_Separator}]/u;
+const BREAKS_AND_CONTROLS = /[\p{Control}\p{Line_Separator}\p{Paragraph_Separator}\u2800]+/gu;
+
+// The four kinds left out shape the character before them, as in a family emoji or a Persian name.
+const USELESS_INVISIBLES =
+  /(?![\p{Join_Control}\p{Variation_Selector}\p{Emoji_Component}\p{Script=Mongolian}])\p{Default_Ignorable_Code_Point}/gu;
+// They shape only emoji and the letters and marks of scripts without case.
+const INVISIBLES_WITH_NOTHING_TO_SHAPE =
+  /(^|[^\p{Emoji}\p{Other_Letter}\p{Mark}\p{Default_Ignorable_Code_Point}])\p{Default_Ignorable_Code_Point}+/gu;
 
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-export function requiredText({ min, max }: Range): z.ZodString {
+/** One line, with nothing hidden in it that could disguise it or turn its direction. */
+export function tidyLine(text: string): string {
+  if (!VISIBLE.test(text)) return '';
+  return text
+    .replace(BREAKS_AND_CONTROLS, ' ')
+    .replace(USELESS_INVISIBLES, '')
+    .replace(INVISIBLES_WITH_NOTHING_TO_SHAPE, '$1')
+    .trim();
+}
+
+/** Any number of lines, with at most one blank line in a row and none at either end. */
+function tidyText(text: string): string {
+  return text
+    .split(LINE_BREAK)
+    .map((line) => (VISIBLE.test(line) ? line : ''))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+function textSchema(tidy: (text: string) => string, { min, max }: Range): RequiredSchema {
   return z
     .string('Enter some text')
-    .trim()
+    .refine((text) => !UNSTORABLE.test(text), 'This has a character that cannot be saved')
+    .overwrite(tidy)
     .refine((text) => countCharacters(text) >= min, `Use at least ${min} characters`)
-    .refine((text) => countCharacters(text) <= max, `Use at most ${max} characters`)
-    .refine((text) => !UNSTORABLE.test(text), 'This has a character that cannot be saved');
+    .refine((text) => countCharacters(text) <= max, `Use at most ${max} characters`);
 }
 
 /** Blank text becomes null, which clears a field. Leaving the field out keeps it as it is. */
-export function optionalText(range: Range): z.ZodOptional<z.ZodType<string | null, string | null>> {
-  return requiredText(range)
-    .transform((text) => text || null)
-    .nullish();
+function optional(schema: RequiredSchema): OptionalSchema {
+  return schema.transform((text) => text || null).nullish();
+}
+
+/** For a name or title. */
+export function requiredLine(range: Range): RequiredSchema {
+  return textSchema(tidyLine, range);
+}
+
+export function optionalLine(range: Range): OptionalSchema {
+  return optional(requiredLine(range));
+}
+
+/** For a message or note. */
+export function requiredText(range: Range): RequiredSchema {
+  return textSchema(tidyText, range);
+}
+
+export function optionalText(range: Range): OptionalSchema {
+  return optional(requiredText(range));
+}
+
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/** Call this on users' text inside a sentence of ours, so that its direction stays its own. */
+export function isolate(text: string): string {
+  // JavaScript cannot ask for a letter's direction, but a Latin one never runs right to left.
+  const mayRunRightToLeft = /(?!\p{Script=Latin})[\p{Letter}\p{Bidi_Control}]/u.test(text);
+  return mayRunRightToLeft ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text;
 }
 
 // Letters whose stroke or ligature is not a separate mark in Unicode.
@@ -36,12 +98,13 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Drops case and accents, so that "zoe" finds "Zoë". */
+/** Drops case, accents and apostrophes, so that "zoe" finds "Zoë", and "o’neil" finds "O'Neil". */
 export function foldForSearch(text: string): string {
-  const unaccented = text
+  const bare = text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\p{Diacritic}\p{Quotation_Mark}\p{Default_Ignorable_Code_Point}]/gu, '')
     .toLowerCase()
+    .replace(/\s+/g, ' ')
     .trim();
-  return Array.from(unaccented, (letter) => PLAIN_LETTERS[letter] ?? letter).join('');
+  return Array.from(bare, (letter) => PLAIN_LETTERS[letter] ?? letter).join('');
 }
