@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -6,61 +5,9 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { importZones } from './eslint.imports.mjs';
 
 const TESTS = ['**/__tests__/**', '**/*.test.{ts,tsx}'];
-
-// Each layer may import only from the layers after it.
-const PHONE_LAYERS = [
-  ['navigation'],
-  ['features'],
-  ['components', 'services'],
-  ['core'],
-  ['utils'],
-  ['i18n'],
-];
-
-const phoneLayerZones = PHONE_LAYERS.flatMap((layer, index) =>
-  layer.map((folder) => ({
-    target: `mobile/src/${folder}`,
-    from: [
-      'mobile/App.tsx',
-      ...PHONE_LAYERS.slice(0, index + 1)
-        .flat()
-        .filter((other) => other !== folder)
-        .map((other) => `mobile/src/${other}`),
-    ],
-    message: 'Imports run one way: see docs/architecture.md.',
-  })),
-);
-
-const phoneFeatures = readdirSync(new URL('mobile/src/features', import.meta.url));
-const phoneFeatureZones = phoneFeatures.map((feature) => ({
-  target: `mobile/src/features/${feature}`,
-  from: 'mobile/src/features',
-  except: [feature, ...phoneFeatures.map((other) => `${other}/index.ts`)],
-  message: 'Features meet through their index.ts.',
-}));
-
-const serverZones = [
-  {
-    target: ['server/src/db', 'server/src/services'],
-    from: ['server/src/features', 'server/src/http', 'server/src/jobs'],
-  },
-  {
-    target: 'server/src/features/**/!(routes|*Routes).ts',
-    from: ['server/src/{http,jobs}/**', 'server/src/features/**/*(routes|*Routes).ts'],
-  },
-  {
-    target: 'server/src/features/**/{policy,*Policy}.ts',
-    from: 'server/src/features/**/{commands,queries}{.ts,/*}',
-  },
-];
-
-const workspaceZones = [
-  { target: 'contract', from: ['mobile', 'server', 'dev'] },
-  { target: 'mobile', from: ['server', 'dev'] },
-  { target: 'server', from: ['mobile', 'dev'] },
-];
 
 const NOT_IN_HERMES = 'Hermes does not have this.';
 
@@ -97,7 +44,7 @@ export default defineConfig(
         'error',
         {
           basePath: import.meta.dirname,
-          zones: [...workspaceZones, ...serverZones, ...phoneLayerZones, ...phoneFeatureZones],
+          zones: importZones,
         },
       ],
     },

@@ -21,7 +21,8 @@ export function connectTo(url: string, options: Options = {}): Sequelize {
   return new Sequelize(url, {
     ...options,
     logging: false,
-    define: { underscored: true, timestamps: false },
+    // By default a scope's condition replaces another's on the same column, which would drop a rule.
+    define: { underscored: true, timestamps: false, whereMergeStrategy: 'and' },
     dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS, ...options.dialectOptions },
   });
 }

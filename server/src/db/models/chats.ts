@@ -4,9 +4,14 @@ import type {
   CreationOptional,
   InferAttributes,
   InferCreationAttributes,
+  NonAttribute,
   Sequelize,
 } from 'sequelize';
 import { generatedId, keyPart } from './columns';
+import { Community } from './communities';
+import { StoredFile } from './files';
+import { Hang } from './hangs';
+import { User } from './people';
 
 export class Chat extends Model<InferAttributes<Chat>, InferCreationAttributes<Chat>> {
   declare id: CreationOptional<string>;
@@ -19,6 +24,9 @@ export class Chat extends Model<InferAttributes<Chat>, InferCreationAttributes<C
   declare lastSeq: CreationOptional<number>;
   declare revision: CreationOptional<number>;
   declare createdAt: Date;
+
+  declare community: NonAttribute<Community | null>;
+  declare hang: NonAttribute<Hang | null>;
 }
 
 export class Message extends Model<InferAttributes<Message>, InferCreationAttributes<Message>> {
@@ -31,18 +39,10 @@ export class Message extends Model<InferAttributes<Message>, InferCreationAttrib
   declare fileKey: string | null;
   declare hidden: CreationOptional<boolean>;
   declare createdAt: Date;
-}
 
-export class StoredFile extends Model<
-  InferAttributes<StoredFile>,
-  InferCreationAttributes<StoredFile>
-> {
-  declare key: CreationOptional<string>;
-  declare uploaderId: string;
-  declare name: string;
-  declare mime: string;
-  declare sizeBytes: number;
-  declare createdAt: Date;
+  declare chat: NonAttribute<Chat>;
+  declare sender: NonAttribute<User>;
+  declare file: NonAttribute<StoredFile | null>;
 }
 
 /** How far a person has read a chat. */
@@ -80,19 +80,14 @@ export function defineChatModels(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'messages' },
   );
-  StoredFile.init(
-    {
-      key: generatedId(),
-      uploaderId: DataTypes.UUID,
-      name: DataTypes.TEXT,
-      mime: DataTypes.TEXT,
-      sizeBytes: DataTypes.INTEGER,
-      createdAt: DataTypes.DATE,
-    },
-    { sequelize, tableName: 'stored_files' },
-  );
   ChatRead.init(
     { chatId: keyPart(), userId: keyPart(), seq: DataTypes.INTEGER },
     { sequelize, tableName: 'chat_reads' },
   );
+
+  Chat.belongsTo(Community, { as: 'community', foreignKey: 'communityId' });
+  Chat.belongsTo(Hang, { as: 'hang', foreignKey: 'hangId' });
+  Message.belongsTo(Chat, { as: 'chat', foreignKey: 'chatId' });
+  Message.belongsTo(User, { as: 'sender', foreignKey: 'senderId' });
+  Message.belongsTo(StoredFile, { as: 'file', foreignKey: 'fileKey' });
 }

@@ -4,9 +4,11 @@ import type {
   CreationOptional,
   InferAttributes,
   InferCreationAttributes,
+  NonAttribute,
   Sequelize,
 } from 'sequelize';
 import { generatedId, keyPart } from './columns';
+import { User } from './people';
 
 export class Community extends Model<
   InferAttributes<Community>,
@@ -23,6 +25,8 @@ export class Community extends Model<
   declare createdAt: Date;
   /** A deleted community keeps its row, since its hangs and their chats outlive it. */
   declare deletedAt: Date | null;
+
+  declare memberships: NonAttribute<Membership[]>;
 }
 
 export class Membership extends Model<
@@ -36,6 +40,9 @@ export class Membership extends Model<
   declare status: MembershipStatus;
   declare joinedAt: Date;
   declare removedAt: Date | null;
+
+  declare community: NonAttribute<Community>;
+  declare user: NonAttribute<User>;
 }
 
 export class InviteLink extends Model<
@@ -51,6 +58,8 @@ export class InviteLink extends Model<
   declare maxUses: number | null;
   declare uses: CreationOptional<number>;
   declare revoked: CreationOptional<boolean>;
+
+  declare community: NonAttribute<Community>;
 }
 
 export function defineCommunityModels(sequelize: Sequelize): void {
@@ -95,4 +104,9 @@ export function defineCommunityModels(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'invite_links' },
   );
+
+  Community.hasMany(Membership, { as: 'memberships', foreignKey: 'communityId' });
+  Membership.belongsTo(Community, { as: 'community', foreignKey: 'communityId' });
+  Membership.belongsTo(User, { as: 'user', foreignKey: 'userId' });
+  InviteLink.belongsTo(Community, { as: 'community', foreignKey: 'communityId' });
 }

@@ -1,19 +1,15 @@
-import type {
-  Arrival,
-  HangStatus,
-  HangType,
-  ParticipantState,
-  PlanChange,
-  UpdateKind,
-} from '@stoopside/contract';
+import type { Arrival, HangStatus, HangType, ParticipantState } from '@stoopside/contract';
 import { DataTypes, Model } from 'sequelize';
 import type {
   CreationOptional,
   InferAttributes,
   InferCreationAttributes,
+  NonAttribute,
   Sequelize,
 } from 'sequelize';
 import { generatedId, keyPart } from './columns';
+import { Community } from './communities';
+import { User } from './people';
 
 export class Hang extends Model<InferAttributes<Hang>, InferCreationAttributes<Hang>> {
   declare id: CreationOptional<string>;
@@ -30,6 +26,10 @@ export class Hang extends Model<InferAttributes<Hang>, InferCreationAttributes<H
   declare status: HangStatus;
   declare chatId: string | null;
   declare createdAt: Date;
+
+  declare community: NonAttribute<Community>;
+  declare host: NonAttribute<User>;
+  declare participants: NonAttribute<HangParticipant[]>;
 }
 
 export class HangParticipant extends Model<
@@ -46,19 +46,9 @@ export class HangParticipant extends Model<
   declare askedAt: Date | null;
   declare invitedAt: Date | null;
   declare updatedAt: Date;
-}
 
-export class Update extends Model<InferAttributes<Update>, InferCreationAttributes<Update>> {
-  declare id: CreationOptional<string>;
-  /** The order in which updates were made. */
-  declare serial: CreationOptional<string>;
-  declare userId: string;
-  declare hangId: string;
-  declare actorId: string | null;
-  declare kind: UpdateKind;
-  declare change: PlanChange | null;
-  declare read: boolean;
-  declare createdAt: Date;
+  declare hang: NonAttribute<Hang>;
+  declare user: NonAttribute<User>;
 }
 
 export function defineHangModels(sequelize: Sequelize): void {
@@ -94,18 +84,10 @@ export function defineHangModels(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'hang_participants' },
   );
-  Update.init(
-    {
-      id: generatedId(),
-      serial: { type: DataTypes.BIGINT, autoIncrement: true },
-      userId: DataTypes.UUID,
-      hangId: DataTypes.UUID,
-      actorId: DataTypes.UUID,
-      kind: DataTypes.TEXT,
-      change: DataTypes.JSONB,
-      read: DataTypes.BOOLEAN,
-      createdAt: DataTypes.DATE,
-    },
-    { sequelize, tableName: 'updates' },
-  );
+
+  Hang.belongsTo(Community, { as: 'community', foreignKey: 'communityId' });
+  Hang.belongsTo(User, { as: 'host', foreignKey: 'hostId' });
+  Hang.hasMany(HangParticipant, { as: 'participants', foreignKey: 'hangId' });
+  HangParticipant.belongsTo(Hang, { as: 'hang', foreignKey: 'hangId' });
+  HangParticipant.belongsTo(User, { as: 'user', foreignKey: 'userId' });
 }

@@ -30,15 +30,6 @@ export class DeviceToken extends Model<InferAttributes<DeviceToken>> {
   declare userId: string;
 }
 
-export class Presence extends Model<InferAttributes<Presence>> {
-  declare userId: string;
-  declare lat: number;
-  declare lng: number;
-  declare visibleUntil: Date;
-  /** When the person was last seen to have a socket open, if ever. */
-  declare lastConnectedAt: Date | null;
-}
-
 export function definePeopleModels(sequelize: Sequelize): void {
   User.init(
     {
@@ -59,15 +50,5 @@ export function definePeopleModels(sequelize: Sequelize): void {
   DeviceToken.init(
     { token: keyPart(DataTypes.TEXT), platform: DataTypes.TEXT, userId: DataTypes.UUID },
     { sequelize, tableName: 'device_tokens' },
-  );
-  Presence.init(
-    {
-      userId: keyPart(),
-      lat: DataTypes.DOUBLE,
-      lng: DataTypes.DOUBLE,
-      visibleUntil: DataTypes.DATE,
-      lastConnectedAt: DataTypes.DATE,
-    },
-    { sequelize, tableName: 'presences' },
   );
 }

@@ -4,9 +4,11 @@ import type {
   CreationOptional,
   InferAttributes,
   InferCreationAttributes,
+  NonAttribute,
   Sequelize,
 } from 'sequelize';
 import { generatedId, keyPart } from './columns';
+import { User } from './people';
 
 export class SignInCode extends Model<InferAttributes<SignInCode>> {
   declare emailHash: string;
@@ -19,6 +21,8 @@ export class SocialLogin extends Model<InferAttributes<SocialLogin>> {
   declare provider: SocialProvider;
   declare subject: string;
   declare userId: string;
+
+  declare user: NonAttribute<User>;
 }
 
 export class Session extends Model<InferAttributes<Session>, InferCreationAttributes<Session>> {
@@ -28,6 +32,8 @@ export class Session extends Model<InferAttributes<Session>, InferCreationAttrib
   /** The DeviceToken that goes when this session signs out. */
   declare deviceToken: string | null;
   declare createdAt: Date;
+
+  declare user: NonAttribute<User>;
 }
 
 export function defineSignInModels(sequelize: Sequelize): void {
@@ -54,4 +60,7 @@ export function defineSignInModels(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'sessions' },
   );
+
+  SocialLogin.belongsTo(User, { as: 'user', foreignKey: 'userId' });
+  Session.belongsTo(User, { as: 'user', foreignKey: 'userId' });
 }

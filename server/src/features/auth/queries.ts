@@ -1,15 +1,11 @@
 import type { Context } from '../../context';
 import { selectRow } from '../../db/sql';
-import { Refusal } from '../../refusal';
+import { notSignedIn } from '../../policies/accounts';
 import type { Caller } from '../../services/live';
 import { sha256 } from '../../services/secrets';
 
 const SESSION_BY_TOKEN = `
   SELECT id AS "sessionId", user_id AS "userId" FROM sessions WHERE token_hash = $tokenHash`;
-
-export function notSignedIn(): Refusal {
-  return new Refusal('not_signed_in', 'Sign in to continue');
-}
 
 export async function requireSession(
   context: Context,

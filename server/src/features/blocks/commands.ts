@@ -2,11 +2,11 @@ import type { Context } from '../../context';
 import { LOCKED } from '../../db/locks';
 import { Block, CrewLink, User } from '../../db/models';
 import { afterCommit, inTransaction } from '../../db/transaction';
+import { findRelations, personNotFound } from '../../policies/people';
 import { Refusal } from '../../refusal';
 import { reviseChats } from '../chats/commands/revise';
 import { listChatsTouchedByBoth } from '../chats/queries/chats';
 import { separateInHangs } from '../hangs/commands/withdrawal';
-import { findRelations, personNotFound } from '../people/policy';
 import { announceLostCompanions } from '../presence/commands';
 
 async function refreshBoth(context: Context, pair: [string, string]): Promise<void> {

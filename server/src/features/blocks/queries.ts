@@ -2,7 +2,7 @@ import type { Page, PageQuery, Person } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
-import { unavailablePerson } from '../people/presenter';
+import { unavailablePerson } from '../../presenters/people';
 
 /** Each person is shown by the name they had when blocked, and with no photo. */
 export async function listBlocked(

@@ -11,14 +11,14 @@ import type {
   Role,
 } from '@stoopside/contract';
 import type { Context } from '../../context';
+import { areaAround, communityInArea, distanceTo } from '../../db/geography';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRow, selectRows } from '../../db/sql';
+import { assertAdmin, communityNotFound, requireMember } from '../../policies/communities';
+import { userVisibleTo } from '../../policies/people';
+import { presentCommunity, type CommunityRow } from '../../presenters/communities';
+import { presentPerson, type PersonRow } from '../../presenters/people';
 import { UNREAD_COUNT } from '../chats/queries/chats';
-import { USER_IS_VISIBLE } from '../people/policy';
-import { personColumns, presentPerson, type PersonRow } from '../people/presenter';
-import { areaAround, communityIsIn, DISTANCE_M } from './geography';
-import { assertAdmin, communityNotFound, requireMember } from './policy';
-import { presentCommunity, type CommunityRow } from './presenter';
 
 const NEAREST_LIST_RADIUS_M = 50_000;
 
@@ -72,7 +72,7 @@ export async function listCommunitiesIn(
   const paging = pageBy({ by: 'c.id', id: 'c.id', type: 'uuid' }, query);
   const rows = await selectRows<ListedRow>(
     context.db,
-    `SELECT ${COMMUNITY_COLUMNS}, ${paging.column} ${FROM_COMMUNITIES} AND ${communityIsIn(query)} ${paging.tail}`,
+    `SELECT ${COMMUNITY_COLUMNS}, ${paging.column} ${FROM_COMMUNITIES} AND ${communityInArea('c', query)} ${paging.tail}`,
     { viewerId, north, south, east, west, ...paging.bind },
   );
   return toPage(rows, query, presentCommunity);
@@ -84,11 +84,11 @@ export async function listNearestCommunities(
   query: PageQuery & Position,
 ): Promise<Page<NearbyCommunity>> {
   const area = areaAround(query, NEAREST_LIST_RADIUS_M);
-  const paging = pageBy({ by: DISTANCE_M, id: 'c.id', type: 'float8' }, query);
+  const paging = pageBy({ by: distanceTo('c'), id: 'c.id', type: 'float8' }, query);
   const rows = await selectRows<ListedRow & { sortValue: number }>(
     context.db,
     `SELECT ${COMMUNITY_COLUMNS}, ${paging.column} ${FROM_COMMUNITIES}
-       AND ${communityIsIn(area)} AND ${DISTANCE_M} <= ${NEAREST_LIST_RADIUS_M} ${paging.tail}`,
+       AND ${communityInArea('c', area)} AND ${distanceTo('c')} <= ${NEAREST_LIST_RADIUS_M} ${paging.tail}`,
     { viewerId, lat: query.lat, lng: query.lng, ...area, ...paging.bind },
   );
   return toPage(rows, query, (row) => ({
@@ -110,10 +110,10 @@ export async function listMembers(
   const paging = pageBy({ by: 'u.search_name', id: 'u.id', type: 'text' }, query);
   const rows = await selectRows<PersonRow & SortedRow & { role: Role }>(
     context.db,
-    `SELECT ${personColumns('u')}, member.role, ${paging.column}
+    `SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey", member.role, ${paging.column}
      FROM memberships member JOIN users u ON u.id = member.user_id
      WHERE member.community_id = $communityId AND member.status = 'active'
-       AND ($moderation OR ${USER_IS_VISIBLE}) ${paging.tail}`,
+       AND ($moderation OR ${userVisibleTo('u', '$viewerId')}) ${paging.tail}`,
     { viewerId, communityId, moderation: query.moderation, ...paging.bind },
   );
   return toPage(rows, query, (row) => ({ ...presentPerson(context, row), role: row.role }));

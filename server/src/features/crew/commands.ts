@@ -2,9 +2,9 @@
 import type { Context } from '../../context';
 import { CrewDismissal, CrewLink } from '../../db/models';
 import { inTransaction } from '../../db/transaction';
+import { lockAccount } from '../../policies/accounts';
+import { notConnected, requireRelation } from '../../policies/people';
 import { Refusal } from '../../refusal';
-import { lockAccount } from '../auth/commands/sessions';
-import { notConnected, requireRelation } from '../people/policy';
 
 async function stopSuggesting(ownerId: string, memberId: string): Promise<void> {
   await CrewDismissal.bulkCreate([{ ownerId, memberId }], { ignoreDuplicates: true });

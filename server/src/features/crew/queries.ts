@@ -7,13 +7,13 @@ import type {
   SuggestionsQuery,
 } from '@stoopside/contract';
 import type { Context } from '../../context';
+import { distanceTo, positionBindings } from '../../db/geography';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
-import { DISTANCE_M, positionBindings } from '../communities/geography';
-import { expiryCutoff } from '../hangs/states';
-import { hangVisibleTo } from '../hangs/visibilityPolicy';
-import { HANGS_TOGETHER, USER_IS_IN_CREW, USER_IS_VISIBLE } from '../people/policy';
-import { personColumns, presentPerson, type PersonRow } from '../people/presenter';
+import { expiryCutoff } from '../../policies/hangStates';
+import { hangVisibleTo } from '../../policies/hangVisibility';
+import { HANGS_TOGETHER, userInCrewOf, userVisibleTo } from '../../policies/people';
+import { presentPerson, type PersonRow } from '../../presenters/people';
 
 const HANG_MENTION = `json_build_object('id', h.id, 'type', h.type, 'title', h.title, 'startsAt', h.starts_at)`;
 
@@ -21,7 +21,7 @@ const NEXT_HOSTED_HANG = `
   SELECT ${HANG_MENTION}
   FROM hangs h JOIN communities c ON c.id = h.community_id
   WHERE h.host_id = u.id AND h.status IN ('open', 'full') AND h.starts_at > $cutoff
-    AND ${hangVisibleTo('$viewerId', DISTANCE_M)}
+    AND ${hangVisibleTo('h', '$viewerId', distanceTo('c'))}
   ORDER BY h.starts_at LIMIT 1`;
 
 interface CrewRow extends PersonRow, SortedRow {
@@ -46,13 +46,13 @@ export async function listCrew(
     `WITH together AS MATERIALIZED (
        SELECT user_id, count(*), max(starts_at) AS latest FROM (${HANGS_TOGETHER}) hang GROUP BY user_id
      )
-     SELECT ${personColumns('u')}, ${paging.column},
+     SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey", ${paging.column},
        coalesce(together.count, 0)::int AS "hangsTogether",
        together.latest AS "lastTogetherAt",
        (${NEXT_HOSTED_HANG}) AS hosting
      FROM users u
      LEFT JOIN together ON together.user_id = u.id
-     WHERE ${USER_IS_IN_CREW} AND ${USER_IS_VISIBLE} ${paging.tail}`,
+     WHERE ${userInCrewOf('u', '$viewerId')} AND ${userVisibleTo('u', '$viewerId')} ${paging.tail}`,
     { viewerId, now, cutoff: expiryCutoff(now), ...positionBindings(query), ...paging.bind },
   );
 
@@ -76,15 +76,15 @@ export async function listSuggestions(
   );
   const rows = await selectRows<PersonRow & SortedRow & { metAt: HangMention }>(
     context.db,
-    `SELECT ${personColumns('u')}, met.hang AS "metAt", ${paging.column}
+    `SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey", met.hang AS "metAt", ${paging.column}
      FROM (
        SELECT DISTINCT ON (together.user_id) together.user_id, h.starts_at, ${HANG_MENTION} AS hang
        FROM (${HANGS_TOGETHER}) together JOIN hangs h ON h.id = together.hang_id
-       WHERE ($hangId::uuid IS NULL OR h.id = $hangId) AND ${hangVisibleTo('$viewerId')}
+       WHERE ($hangId::uuid IS NULL OR h.id = $hangId) AND ${hangVisibleTo('h', '$viewerId')}
        ORDER BY together.user_id, h.starts_at DESC
      ) met
      JOIN users u ON u.id = met.user_id
-     WHERE ${USER_IS_VISIBLE} AND NOT ${USER_IS_IN_CREW}
+     WHERE ${userVisibleTo('u', '$viewerId')} AND NOT ${userInCrewOf('u', '$viewerId')}
        AND u.id NOT IN (SELECT member_id FROM crew_dismissals WHERE owner_id = $viewerId)
      ${paging.tail}`,
     { viewerId, now: context.clock.now(), hangId: query.hangId ?? null, ...paging.bind },

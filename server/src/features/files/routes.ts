@@ -3,8 +3,8 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { withUpload } from '../../http/upload';
+import { requireFetchableFile } from '../../policies/files';
 import { refuseFile, storeDocument } from './commands';
-import { requireFetchableFile } from './policy';
 
 const DOCUMENT_RULES = {
   maxBytes: MAX_FILE_BYTES,

@@ -3,14 +3,14 @@ import type { Community, Invite, NewInvite } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { InviteLink } from '../../db/models';
 import { inTransaction } from '../../db/transaction';
+import { lockAccount } from '../../policies/accounts';
+import { lockAsAdmin, lockCommunity } from '../../policies/communities';
+import { requireLinkFor } from '../../policies/invites';
+import { presentInvite } from '../../presenters/invites';
 import { invalidField, Refusal } from '../../refusal';
 import { randomCode } from '../../services/secrets';
-import { lockAccount } from '../auth/commands/sessions';
 import { admit } from '../communities/commands/joining';
-import { lockAsAdmin, lockCommunity } from '../communities/policy';
 import { getCommunity } from '../communities/queries';
-import { requireLinkFor } from './policy';
-import { presentInvite } from './presenter';
 
 // Without 0, 1, I, L and O, which people mix up when they type a code from a poster.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

@@ -3,10 +3,10 @@ import type { Context } from '../../context';
 import { Community, type InviteLink } from '../../db/models';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
-import { assertAdmin } from '../communities/policy';
+import { assertAdmin } from '../../policies/communities';
+import { findValidLink, requireLinkFor } from '../../policies/invites';
+import { presentInvite } from '../../presenters/invites';
 import { getCommunity } from '../communities/queries';
-import { findValidLink, requireLinkFor } from './policy';
-import { presentInvite } from './presenter';
 
 export async function listInvites(
   context: Context,

@@ -7,9 +7,9 @@ import {
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
+import { invalidInvitePage, invitePage } from '../../pages/invite';
 import { parseInput } from '../../refusal';
 import { createInvite, redeemInvite, revokeInvite } from './commands';
-import { invalidInvitePage, invitePage } from './page';
 import { findInvitingCommunityName, listInvites, previewInvite } from './queries';
 
 export function inviteRoutes(context: Context): Router {

@@ -12,18 +12,18 @@ import type { Context } from '../../context';
 import { User } from '../../db/models';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
-import { BARS_INVITATION } from '../hangs/states';
-import { USER_IS_ADMISSIBLE } from '../hangs/visibilityPolicy';
+import { participantBarsInvitation } from '../../policies/hangStates';
+import { userAdmissibleTo } from '../../policies/hangVisibility';
 import {
   CONNECTIONS,
   HANGS_TOGETHER,
   mayMessage,
   personNotFound,
   requireRelation,
-  USER_IS_IN_CREW,
-  USER_IS_VISIBLE,
-} from './policy';
-import { personColumns, presentAccount, presentPerson, type PersonRow } from './presenter';
+  userInCrewOf,
+  userVisibleTo,
+} from '../../policies/people';
+import { presentAccount, presentPerson, type PersonRow } from '../../presenters/people';
 
 interface AcquaintanceRow extends PersonRow, Omit<CommonGround, 'lastTogetherAt'> {
   bio: string | null;
@@ -31,8 +31,8 @@ interface AcquaintanceRow extends PersonRow, Omit<CommonGround, 'lastTogetherAt'
 }
 
 const ACQUAINTANCES = `
-  SELECT ${personColumns('u')}, u.bio,
-    ${USER_IS_IN_CREW} AS "inCrew",
+  SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey", u.bio,
+    ${userInCrewOf('u', '$viewerId')} AS "inCrew",
     coalesce(together.count, 0)::int AS "hangsTogether",
     together.latest AS "lastTogetherAt",
     (
@@ -50,7 +50,7 @@ const ACQUAINTANCES = `
     WHERE user_id = ANY($userIds)
     GROUP BY user_id
   ) together ON together.user_id = u.id
-  WHERE u.id = ANY($userIds) AND ${USER_IS_VISIBLE}`;
+  WHERE u.id = ANY($userIds) AND ${userVisibleTo('u', '$viewerId')}`;
 
 export type Acquaintance = Person & CommonGround & { bio: string | null };
 
@@ -99,21 +99,21 @@ export async function getAccount(context: Context, userId: string): Promise<Acco
   return presentAccount(context, await User.findByPk(userId, { rejectOnEmpty: true }));
 }
 
-const CREW_FIRST_THEN_NAME = `(CASE WHEN ${USER_IS_IN_CREW} THEN 'a' ELSE 'b' END || u.search_name)`;
+const CREW_FIRST_THEN_NAME = `(CASE WHEN ${userInCrewOf('u', '$viewerId')} THEN 'a' ELSE 'b' END || u.search_name)`;
 
 /** True if `$viewerId` hosts `$hangId`, and cannot invite the `users` row `u` to it. */
 const CANNOT_BE_INVITED = `EXISTS (
   SELECT FROM hangs h
   LEFT JOIN hang_participants p ON p.hang_id = h.id AND p.user_id = u.id
   WHERE h.id = $hangId AND h.host_id = $viewerId
-    AND (${BARS_INVITATION} OR NOT ${USER_IS_ADMISSIBLE})
+    AND (${participantBarsInvitation('p')} OR NOT ${userAdmissibleTo('u', 'h')})
 )`;
 
 /** True if the `users` row `u` has a seat in `$guestsOf`, and `$viewerId` hosts that hang. */
 const IS_MY_GUEST = `EXISTS (
   SELECT FROM hangs h JOIN hang_participants p ON p.hang_id = h.id
   WHERE h.id = $guestsOf AND h.host_id = $viewerId
-    AND p.user_id = u.id AND p.state = 'joined' AND ${USER_IS_ADMISSIBLE}
+    AND p.user_id = u.id AND p.state = 'joined' AND ${userAdmissibleTo('u', 'h')}
 )`;
 
 export async function listConnections(
@@ -124,9 +124,9 @@ export async function listConnections(
   const paging = pageBy({ by: CREW_FIRST_THEN_NAME, id: 'u.id', type: 'text' }, query);
   const rows = await selectRows<PersonRow & SortedRow & { inCrew: boolean }>(
     context.db,
-    `SELECT ${personColumns('u')}, ${USER_IS_IN_CREW} AS "inCrew", ${paging.column}
+    `SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey", ${userInCrewOf('u', '$viewerId')} AS "inCrew", ${paging.column}
      FROM users u
-     WHERE u.id IN (${CONNECTIONS}) AND ${USER_IS_VISIBLE}
+     WHERE u.id IN (${CONNECTIONS}) AND ${userVisibleTo('u', '$viewerId')}
        AND strpos(u.search_name, $search) > 0 AND NOT ${CANNOT_BE_INVITED}
        AND ($guestsOf::uuid IS NULL OR ${IS_MY_GUEST})
      ${paging.tail}`,

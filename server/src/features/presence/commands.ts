@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { Presence } from '../../db/models';
 import { selectIds } from '../../db/sql';
 import { afterCommit } from '../../db/transaction';
-import { listCompanionIds } from './policy';
+import { listCompanionIds } from '../../policies/presence';
 
 const NOTE_CONNECTED = `
   UPDATE presences SET last_connected_at = $now

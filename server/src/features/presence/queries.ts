@@ -2,9 +2,9 @@ import type { Page, PageQuery, VisiblePerson } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
-import { personColumns, type PersonRow } from '../people/presenter';
-import { MAP_COMPANIONS } from './policy';
-import { presentVisiblePerson, type PresenceRow } from './presenter';
+import { MAP_COMPANIONS } from '../../policies/presence';
+import { type PersonRow } from '../../presenters/people';
+import { presentVisiblePerson, type PresenceRow } from '../../presenters/presence';
 
 export async function listVisiblePeople(
   context: Context,
@@ -14,7 +14,7 @@ export async function listVisiblePeople(
   const paging = pageBy({ by: 'u.id', id: 'u.id', type: 'uuid' }, query);
   const rows = await selectRows<PersonRow & PresenceRow & SortedRow>(
     context.db,
-    `SELECT ${personColumns('u')}, p.lat, p.lng, p.visible_until AS "visibleUntil", ${paging.column}
+    `SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey", p.lat, p.lng, p.visible_until AS "visibleUntil", ${paging.column}
      FROM presences p JOIN users u ON u.id = p.user_id
      WHERE p.user_id IN (${MAP_COMPANIONS}) AND p.visible_until > $now ${paging.tail}`,
     { userId, now: context.clock.now(), ...paging.bind },

@@ -2,10 +2,10 @@ import { coarsen, MAP_VISIBILITY_MS, type Position, type VisiblePerson } from '@
 import type { Context } from '../../context';
 import { Presence } from '../../db/models';
 import { afterCommit, inTransaction } from '../../db/transaction';
+import { lockAccount } from '../../policies/accounts';
+import { listCompanionIds } from '../../policies/presence';
+import { presentVisiblePerson } from '../../presenters/presence';
 import { shiftTime } from '../../services/clock';
-import { lockAccount } from '../auth/commands/sessions';
-import { listCompanionIds } from './policy';
-import { presentVisiblePerson } from './presenter';
 
 export async function showOnMap(
   context: Context,

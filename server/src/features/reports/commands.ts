@@ -2,11 +2,11 @@ import type { NewReport, ReportReceipt } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { Message, Report, StoredFile } from '../../db/models';
 import { inTransaction } from '../../db/transaction';
+import { assertAdmin } from '../../policies/communities';
+import { routeReport } from '../../policies/reports';
 import { Refusal } from '../../refusal';
 import { reviseChats } from '../chats/commands/revise';
-import { assertAdmin } from '../communities/policy';
 import { mailUnreadReportsAfterCommit } from './operatorMail';
-import { routeReport } from './policy';
 
 async function copyMessage({ text, fileKey }: Message): Promise<Report['messageCopy']> {
   const file = fileKey ? await StoredFile.findByPk(fileKey) : null;

@@ -8,10 +8,10 @@ import type {
 import type { Context } from '../../context';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
-import { hiddenFrom } from '../blocks/policy';
-import { assertAdmin } from '../communities/policy';
-import { personJson, presentPerson, unavailablePerson, type PersonRow } from '../people/presenter';
-import { routeReport } from './policy';
+import { hiddenFrom } from '../../policies/blocks';
+import { assertAdmin } from '../../policies/communities';
+import { routeReport } from '../../policies/reports';
+import { presentPerson, unavailablePerson, type PersonRow } from '../../presenters/people';
 
 interface ReportRow
   extends SortedRow, Pick<AdminReport, 'reason' | 'text' | 'messageId' | 'message' | 'status'> {
@@ -35,7 +35,7 @@ const TARGET_IS_HIDDEN = `(
 const REPORT_COLUMNS = `
   r.id, r.reason, r.text, r.message_id AS "messageId", r.message_copy AS message, r.status,
   r.created_at AS "createdAt",
-  ${personJson('r.target_user_id')} AS target,
+  (SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key) FROM users WHERE id = r.target_user_id) AS target,
   ${TARGET_IS_HIDDEN} AS "targetIsHidden",
   (SELECT NOT hidden FROM messages WHERE id = r.message_id) IS TRUE AS "canHideMessage",
   (

@@ -3,8 +3,8 @@ import { Op } from 'sequelize';
 import type { Context } from '../../context';
 import { Update, type Hang } from '../../db/models';
 import { afterCommit } from '../../db/transaction';
+import { presentUpdatePush } from '../../presenters/updates';
 import { Refusal } from '../../refusal';
-import { presentUpdatePush } from './presenter';
 import { findUpdatesToPush } from './queries';
 
 interface News {

@@ -2,25 +2,24 @@ import type { PageQuery, UpdatePage } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectCount, selectRows } from '../../db/sql';
-import { hiddenFrom } from '../blocks/policy';
-import { hangVisibleTo, placeVisibleTo } from '../hangs/visibilityPolicy';
-import { personJson } from '../people/presenter';
-import { presentUpdate, type UpdateRow } from './presenter';
+import { hiddenFrom } from '../../policies/blocks';
+import { hangVisibleTo, placeVisibleTo } from '../../policies/hangVisibility';
+import { presentUpdate, type UpdateRow } from '../../presenters/updates';
 
 /** `readerId` is the reader's id in SQL: one parameter for a list, a column for a batch of pushes. */
 function updateColumns(readerId: string): string {
   return `up.id, up.user_id AS "userId", up.kind, up.change, up.read, up.created_at AS "createdAt",
     h.id AS "hangId", h.title AS "hangTitle", h.type AS "hangType", h.starts_at AS "startsAt",
     reader.time_zone AS "timeZone",
-    ${placeVisibleTo(readerId)} AS "seesPlace",
-    ${personJson('up.actor_id')} AS actor`;
+    ${placeVisibleTo('h', readerId)} AS "seesPlace",
+    (SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key) FROM users WHERE id = up.actor_id) AS actor`;
 }
 
 function fromVisibleUpdates(readerId: string): string {
   return `FROM updates up
     JOIN hangs h ON h.id = up.hang_id
     JOIN users reader ON reader.id = up.user_id
-    WHERE up.user_id = ${readerId} AND ${hangVisibleTo(readerId)}
+    WHERE up.user_id = ${readerId} AND ${hangVisibleTo('h', readerId)}
       AND (up.actor_id IS NULL OR NOT ${hiddenFrom(readerId, 'up.actor_id')})`;
 }
 

@@ -13,8 +13,8 @@ import {
   type User,
 } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { lockAccount } from '../../../policies/accounts';
 import { forgetEmail } from '../../auth/commands/codes';
-import { lockAccount } from '../../auth/commands/sessions';
 import { reviseChats } from '../../chats/commands/revise';
 import { listChatsTouchedBy } from '../../chats/queries/chats';
 import { quitAllCommunities } from '../../communities/commands/leaving';

@@ -4,10 +4,10 @@ import type { Account } from '@stoopside/contract';
 import sharp from 'sharp';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/transaction';
+import { lockAccount } from '../../../policies/accounts';
+import { presentAccount } from '../../../presenters/people';
 import { Refusal } from '../../../refusal';
 import type { Upload } from '../../../services/fileStore';
-import { lockAccount } from '../../auth/commands/sessions';
-import { presentAccount } from '../../people/presenter';
 
 const PHOTO_SIDE = 512;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];

@@ -3,10 +3,10 @@ import type { Account, AccountChanges, DeviceTokenInput } from '@stoopside/contr
 import type { Context } from '../../../context';
 import { Session } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { lockAccount, notSignedIn } from '../../../policies/accounts';
+import { presentAccount } from '../../../presenters/people';
 import type { Caller } from '../../../services/live';
-import { forgetDevice, lockAccount } from '../../auth/commands/sessions';
-import { notSignedIn } from '../../auth/queries';
-import { presentAccount } from '../../people/presenter';
+import { forgetDevice } from '../../auth/commands/sessions';
 
 export function changeAccount(
   context: Context,

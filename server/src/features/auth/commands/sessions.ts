@@ -4,11 +4,11 @@ import type { Context } from '../../../context';
 import { lockByName, LOCKED } from '../../../db/locks';
 import { DeviceToken, Session, User } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { lockAccount } from '../../../policies/accounts';
+import { presentAccount } from '../../../presenters/people';
 import type { Caller } from '../../../services/live';
 import { sha256 } from '../../../services/secrets';
-import { presentAccount } from '../../people/presenter';
 import { endPresence } from '../../presence/commands';
-import { notSignedIn } from '../queries';
 
 export async function findOrCreateUser(
   context: Context,
@@ -22,13 +22,6 @@ export async function findOrCreateUser(
 
 export function findOrCreateEmailOwner(context: Context, email: string): Promise<User> {
   return findOrCreateUser(context, `email:${email}`, email);
-}
-
-/** Holds off a deletion of the account until the transaction ends, or finds that it came first. */
-export async function lockAccount(userId: string): Promise<User> {
-  const user = await User.findByPk(userId, LOCKED);
-  if (!user || user.deletedAt) throw notSignedIn();
-  return user;
 }
 
 export async function startSession(context: Context, userId: string): Promise<SignedIn> {

@@ -2,8 +2,9 @@ import type { Message, MessagePush } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { Hang, Message as StoredMessage, User } from '../../../db/models';
 import { selectRow } from '../../../db/sql';
-import { READER_IDS, type ChatAccess } from '../policy';
-import { MESSAGE_COLUMNS, presentMessage, type MessageRow } from '../presenter';
+import { READER_IDS, type ChatAccess } from '../../../policies/chats';
+import { presentMessage, type MessageRow } from '../../../presenters/chats';
+import { MESSAGE_COLUMNS } from '../queries/messages';
 
 const PREVIEW_LENGTH = 140;
 

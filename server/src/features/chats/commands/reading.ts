@@ -2,8 +2,8 @@
 import type { Chat as ChatReply } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { Chat } from '../../../db/models';
-import { assertMayMessage } from '../../people/policy';
-import { requireReadableChat } from '../policy';
+import { requireReadableChat } from '../../../policies/chats';
+import { assertMayMessage } from '../../../policies/people';
 import { getChat } from '../queries/chats';
 
 const ADVANCE_READ_MARK = `

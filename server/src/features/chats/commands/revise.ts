@@ -3,7 +3,7 @@ import { LOCKED } from '../../../db/locks';
 import { Chat } from '../../../db/models';
 import { selectRows } from '../../../db/sql';
 import { afterCommit } from '../../../db/transaction';
-import { CHAT_PEOPLE } from '../policy';
+import { CHAT_PEOPLE } from '../../../policies/chats';
 
 const PEOPLE_BY_CHAT = `
   SELECT chat_id AS "chatId", json_agg(user_id) AS "userIds"

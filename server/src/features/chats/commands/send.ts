@@ -2,11 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { Message, NewMessage } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { isDuplicate, selectRow } from '../../../db/sql';
+import {
+  chatNotFound,
+  listReaderIds,
+  READER_IDS,
+  requireWritableChat,
+} from '../../../policies/chats';
+import { assertOwnUpload } from '../../../policies/files';
+import { presentMessage } from '../../../presenters/chats';
 import { Refusal } from '../../../refusal';
-import { assertOwnUpload } from '../../files/policy';
-import { chatNotFound, listReaderIds, READER_IDS, requireWritableChat } from '../policy';
-import { MESSAGE_COLUMNS, presentMessage } from '../presenter';
-import { findOwnMessage } from '../queries/messages';
+import { findOwnMessage, MESSAGE_COLUMNS } from '../queries/messages';
 import { deliver, type AddressedMessageRow } from './deliver';
 
 /** The chat's counter stays locked until the insert commits, so `seq` order is commit order. */

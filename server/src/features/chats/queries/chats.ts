@@ -2,15 +2,15 @@ import type { Chat, Page, PageQuery } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { pageBy, toPage, type SortedRow } from '../../../db/paging';
 import { selectIds, selectRow, selectRows } from '../../../db/sql';
-import { personJson } from '../../people/presenter';
 import {
-  CHAT_IS_UNAVAILABLE,
+  chatUnavailableTo,
   CHAT_PEOPLE,
   chatNotFound,
-  MESSAGE_IS_VISIBLE,
-  OTHER_PERSON_ID,
-} from '../policy';
-import { MESSAGE_COLUMNS, presentChat, type ChatRow } from '../presenter';
+  messageVisibleTo,
+  otherPersonId,
+} from '../../../policies/chats';
+import { presentChat, type ChatRow } from '../../../presenters/chats';
+import { MESSAGE_COLUMNS } from './messages';
 
 /** Counting stops here, so that a long-ignored chat costs no more than a busy one. */
 const MAX_UNREAD_COUNT = 1000;
@@ -19,7 +19,7 @@ const MAX_UNREAD_COUNT = 1000;
 export const UNREAD_COUNT = `(
   SELECT count(*)::int FROM (
     SELECT FROM messages m
-    WHERE m.chat_id = chat.id AND m.sender_id <> $viewerId AND ${MESSAGE_IS_VISIBLE}
+    WHERE m.chat_id = chat.id AND m.sender_id <> $viewerId AND ${messageVisibleTo('m', '$viewerId')}
       AND m.seq > coalesce((SELECT seq FROM chat_reads WHERE chat_id = chat.id AND user_id = $viewerId), 0)
     ORDER BY m.seq LIMIT ${MAX_UNREAD_COUNT}
   ) unread
@@ -27,9 +27,9 @@ export const UNREAD_COUNT = `(
 
 const CHAT_COLUMNS = `
   chat.id, chat.kind, chat.revision, chat.created_at AS "createdAt",
-  ${CHAT_IS_UNAVAILABLE} AS unavailable,
+  ${chatUnavailableTo('chat', '$viewerId')} AS unavailable,
   ${UNREAD_COUNT} AS "unreadCount",
-  ${personJson(OTHER_PERSON_ID)} AS person,
+  (SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key) FROM users WHERE id = ${otherPersonId('chat', '$viewerId')}) AS person,
   (SELECT to_json(message) FROM (SELECT ${MESSAGE_COLUMNS} FROM messages m WHERE m.id = latest.id) message) AS "lastMessage",
   (
     SELECT json_build_object('id', id, 'name', name, 'placeType', place_type)
@@ -48,7 +48,7 @@ const FROM_MY_CHATS = `
   JOIN chats chat ON chat.id = chat_people.chat_id
   LEFT JOIN LATERAL (
     SELECT m.id, m.created_at FROM messages m
-    WHERE m.chat_id = chat.id AND ${MESSAGE_IS_VISIBLE} AND NOT ${CHAT_IS_UNAVAILABLE}
+    WHERE m.chat_id = chat.id AND ${messageVisibleTo('m', '$viewerId')} AND NOT ${chatUnavailableTo('chat', '$viewerId')}
     ORDER BY m.seq DESC LIMIT 1
   ) latest ON true
   WHERE chat_people.user_id = $viewerId`;

@@ -1,10 +1,19 @@
 import type { Message, MessagePage, MessagesQuery } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { selectCount, selectRow, selectRows } from '../../../db/sql';
-import { MESSAGE_IS_VISIBLE, requireReadableChat } from '../policy';
-import { MESSAGE_COLUMNS, presentMessage, type MessageRow } from '../presenter';
+import { messageVisibleTo, requireReadableChat } from '../../../policies/chats';
+import { presentMessage, type MessageRow } from '../../../presenters/chats';
 
-const FROM_VISIBLE_MESSAGES = `FROM messages m WHERE m.chat_id = $chatId AND ${MESSAGE_IS_VISIBLE}`;
+/** Selects a MessageRow from the `messages` row `m`. */
+export const MESSAGE_COLUMNS = `
+  m.id, m.chat_id AS "chatId", m.seq, m.client_id AS "clientId", m.text, m.created_at AS "createdAt",
+  (SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key) FROM users WHERE id = m.sender_id) AS sender,
+  (
+    SELECT json_build_object('key', key, 'name', name, 'mime', mime, 'sizeBytes', size_bytes)
+    FROM stored_files WHERE key = m.file_key
+  ) AS attachment`;
+
+const FROM_VISIBLE_MESSAGES = `FROM messages m WHERE m.chat_id = $chatId AND ${messageVisibleTo('m', '$viewerId')}`;
 const WITH_FILES = 'AND m.file_key IS NOT NULL';
 const ONWARD = 'AND m.seq > $seq ORDER BY m.seq';
 const BACKWARD = 'AND m.seq < $seq ORDER BY m.seq DESC';

@@ -9,7 +9,7 @@ import {
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { areaAround } from '../geography';
+import { areaAround } from '../../../db/geography';
 
 const server = await useTestServer();
 const newcomer = await createUser();

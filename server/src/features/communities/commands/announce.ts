@@ -1,7 +1,7 @@
 import type { Context } from '../../../context';
 import { Membership } from '../../../db/models';
 import { afterCommit } from '../../../db/transaction';
-import { listChatIdsOf } from '../../chats/policy';
+import { listChatIdsOf } from '../../../policies/chats';
 
 /** Tells the members that the community, or who is in it, has changed. */
 export function announceCommunity(context: Context, communityId: string): void {

@@ -2,10 +2,10 @@ import type { Community as CommunityReply, JoinInput } from '@stoopside/contract
 import type { Context } from '../../../context';
 import { Chat, Membership } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { lockAccount } from '../../../policies/accounts';
+import { assertMayJoin, findMembership, lockCommunity } from '../../../policies/communities';
 import { Refusal } from '../../../refusal';
-import { lockAccount } from '../../auth/commands/sessions';
 import { advanceReadMark } from '../../chats/commands/reading';
-import { assertMayJoin, findMembership, lockCommunity } from '../policy';
 import { getCommunity } from '../queries';
 import { announceCommunity } from './announce';
 

@@ -3,11 +3,6 @@ import type { Context } from '../../../context';
 import { LOCKED } from '../../../db/locks';
 import { Community, InviteLink, Membership } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
-import { Refusal } from '../../../refusal';
-import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
-import { personNotFound } from '../../people/policy';
-import { announceLostCompanions } from '../../presence/commands';
-import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
 import {
   assertNotLastAdmin,
   findMembership,
@@ -15,7 +10,12 @@ import {
   lockAsAdmin,
   lockCommunity,
   requireMember,
-} from '../policy';
+} from '../../../policies/communities';
+import { personNotFound } from '../../../policies/people';
+import { Refusal } from '../../../refusal';
+import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
+import { announceLostCompanions } from '../../presence/commands';
+import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
 import { announceCommunity, announceLostAccess } from './announce';
 import { dissolve } from './lifecycle';
 

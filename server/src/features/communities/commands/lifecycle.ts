@@ -7,11 +7,11 @@ import type {
 import type { Context } from '../../../context';
 import { Chat, Community, InviteLink, Membership } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { lockAccount } from '../../../policies/accounts';
+import { lockAsAdmin } from '../../../policies/communities';
 import { Refusal } from '../../../refusal';
-import { lockAccount } from '../../auth/commands/sessions';
 import { cancelCommunityHangs } from '../../hangs/commands/withdrawal';
 import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
-import { lockAsAdmin } from '../policy';
 import { getCommunity } from '../queries';
 import { announceCommunity, announceLostAccess } from './announce';
 import { admit } from './joining';

@@ -2,10 +2,10 @@ import type { Member, Role } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { User } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { assertNotLastAdmin, findMembership, lockAsAdmin } from '../../../policies/communities';
+import { presentPerson } from '../../../presenters/people';
 import { Refusal } from '../../../refusal';
-import { presentPerson } from '../../people/presenter';
 import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
-import { assertNotLastAdmin, findMembership, lockAsAdmin } from '../policy';
 import { announceCommunity } from './announce';
 
 interface RoleChange {

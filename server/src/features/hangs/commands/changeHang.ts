@@ -4,11 +4,11 @@ import { LOCKED } from '../../../db/locks';
 import { Hang } from '../../../db/models';
 import { selectIds } from '../../../db/sql';
 import { afterCommit, inTransaction } from '../../../db/transaction';
-import { lockAccount } from '../../auth/commands/sessions';
-import type { Standing } from '../actionPolicy';
+import { lockAccount } from '../../../policies/accounts';
+import type { Standing } from '../../../policies/hangActions';
+import { hangVisibleTo } from '../../../policies/hangVisibility';
+import { standingIn } from '../../../presenters/hangView';
 import { getHang, hangNotFound, requireHangView, type Visit } from '../queries/detail';
-import { standingIn } from '../view';
-import { hangVisibleTo } from '../visibilityPolicy';
 
 /** A change that shows on the board concerns the whole community; others, the hang's own people. */
 type Reach = 'board' | 'people';
@@ -21,7 +21,7 @@ const AUDIENCE = `
     SELECT user_id FROM memberships
     WHERE $reach = 'board' AND community_id = h.community_id AND status = 'active'
   ) listener
-  WHERE h.id = $hangId AND ${hangVisibleTo('listener.user_id')}`;
+  WHERE h.id = $hangId AND ${hangVisibleTo('h', 'listener.user_id')}`;
 
 export function announceHang(context: Context, hangId: string, reach: Reach): void {
   afterCommit('announce a hang', async () => {

@@ -6,12 +6,12 @@ import type {
   UpdateKind,
 } from '@stoopside/contract';
 import type { Context } from '../../../context';
+import { assertMay } from '../../../policies/hangActions';
+import { listAdmissible } from '../../../policies/hangVisibility';
+import { personNotFound } from '../../../policies/people';
 import { Refusal } from '../../../refusal';
-import { personNotFound } from '../../people/policy';
 import { recordUpdates } from '../../updates/commands';
-import { assertMay } from '../actionPolicy';
 import type { Visit } from '../queries/detail';
-import { listAdmissible } from '../visibilityPolicy';
 import { changeHang } from './changeHang';
 import { findState, moveTo, settleSeats } from './seats';
 

@@ -2,8 +2,8 @@
 import type { Arrival, Hang as HangReply, ParticipantState, UpdateKind } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { HangParticipant } from '../../../db/models';
+import { assertMay, may } from '../../../policies/hangActions';
 import { recordUpdates } from '../../updates/commands';
-import { assertMay, may } from '../actionPolicy';
 import type { Visit } from '../queries/detail';
 import { changeHang } from './changeHang';
 import { moveTo, settleSeats } from './seats';

@@ -8,19 +8,19 @@ import type { Context } from '../../../context';
 import { lockByName } from '../../../db/locks';
 import type { Hang } from '../../../db/models';
 import { selectIds } from '../../../db/sql';
+import { assertMay } from '../../../policies/hangActions';
+import { participantBarsInvitation } from '../../../policies/hangStates';
+import { listAdmissible } from '../../../policies/hangVisibility';
+import { findRelations, notConnected, personNotFound } from '../../../policies/people';
+import { presentPerson } from '../../../presenters/people';
 import { Refusal } from '../../../refusal';
 import { shiftTime } from '../../../services/clock';
-import { findRelations, notConnected, personNotFound } from '../../people/policy';
-import { presentPerson } from '../../people/presenter';
 import { recordUpdates } from '../../updates/commands';
-import { assertMay } from '../actionPolicy';
 import type { Visit } from '../queries/detail';
-import { BARS_INVITATION } from '../states';
-import { listAdmissible } from '../visibilityPolicy';
 import { changeHang } from './changeHang';
 import { listUserIds, moveTo, settleSeats } from './seats';
 
-const BARRED = `SELECT p.user_id AS id FROM hang_participants p WHERE p.hang_id = $hangId AND ${BARS_INVITATION}`;
+const BARRED = `SELECT p.user_id AS id FROM hang_participants p WHERE p.hang_id = $hangId AND ${participantBarsInvitation('p')}`;
 
 const INVITED_ENOUGH_TODAY = `
   SELECT p.user_id AS id

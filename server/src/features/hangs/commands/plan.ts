@@ -4,10 +4,10 @@ import type { HangChanges, Hang as HangReply, NewHang, PlanChange } from '@stoop
 import type { Context } from '../../../context';
 import { Hang, HangParticipant } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { lockCommunity, requireMember } from '../../../policies/communities';
+import { assertMay } from '../../../policies/hangActions';
 import { invalidField, Refusal } from '../../../refusal';
-import { lockCommunity, requireMember } from '../../communities/policy';
 import { recordUpdates } from '../../updates/commands';
-import { assertMay } from '../actionPolicy';
 import { getHang, type Visit } from '../queries/detail';
 import { announceHang, changeHang } from './changeHang';
 import { listUserIds, moveTo, settleSeats } from './seats';

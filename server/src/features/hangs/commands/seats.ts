@@ -3,8 +3,8 @@ import type { ParticipantState } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { HangParticipant, type Hang } from '../../../db/models';
 import { afterCommit } from '../../../db/transaction';
+import { PENDING_STATES, statusAt } from '../../../policies/hangStates';
 import { recordUpdates } from '../../updates/commands';
-import { PENDING_STATES, statusAt } from '../states';
 
 type Details = Partial<Pick<HangParticipant, 'note' | 'askedAt' | 'invitedAt'>>;
 

@@ -4,10 +4,10 @@ import { Op } from 'sequelize';
 import type { Context } from '../../../context';
 import { Hang } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
+import { assertMay } from '../../../policies/hangActions';
+import { expiryCutoff, LIVE_STATUSES } from '../../../policies/hangStates';
 import { recordUpdates } from '../../updates/commands';
-import { assertMay } from '../actionPolicy';
 import type { Visit } from '../queries/detail';
-import { expiryCutoff, LIVE_STATUSES } from '../states';
 import { announceHang, changeHang } from './changeHang';
 import { endPending, listUserIds, settleSeats } from './seats';
 

@@ -1,14 +1,15 @@
 import type { Asker, Hang, ParticipantState, Person, Position } from '@stoopside/contract';
 import type { Context } from '../../../context';
+import { positionBindings } from '../../../db/geography';
 import { Block } from '../../../db/models';
 import { selectRow } from '../../../db/sql';
+import { presentGuests, presentHangSummary, shownPeopleIn } from '../../../presenters/hangs';
+import { peopleIn, viewAt, type HangView } from '../../../presenters/hangView';
+import { presentPerson } from '../../../presenters/people';
 import { Refusal } from '../../../refusal';
 import { countFiles } from '../../chats/queries/messages';
-import { positionBindings } from '../../communities/geography';
-import { presentPerson } from '../../people/presenter';
 import { findAcquaintances } from '../../people/queries';
-import { presentGuests, presentHangSummary, shownPeopleIn } from '../presenter';
-import { FROM_VISIBLE_HANGS, HANG_VIEW_COLUMNS, peopleIn, viewAt, type HangView } from '../view';
+import { FROM_VISIBLE_HANGS, HANG_VIEW_COLUMNS } from './view';
 
 /** Someone looking at a hang. An outsider needs a position near it. */
 export interface Visit {

@@ -8,18 +8,19 @@ import type {
   Position,
 } from '@stoopside/contract';
 import type { Context } from '../../../context';
+import { areaAround, communityInArea, distanceTo } from '../../../db/geography';
 import { pageBy, toPage, type SortedRow } from '../../../db/paging';
 import { selectWideRows, type Bindings } from '../../../db/sql';
-import { areaAround, communityIsIn, DISTANCE_M } from '../../communities/geography';
-import { requireMember } from '../../communities/policy';
-import { presentHangSummary } from '../presenter';
-import { expiryCutoff, IS_INVOLVED } from '../states';
-import { FROM_VISIBLE_HANGS, HANG_VIEW_COLUMNS, viewAt, type HangView } from '../view';
-import { hangIsInCommunityOf } from '../visibilityPolicy';
+import { requireMember } from '../../../policies/communities';
+import { expiryCutoff, participantInvolved } from '../../../policies/hangStates';
+import { hangInCommunityOf } from '../../../policies/hangVisibility';
+import { presentHangSummary } from '../../../presenters/hangs';
+import { viewAt, type HangView } from '../../../presenters/hangView';
+import { FROM_VISIBLE_HANGS, HANG_VIEW_COLUMNS } from './view';
 
 const IS_UPCOMING = `(h.starts_at > $cutoff AND h.status NOT IN ('cancelled', 'expired'))`;
 const IS_ON_BOARD = `h.status = 'open' AND h.starts_at > $cutoff AND ($type::text IS NULL OR h.type = $type)`;
-const IS_IN_MY_COMMUNITY = hangIsInCommunityOf('$viewerId');
+const IS_IN_MY_COMMUNITY = hangInCommunityOf('h', '$viewerId');
 
 interface Selection {
   where: string;
@@ -76,7 +77,7 @@ export function listNearbyBoard(
   const area = areaAround(query, NEARBY_RADIUS_M);
   return listHangs(context, viewerId, query, {
     where: `${IS_ON_BOARD} AND h.show_nearby AND NOT ${IS_IN_MY_COMMUNITY}
-      AND ${communityIsIn(area)} AND ${DISTANCE_M} <= ${NEARBY_RADIUS_M}`,
+      AND ${communityInArea('c', area)} AND ${distanceTo('c')} <= ${NEARBY_RADIUS_M}`,
     bind: { type: query.type ?? null, lat: query.lat, lng: query.lng, ...area },
   });
 }
@@ -88,7 +89,7 @@ export function listMyHangs(
   query: HangListQuery,
 ): Promise<Page<HangSummary>> {
   const isPast = query.when === 'past';
-  const myPart = isPast ? `p.state = 'joined'` : IS_INVOLVED;
+  const myPart = isPast ? `p.state = 'joined'` : participantInvolved('p');
   return listHangs(context, viewerId, query, {
     where: `${isPast ? 'NOT' : ''} ${IS_UPCOMING}
       AND h.id IN (SELECT p.hang_id FROM hang_participants p WHERE p.user_id = $viewerId AND ${myPart})`,

@@ -1,8 +1,8 @@
 import { metersBetween, WORST_PLACE_ACCURACY_M, type JoinInput } from '@stoopside/contract';
 import { Op } from 'sequelize';
-import { LOCKED } from '../../db/locks';
-import { Community, Membership } from '../../db/models';
-import { Refusal } from '../../refusal';
+import { LOCKED } from '../db/locks';
+import { Community, Membership } from '../db/models';
+import { Refusal } from '../refusal';
 
 export function communityNotFound(): Refusal {
   return new Refusal('not_found', 'This community is not available');

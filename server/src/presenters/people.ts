@@ -1,24 +1,11 @@
 import type { Account, Person } from '@stoopside/contract';
-import type { Context } from '../../context';
-import type { User } from '../../db/models';
+import type { Context } from '../context';
+import type { User } from '../db/models';
 
 export interface PersonRow {
   id: string;
   displayName: string | null;
   photoKey: string | null;
-}
-
-/** Selects a PersonRow's columns from the `users` row with this alias. */
-export function personColumns(user: string): string {
-  return `${user}.id, ${user}.display_name AS "displayName", ${user}.photo_key AS "photoKey"`;
-}
-
-/** Selects the PersonRow of this user id as one JSON value, or null. */
-export function personJson(userId: string): string {
-  return `(
-    SELECT to_json(person)
-    FROM (SELECT ${personColumns('users')} FROM users WHERE users.id = ${userId}) person
-  )`;
 }
 
 function photoUrl({ config }: Context, key: string | null): string | null {

@@ -1,7 +1,7 @@
 import { HANG_LIFETIME_MS, type HangStatus, type ParticipantState } from '@stoopside/contract';
 import { Op, type WhereOptions } from 'sequelize';
-import type { Hang } from '../../db/models';
-import { shiftTime } from '../../services/clock';
+import type { Hang } from '../db/models';
+import { shiftTime } from '../services/clock';
 
 /** The states of someone who may yet get a seat. */
 export const PENDING_STATES: ParticipantState[] = ['requested', 'waitlisted', 'invited'];
@@ -10,10 +10,13 @@ export const INVOLVED_STATES: ParticipantState[] = [...PENDING_STATES, 'joined']
 /** The statuses of a hang that is neither cancelled nor expired. */
 export const LIVE_STATUSES: HangStatus[] = ['open', 'full', 'closed'];
 
-/** True if the `hang_participants` row `p` is in one of the involved states. */
-export const IS_INVOLVED = `p.state IN ('${INVOLVED_STATES.join("', '")}')`;
-/** True if the `hang_participants` row `p` means that its person cannot be invited. */
-export const BARS_INVITATION = `(${IS_INVOLVED} OR p.invited_at IS NOT NULL)`;
+export function participantInvolved(participant: string): string {
+  return `${participant}.state IN ('${INVOLVED_STATES.join("', '")}')`;
+}
+
+export function participantBarsInvitation(participant: string): string {
+  return `(${participantInvolved(participant)} OR ${participant}.invited_at IS NOT NULL)`;
+}
 
 /** A hang that started at or before this time has expired. */
 export function expiryCutoff(now: Date): Date {

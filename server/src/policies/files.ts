@@ -1,11 +1,11 @@
-import type { Context } from '../../context';
-import { StoredFile } from '../../db/models';
-import { selectRow } from '../../db/sql';
-import { Refusal } from '../../refusal';
-import { findChatAccess, MESSAGE_IS_VISIBLE } from '../chats/policy';
+import type { Context } from '../context';
+import { StoredFile } from '../db/models';
+import { selectRow } from '../db/sql';
+import { Refusal } from '../refusal';
+import { findChatAccess, messageVisibleTo } from './chats';
 
 const MESSAGE_WITH_FILE = `
-  SELECT m.chat_id AS "chatId", ${MESSAGE_IS_VISIBLE} AS "isVisible" FROM messages m WHERE m.file_key = $key`;
+  SELECT m.chat_id AS "chatId", ${messageVisibleTo('m', '$viewerId')} AS "isVisible" FROM messages m WHERE m.file_key = $key`;
 
 function fileNotFound(): Refusal {
   return new Refusal('not_found', 'This file is no longer available');

@@ -1,8 +1,8 @@
 import type { Guest, HangSummary, ParticipantState } from '@stoopside/contract';
-import type { Context } from '../../context';
-import { presentPerson } from '../people/presenter';
-import { allowedActions } from './actionPolicy';
-import { peopleIn, standingIn, type HangView, type ParticipantRow } from './view';
+import type { Context } from '../context';
+import { allowedActions } from '../policies/hangActions';
+import { peopleIn, standingIn, type HangView, type ParticipantRow } from './hangView';
+import { presentPerson } from './people';
 
 const FACES_ON_A_CARD = 3;
 

@@ -1,8 +1,8 @@
 import type { Invite } from '@stoopside/contract';
-import type { Context } from '../../context';
-import { InviteLink, type Membership } from '../../db/models';
-import { Refusal } from '../../refusal';
-import { findMembership } from '../communities/policy';
+import type { Context } from '../context';
+import { InviteLink, type Membership } from '../db/models';
+import { Refusal } from '../refusal';
+import { findMembership } from './communities';
 
 export function inviteStatus(link: InviteLink, now: Date): Invite['status'] {
   if (link.revoked) return 'revoked';

@@ -1,6 +1,6 @@
-import type { Context } from '../../context';
-import { selectIds } from '../../db/sql';
-import { hiddenFrom } from '../blocks/policy';
+import type { Context } from '../context';
+import { selectIds } from '../db/sql';
+import { hiddenFrom } from './blocks';
 
 /** The ids of those who see `$userId` on the map, who are also those whom `$userId` sees there. */
 export const MAP_COMPANIONS = `

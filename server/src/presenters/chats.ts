@@ -7,9 +7,9 @@ import type {
   Message,
   PlaceType,
 } from '@stoopside/contract';
-import type { Context } from '../../context';
-import { statusAt } from '../hangs/states';
-import { personJson, presentPerson, unavailablePerson, type PersonRow } from '../people/presenter';
+import type { Context } from '../context';
+import { statusAt } from '../policies/hangStates';
+import { presentPerson, unavailablePerson, type PersonRow } from './people';
 
 export interface MessageRow {
   id: string;
@@ -22,15 +22,6 @@ export interface MessageRow {
   sender: PersonRow;
   attachment: Attachment | null;
 }
-
-/** Selects a MessageRow from the `messages` row `m`. */
-export const MESSAGE_COLUMNS = `
-  m.id, m.chat_id AS "chatId", m.seq, m.client_id AS "clientId", m.text, m.created_at AS "createdAt",
-  ${personJson('m.sender_id')} AS sender,
-  (
-    SELECT json_build_object('key', key, 'name', name, 'mime', mime, 'sizeBytes', size_bytes)
-    FROM stored_files WHERE key = m.file_key
-  ) AS attachment`;
 
 export interface ChatRow {
   id: string;

@@ -4,21 +4,13 @@ import type {
   CreationOptional,
   InferAttributes,
   InferCreationAttributes,
+  NonAttribute,
   Sequelize,
 } from 'sequelize';
+import { Message } from './chats';
 import { generatedId, keyPart } from './columns';
-
-export class CrewLink extends Model<InferAttributes<CrewLink>> {
-  declare ownerId: string;
-  declare memberId: string;
-  declare addedAt: Date;
-}
-
-/** Someone the owner does not want offered under "People you met". */
-export class CrewDismissal extends Model<InferAttributes<CrewDismissal>> {
-  declare ownerId: string;
-  declare memberId: string;
-}
+import { Community } from './communities';
+import { User } from './people';
 
 export class Block extends Model<InferAttributes<Block>> {
   declare blockerId: string;
@@ -26,6 +18,8 @@ export class Block extends Model<InferAttributes<Block>> {
   /** The name that the blocker could see when blocking. A later one must not reach them. */
   declare blockedName: string | null;
   declare createdAt: Date;
+
+  declare blocked: NonAttribute<User>;
 }
 
 export class Report extends Model<InferAttributes<Report>, InferCreationAttributes<Report>> {
@@ -41,17 +35,13 @@ export class Report extends Model<InferAttributes<Report>, InferCreationAttribut
   declare status: ReportStatus;
   declare mailedAt: Date | null;
   declare createdAt: Date;
+
+  declare target: NonAttribute<User>;
+  declare message: NonAttribute<Message | null>;
+  declare community: NonAttribute<Community | null>;
 }
 
-export function defineRelationModels(sequelize: Sequelize): void {
-  CrewLink.init(
-    { ownerId: keyPart(), memberId: keyPart(), addedAt: DataTypes.DATE },
-    { sequelize, tableName: 'crew_links' },
-  );
-  CrewDismissal.init(
-    { ownerId: keyPart(), memberId: keyPart() },
-    { sequelize, tableName: 'crew_dismissals' },
-  );
+export function defineSafetyModels(sequelize: Sequelize): void {
   Block.init(
     {
       blockerId: keyPart(),
@@ -77,4 +67,9 @@ export function defineRelationModels(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'reports' },
   );
+
+  Block.belongsTo(User, { as: 'blocked', foreignKey: 'blockedId' });
+  Report.belongsTo(User, { as: 'target', foreignKey: 'targetUserId' });
+  Report.belongsTo(Message, { as: 'message', foreignKey: 'messageId' });
+  Report.belongsTo(Community, { as: 'community', foreignKey: 'communityId' });
 }

@@ -1,8 +1,8 @@
 /** What a person may do to a hang. Commands are refused by it, and `can` is read from it. */
 import { ARRIVAL_WINDOW_MS, GROUP_CHAT_MIN_PEOPLE } from '@stoopside/contract';
 import type { ErrorBody, HangAction, HangStatus, ParticipantState } from '@stoopside/contract';
-import { Refusal } from '../../refusal';
-import { INVOLVED_STATES } from './states';
+import { Refusal } from '../refusal';
+import { INVOLVED_STATES } from './hangStates';
 
 /** A hang, and one person's part in it, at one moment. */
 export interface Standing {

@@ -1,7 +1,7 @@
 import type { Invite } from '@stoopside/contract';
-import type { Context } from '../../context';
-import type { InviteLink } from '../../db/models';
-import { inviteStatus } from './policy';
+import type { Context } from '../context';
+import type { InviteLink } from '../db/models';
+import { inviteStatus } from '../policies/invites';
 
 export function presentInvite(context: Context, link: InviteLink): Invite {
   return {

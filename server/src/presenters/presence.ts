@@ -1,7 +1,7 @@
 import type { VisiblePerson } from '@stoopside/contract';
-import type { Context } from '../../context';
-import type { Presence } from '../../db/models';
-import { presentPerson, type PersonRow } from '../people/presenter';
+import type { Context } from '../context';
+import type { Presence } from '../db/models';
+import { presentPerson, type PersonRow } from './people';
 
 export type PresenceRow = Pick<Presence, 'lat' | 'lng' | 'visibleUntil'>;
 

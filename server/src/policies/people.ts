@@ -1,15 +1,17 @@
 /** Who can be seen, who is connected to whom, and what counts as a hang together. */
-import type { Context } from '../../context';
-import { selectRows } from '../../db/sql';
-import { Refusal } from '../../refusal';
-import { hiddenFrom } from '../blocks/policy';
-import { personColumns, type PersonRow } from './presenter';
+import type { Context } from '../context';
+import type { User } from '../db/models';
+import { selectRows } from '../db/sql';
+import { Refusal } from '../refusal';
+import { hiddenFrom } from './blocks';
 
-/** True if `$viewerId` may see the `users` row `u`. */
-export const USER_IS_VISIBLE = `u.deleted_at IS NULL AND NOT ${hiddenFrom('$viewerId', 'u.id')}`;
+export function userVisibleTo(user: string, viewerId: string): string {
+  return `(${user}.deleted_at IS NULL AND NOT ${hiddenFrom(viewerId, `${user}.id`)})`;
+}
 
-/** True if the `users` row `u` is in the Crew of `$viewerId`. */
-export const USER_IS_IN_CREW = `u.id IN (SELECT member_id FROM crew_links WHERE owner_id = $viewerId)`;
+export function userInCrewOf(user: string, ownerId: string): string {
+  return `${user}.id IN (SELECT member_id FROM crew_links WHERE owner_id = ${ownerId})`;
+}
 
 const SHARED_SEATS = `
   SELECT theirs.user_id, theirs.hang_id
@@ -49,14 +51,14 @@ const ASKERS = `
   WHERE hangs.host_id = $viewerId AND asker.asked_at IS NOT NULL`;
 
 const RELATIONS = `
-  SELECT ${personColumns('u')},
+  SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey",
     u.id IN (SELECT user_id FROM (${CONNECTIONS}) c WHERE user_id = ANY($userIds)) AS "isConnected",
     u.id IN (SELECT user_id FROM (${ASKERS}) a WHERE user_id = ANY($userIds)) AS "hasAsked"
   FROM users u
-  WHERE u.id = ANY($userIds) AND ${USER_IS_VISIBLE}`;
+  WHERE u.id = ANY($userIds) AND ${userVisibleTo('u', '$viewerId')}`;
 
 /** How the viewer stands toward another person. */
-export interface Relation extends PersonRow {
+export interface Relation extends Pick<User, 'id' | 'displayName' | 'photoKey'> {
   isConnected: boolean;
   /** They have asked to join one of the viewer's hangs. */
   hasAsked: boolean;

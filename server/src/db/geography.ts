@@ -1,4 +1,4 @@
-/** Finding the `communities` row `c` by where it is. */
+/** Finding communities by where they are. */
 import {
   EARTH_RADIUS_M,
   toRadians,
@@ -6,30 +6,28 @@ import {
   type Area,
   type Position,
 } from '@stoopside/contract';
-import type { Bindings } from '../../db/sql';
+import type { Bindings } from './sql';
 
-// In its cosine form: squaring the sine of a tiny angle underflows, which PostgreSQL refuses.
-const HAVERSINE = `(
-  (1 - cosd(c.lat - $lat::float8)) / 2
-  + cosd($lat) * cosd(c.lat) * (1 - cosd(c.lng - $lng::float8)) / 2
-)`;
-
-/** The haversine distance from `$lat` and `$lng`, or null if they are null. */
-export const DISTANCE_M = `(
-  CASE WHEN $lat::float8 IS NOT NULL THEN ${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(${HAVERSINE}))) END
-)`;
+/** The haversine distance in metres from `$lat` and `$lng`, or null if they are null. */
+export function distanceTo(community: string): string {
+  // In its cosine form: squaring the sine of a tiny angle underflows, which PostgreSQL refuses.
+  const haversine = `(1 - cosd(${community}.lat - $lat::float8)) / 2
+    + cosd($lat) * cosd(${community}.lat) * (1 - cosd(${community}.lng - $lng::float8)) / 2`;
+  return `(CASE WHEN $lat::float8 IS NOT NULL
+    THEN ${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(${haversine}))) END)`;
+}
 
 export function positionBindings({ lat, lng }: Partial<Position> = {}): Bindings {
   return lat === undefined || lng === undefined ? { lat: null, lng: null } : { lat, lng };
 }
 
 /** Takes the area's four sides as parameters of the same names. */
-export function communityIsIn({ west, east }: Area): string {
+export function communityInArea(community: string, { west, east }: Area): string {
   const crossesLongitude180 = west > east;
   const longitudes = crossesLongitude180
-    ? '(c.lng >= $west OR c.lng <= $east)'
-    : 'c.lng BETWEEN $west AND $east';
-  return `c.lat BETWEEN $south AND $north AND ${longitudes}`;
+    ? `(${community}.lng >= $west OR ${community}.lng <= $east)`
+    : `${community}.lng BETWEEN $west AND $east`;
+  return `${community}.lat BETWEEN $south AND $north AND ${longitudes}`;
 }
 
 function toDegrees(radians: number): number {

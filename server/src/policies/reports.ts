@@ -1,9 +1,9 @@
 /** Who reads a report: the admins of the community where it happened, or else the operator. */
 import type { ReportSubject } from '@stoopside/contract';
-import { Chat, Hang, HangParticipant, Message, User } from '../../db/models';
-import { invalidField, Refusal } from '../../refusal';
-import { findMembership, hasAdminBesides } from '../communities/policy';
-import { personNotFound } from '../people/policy';
+import { Chat, Hang, HangParticipant, Message, User } from '../db/models';
+import { invalidField, Refusal } from '../refusal';
+import { findMembership, hasAdminBesides } from './communities';
+import { personNotFound } from './people';
 
 interface Scene {
   message: Message | null;

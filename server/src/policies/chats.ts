@@ -1,10 +1,10 @@
 /** Who may read a chat and its messages. Lists, pages, sockets and files all ask here. */
 import type { ChatKind } from '@stoopside/contract';
-import type { Context } from '../../context';
-import { selectIds, selectRow } from '../../db/sql';
-import { Refusal } from '../../refusal';
-import { hiddenFrom } from '../blocks/policy';
-import { assertMayMessage, messagingUnavailable } from '../people/policy';
+import type { Context } from '../context';
+import { selectIds, selectRow } from '../db/sql';
+import { Refusal } from '../refusal';
+import { hiddenFrom } from './blocks';
+import { assertMayMessage, messagingUnavailable } from './people';
 
 /**
  * A `chat_id` and a `user_id` for each person in each chat. Narrow it by a parameter: PostgreSQL
@@ -27,14 +27,20 @@ export const CHAT_PEOPLE = `(
   SELECT id, member_ids[2] FROM chats WHERE kind = 'direct'
 ) chat_people`;
 
-/** The other person in the `chats` row `chat`, for `$viewerId`. Null unless it is a direct chat. */
-export const OTHER_PERSON_ID = `(array_remove(chat.member_ids, $viewerId::uuid))[1]`;
+/** Null unless it is a direct chat. */
+export function otherPersonId(chat: string, viewerId: string): string {
+  return `(array_remove(${chat}.member_ids, ${viewerId}::uuid))[1]`;
+}
 
-/** True if the `chats` row `chat` is a direct chat with someone hidden from `$viewerId`. */
-export const CHAT_IS_UNAVAILABLE = `${hiddenFrom('$viewerId', OTHER_PERSON_ID)} IS TRUE`;
+/** True of a direct chat with someone hidden from the viewer. */
+export function chatUnavailableTo(chat: string, viewerId: string): string {
+  return `${hiddenFrom(viewerId, otherPersonId(chat, viewerId))} IS TRUE`;
+}
 
-/** True if `$viewerId`, being in its chat, may see the `messages` row `m`. */
-export const MESSAGE_IS_VISIBLE = `NOT m.hidden AND NOT ${hiddenFrom('$viewerId', 'm.sender_id')}`;
+/** For a viewer who is in the message's chat. */
+export function messageVisibleTo(message: string, viewerId: string): string {
+  return `(NOT ${message}.hidden AND NOT ${hiddenFrom(viewerId, `${message}.sender_id`)})`;
+}
 
 const FROM_READERS = `
   FROM ${CHAT_PEOPLE} WHERE chat_id = $chatId AND NOT ${hiddenFrom('$senderId', 'user_id')}`;
@@ -56,8 +62,8 @@ export interface ChatAccess {
 const CHAT_ACCESS = `
   SELECT chat.id, chat.kind, chat.community_id AS "communityId", chat.hang_id AS "hangId",
     chat.last_seq AS "lastSeq", chat.revision,
-    ${OTHER_PERSON_ID} AS "otherPersonId",
-    ${CHAT_IS_UNAVAILABLE} AS unavailable
+    ${otherPersonId('chat', '$viewerId')} AS "otherPersonId",
+    ${chatUnavailableTo('chat', '$viewerId')} AS unavailable
   FROM chats chat
   WHERE chat.id = $chatId
     AND EXISTS (SELECT FROM ${CHAT_PEOPLE} WHERE chat_id = $chatId AND user_id = $viewerId)`;

@@ -1,7 +1,7 @@
 import type { HangType, PlanChange, Update, UpdateKind, UpdatePush } from '@stoopside/contract';
-import type { Context } from '../../context';
-import { presentPerson, type PersonRow } from '../people/presenter';
-import { describeUpdate, writeTime } from './wording';
+import type { Context } from '../context';
+import { presentPerson, type PersonRow } from './people';
+import { describeUpdate, writeTime } from './updateWording';
 
 export interface UpdateRow {
   id: string;
