@@ -39,7 +39,7 @@ export function SketchMap({
 
   return (
     <View style={styles.ground} onPointerUp={() => onMapPress?.({ lat, lng })}>
-      <Text variant="tiny" color={colors.secondText} style={styles.caption}>
+      <Text variant="tiny" color={colors.textSecondary} style={styles.caption}>
         A phone shows a real map here
       </Text>
       {spot && <View style={[at(spot), styles.spot]} />}

@@ -35,7 +35,7 @@ describe('deciding who comes', () => {
 
     await tap(`Approve ${askers[0].name}`);
 
-    await eventually(() => expect(handset.hapticsFelt).toBe(1));
+    await eventually(() => expect(handset.hapticCount).toBe(1));
   });
 
   it('lets the host of a full hang put an asker on the waitlist', async () => {

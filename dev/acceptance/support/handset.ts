@@ -17,7 +17,7 @@ export interface Handset {
   pickedPhotoUri: string | null;
   /** The link that started the app. */
   launchUrl: string | null;
-  hapticsFelt: number;
+  hapticCount: number;
   clipboard: string;
 }
 
@@ -30,7 +30,7 @@ const NEW_HANDSET: Handset = {
   pickedDocuments: null,
   pickedPhotoUri: null,
   launchUrl: null,
-  hapticsFelt: 0,
+  hapticCount: 0,
   clipboard: '',
 };
 

@@ -59,7 +59,7 @@ export const imageManipulator = {
 export const haptics = {
   NotificationFeedbackType: { Success: 'success' },
   notificationAsync(): Promise<void> {
-    handset.hapticsFelt += 1;
+    handset.hapticCount += 1;
     return Promise.resolve();
   },
 };

@@ -17,7 +17,7 @@ export type TabRoutes = {
 export const COMMUNITY_TABS = ['chat', 'members', 'hangs'] as const;
 
 /** Where someone was met, which decides who reads a report about them. */
-export interface Whereabouts {
+export interface ReportLocation {
   communityId?: string;
   hangId?: string;
 }
@@ -48,8 +48,8 @@ export type StackRoutes = {
   EnterInvite: undefined;
   JoinByInvite: { code: string };
 
-  Person: { userId: string } & Whereabouts;
-  Report: { targetUserId: string; messageId?: string } & Whereabouts;
+  Person: { userId: string } & ReportLocation;
+  Report: { targetUserId: string; messageId?: string } & ReportLocation;
   EditProfile: undefined;
   Settings: undefined;
   BlockedPeople: undefined;

@@ -43,7 +43,7 @@ const THEME = {
   ...DefaultTheme,
   colors: {
     ...DefaultTheme.colors,
-    primary: colors.action,
+    primary: colors.primary,
     background: colors.canvas,
     border: colors.border,
     notification: colors.unread,

@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const name = route.name as keyof TabRoutes;
         const Icon = ICONS[name];
         const isSelected = index === state.index;
-        const color = isSelected ? colors.action : colors.thirdText;
+        const color = isSelected ? colors.primary : colors.textTertiary;
         const count = name === 'Chats' ? unreadMessages : 0;
         return (
           <Tappable

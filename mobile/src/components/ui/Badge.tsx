@@ -23,7 +23,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <View style={styles.count}>
-      <Text variant="tinyStrong" color={colors.onAction} maxFontSizeMultiplier={1.2}>
+      <Text variant="tinyStrong" color={colors.onPrimary} maxFontSizeMultiplier={1.2}>
         {shortCount(count)}
       </Text>
     </View>

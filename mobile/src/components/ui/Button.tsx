@@ -2,25 +2,25 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, space, tones, TOUCH_TARGET } from '../../core/theme';
-import { ActionGradient } from './ActionGradient';
+import { PrimaryGradient } from './PrimaryGradient';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const LOOKS = {
-  main: { ink: colors.onAction, tint: colors.action },
-  solid: { ink: colors.onAction, tint: colors.action },
-  soft: tones.warm,
+const VARIANTS = {
+  primary: { ink: colors.onPrimary, tint: colors.primary },
+  solid: { ink: colors.onPrimary, tint: colors.primary },
+  secondary: tones.warm,
   neutral: { ink: colors.text, tint: colors.subtle },
-  danger: { ink: colors.onAction, tint: colors.danger },
-  link: { ink: colors.action, tint: undefined },
-  quiet: { ink: colors.secondText, tint: undefined },
-  quietDanger: { ink: colors.danger, tint: undefined },
+  danger: { ink: colors.onPrimary, tint: colors.danger },
+  link: { ink: colors.primary, tint: undefined },
+  tertiary: { ink: colors.textSecondary, tint: undefined },
+  tertiaryDanger: { ink: colors.danger, tint: undefined },
 };
 
 export interface ButtonProps {
   label: string;
   onPress?: () => void;
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   small?: boolean;
   /** Shares a line evenly with its neighbours. */
@@ -28,33 +28,33 @@ export interface ButtonProps {
   busy?: boolean;
   disabled?: boolean;
   /** What a screen reader says, where the label alone would not tell this button from its like. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
 }
 
 export function Button({
   label,
   onPress,
-  variant = 'main',
+  variant = 'primary',
   icon: Icon,
   small,
   fill,
   busy,
   disabled,
-  spokenLabel,
+  accessibilityLabel,
 }: ButtonProps): ReactElement {
-  const look = LOOKS[variant];
-  const ink = disabled ? colors.thirdText : look.ink;
+  const look = VARIANTS[variant];
+  const ink = disabled ? colors.textTertiary : look.ink;
   const backgroundColor = disabled && look.tint ? colors.subtle : look.tint;
 
   return (
     <Tappable
       onPress={() => onPress?.()}
       disabled={disabled || busy}
-      aria-label={spokenLabel ?? label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       style={[styles.button, small && styles.small, fill && styles.fill, { backgroundColor }]}
     >
-      {variant === 'main' && !disabled && <ActionGradient />}
+      {variant === 'primary' && !disabled && <PrimaryGradient />}
       {busy && <ActivityIndicator size="small" color={ink} />}
       {Icon && !busy && <Icon size={small ? 18 : 20} color={ink} />}
       <Text variant={small ? 'label' : 'row'} color={ink} centered>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, TOUCH_TARGET } from '../../core/theme';
-import { Line } from './Layout';
+import { HStack } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -19,7 +19,7 @@ export function Chips<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <Line wrap role="radiogroup">
+    <HStack wrap role="radiogroup">
       {options.map((option) => {
         const checked = option === value;
         return (
@@ -30,13 +30,13 @@ export function Chips<Value>({
             onPress={() => onChange(option)}
             style={[styles.chip, checked && styles.checked]}
           >
-            <Text variant="small" color={checked ? colors.onAction : colors.text}>
+            <Text variant="small" color={checked ? colors.onPrimary : colors.text}>
               {labelOf(option)}
             </Text>
           </Tappable>
         );
       })}
-    </Line>
+    </HStack>
   );
 }
 
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.surface,
   },
-  checked: { borderColor: colors.action, backgroundColor: colors.action },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

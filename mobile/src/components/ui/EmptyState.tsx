@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { colors, space } from '../../core/theme';
 import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { VStack } from './Layout';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -23,21 +23,21 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <Column centered gap="lg" style={styles.state}>
+    <VStack centered gap="lg" style={styles.state}>
       <IconTile icon={icon} size={80} round />
-      <Column gap="xs" style={styles.words}>
+      <VStack gap="xs" style={styles.words}>
         <Text role="heading" variant="header" centered>
           {title}
         </Text>
         {message !== undefined && (
-          <Text variant="small" color={colors.secondText} centered>
+          <Text variant="small" color={colors.textSecondary} centered>
             {message}
           </Text>
         )}
-      </Column>
+      </VStack>
       {action && <Button {...action} />}
       {children}
-    </Column>
+    </VStack>
   );
 }
 

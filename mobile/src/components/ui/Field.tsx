@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../core/theme';
 import { t } from '../../i18n';
-import { Column } from './Layout';
+import { VStack } from './Layout';
 import { Text } from './Text';
 
 interface FieldProps {
@@ -19,12 +19,12 @@ export function Field({ label, optional, error, children }: FieldProps): ReactEl
   }, [error]);
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       {label !== undefined && (
         <Text variant="label">
           {label}
           {optional && (
-            <Text variant="caption" color={colors.thirdText} style={styles.optional}>
+            <Text variant="caption" color={colors.textTertiary} style={styles.optional}>
               {` ${t('common.optional')}`}
             </Text>
           )}
@@ -36,7 +36,7 @@ export function Field({ label, optional, error, children }: FieldProps): ReactEl
           {error}
         </Text>
       )}
-    </Column>
+    </VStack>
   );
 }
 

@@ -42,14 +42,14 @@ export function FormTextField<Values extends FieldValues, Output>({
             setIsFocused(false);
             onBlur();
           }}
-          placeholderTextColor={colors.thirdText}
+          placeholderTextColor={colors.textTertiary}
           style={[styles.input, input.multiline && styles.multiline]}
           {...input}
         />
         {limit && count > 0 && (
           <Text
             variant="caption"
-            color={count > limit.max ? colors.danger : colors.thirdText}
+            color={count > limit.max ? colors.danger : colors.textTertiary}
             style={[styles.counter, input.multiline && styles.lowCounter]}
           >
             {`${count}/${limit.max}`}
@@ -61,7 +61,7 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  focused: { borderColor: colors.action },
+  focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,

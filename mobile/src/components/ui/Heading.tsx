@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { colors, type Look } from '../../core/theme';
 import { IconTile } from './IconTile';
-import { Column, Line } from './Layout';
+import { VStack, HStack } from './Layout';
 import { Text } from './Text';
 
 interface HeadingProps {
@@ -12,16 +12,16 @@ interface HeadingProps {
 
 export function Heading({ look, title, detail }: HeadingProps): ReactElement {
   return (
-    <Line gap="md">
+    <HStack gap="md">
       <IconTile {...look} size={64} />
-      <Column fill>
+      <VStack fill>
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text variant="small" color={colors.thirdText}>
+        <Text variant="small" color={colors.textTertiary}>
           {detail}
         </Text>
-      </Column>
-    </Line>
+      </VStack>
+    </HStack>
   );
 }

@@ -2,24 +2,24 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radius, tones, TOUCH_TARGET } from '../../core/theme';
-import { ActionGradient } from './ActionGradient';
+import { PrimaryGradient } from './PrimaryGradient';
 import { CountBadge } from './Badge';
 import { Tappable } from './Tappable';
 
-const LOOKS = {
-  plain: { ink: colors.secondText, tint: undefined },
+const VARIANTS = {
+  plain: { ink: colors.textSecondary, tint: undefined },
   strong: { ink: colors.text, tint: undefined },
-  link: { ink: colors.action, tint: undefined },
+  link: { ink: colors.primary, tint: undefined },
   surface: { ink: colors.text, tint: colors.surface },
-  soft: tones.warm,
-  main: { ink: colors.onAction, tint: colors.action },
+  secondary: tones.warm,
+  primary: { ink: colors.onPrimary, tint: colors.primary },
 };
 
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   count?: number;
   busy?: boolean;
   disabled?: boolean;
@@ -34,7 +34,7 @@ export function IconButton({
   busy,
   disabled,
 }: IconButtonProps): ReactElement {
-  const { ink, tint } = LOOKS[variant];
+  const { ink, tint } = VARIANTS[variant];
   return (
     <Tappable
       onPress={() => onPress()}
@@ -43,7 +43,7 @@ export function IconButton({
       aria-busy={busy}
     >
       <View style={[styles.circle, { backgroundColor: tint }, disabled && styles.disabled]}>
-        {variant === 'main' && <ActionGradient />}
+        {variant === 'primary' && <PrimaryGradient />}
         {busy ? <ActivityIndicator size="small" color={ink} /> : <Icon size={22} color={ink} />}
       </View>
       <View style={styles.count}>

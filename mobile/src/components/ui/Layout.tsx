@@ -8,7 +8,7 @@ interface LayoutProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({
+export function VStack({
   gap,
   fill,
   centered,
@@ -23,7 +23,7 @@ export function Column({
   );
 }
 
-export function Line({
+export function HStack({
   gap = 'sm',
   fill,
   wrap,
@@ -32,14 +32,14 @@ export function Line({
 }: LayoutProps & { wrap?: boolean }): ReactElement {
   return (
     <View
-      style={[styles.line, { gap: space[gap] }, fill && styles.fill, wrap && styles.wrap, style]}
+      style={[styles.row, { gap: space[gap] }, fill && styles.fill, wrap && styles.wrap, style]}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
   centered: { alignItems: 'center' },

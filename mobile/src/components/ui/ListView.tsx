@@ -5,7 +5,7 @@ import type { PagedList } from '../../core/loadable';
 import { colors, space } from '../../core/theme';
 import { t } from '../../i18n';
 import { GroupSlice } from './Group';
-import { Column } from './Layout';
+import { VStack } from './Layout';
 import { NotLoaded } from './NotLoaded';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -54,12 +54,12 @@ export function ListView<Item extends { id: string }>({
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={list.data ? empty : <NotLoaded inline source={list} />}
       ListFooterComponent={
-        <Column gap="md" style={styles.footer}>
+        <VStack gap="md" style={styles.footer}>
           {list.isLoadingMore && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
           )}
           {footer}
-        </Column>
+        </VStack>
       }
       onEndReached={list.loadMore}
       refreshControl={usePullToRefresh(list.refetch)}

@@ -26,7 +26,7 @@ export function NotLoaded({ source, inline }: NotLoadedProps): ReactElement {
         icon={CloudOff}
         title={t('common.notLoaded')}
         message={error?.message ?? t('common.unreachable')}
-        action={{ label: t('common.retry'), variant: 'soft', onPress: () => void refetch() }}
+        action={{ label: t('common.retry'), variant: 'secondary', onPress: () => void refetch() }}
       />
     );
   }

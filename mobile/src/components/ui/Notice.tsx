@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tones, type Tone } from '../../core/theme';
 import { Button, type ButtonProps } from './Button';
-import { Column } from './Layout';
+import { VStack } from './Layout';
 import { Text } from './Text';
 
 export interface NoticeProps {
@@ -26,13 +26,13 @@ export function Notice({
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: tint }]}>
       <Icon size={20} color={ink} />
-      <Column fill>
+      <VStack fill>
         {title !== undefined && (
           <Text variant="label" color={ink}>
             {title}
           </Text>
         )}
-        <Text variant="small" color={title ? colors.secondText : ink}>
+        <Text variant="small" color={title ? colors.textSecondary : ink}>
           {message}
         </Text>
         {action && (
@@ -40,7 +40,7 @@ export function Notice({
             <Button small variant="link" {...action} />
           </View>
         )}
-      </Column>
+      </VStack>
     </View>
   );
 }

@@ -4,18 +4,18 @@ import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../core/connectivity';
 import { tones } from '../../core/theme';
 import { t } from '../../i18n';
-import { Line } from './Layout';
+import { HStack } from './Layout';
 import { Text } from './Text';
 
 export function OfflineStrip(): ReactElement | null {
   if (!useIsOffline()) return null;
   return (
-    <Line aria-live="polite" style={styles.strip}>
+    <HStack aria-live="polite" style={styles.strip}>
       <WifiOff size={14} color={tones.warning.ink} />
       <Text variant="tinyStrong" color={tones.warning.ink}>
         {t('common.offline')}
       </Text>
-    </Line>
+    </HStack>
   );
 }
 

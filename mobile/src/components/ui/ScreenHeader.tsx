@@ -6,7 +6,7 @@ import { useStack } from '../../core/routes';
 import { colors, space, TOUCH_TARGET } from '../../core/theme';
 import { t } from '../../i18n';
 import { IconButton } from './IconButton';
-import { Line } from './Layout';
+import { HStack } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -36,7 +36,7 @@ export function ScreenHeader({
         </Text>
       )}
       {subtitle !== undefined && (
-        <Text variant="caption" color={colors.thirdText} numberOfLines={1}>
+        <Text variant="caption" color={colors.textTertiary} numberOfLines={1}>
           {subtitle}
         </Text>
       )}
@@ -44,7 +44,7 @@ export function ScreenHeader({
   );
 
   return (
-    <Line gap="xs" style={[styles.bar, { paddingTop: top + space.xs }]}>
+    <HStack gap="xs" style={[styles.bar, { paddingTop: top + space.xs }]}>
       <IconButton
         icon={ChevronLeft}
         variant="strong"
@@ -59,7 +59,7 @@ export function ScreenHeader({
         <View style={styles.words}>{words}</View>
       )}
       {children}
-    </Line>
+    </HStack>
   );
 }
 
@@ -72,14 +72,14 @@ export function TabHeader({
 }): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <Line style={[styles.tabBar, { paddingTop: top + space.sm }]}>
+    <HStack style={[styles.tabBar, { paddingTop: top + space.sm }]}>
       <View style={styles.words}>
         <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
       </View>
       {children}
-    </Line>
+    </HStack>
   );
 }
 

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET, typography } from '../../core/theme';
-import { Line } from './Layout';
+import { HStack } from './Layout';
 
 interface SearchFieldProps {
   label: string;
@@ -13,13 +13,13 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   return (
-    <Line style={styles.box}>
-      <Search size={18} color={colors.thirdText} />
+    <HStack style={styles.box}>
+      <Search size={18} color={colors.textTertiary} />
       <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.thirdText}
+        placeholderTextColor={colors.textTertiary}
         value={value}
         onChangeText={onChange}
         maxLength={TEXT_LIMITS.search.max}
@@ -28,7 +28,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         clearButtonMode="while-editing"
         style={styles.input}
       />
-    </Line>
+    </HStack>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../core/theme';
-import { Column } from './Layout';
+import { VStack } from './Layout';
 import { Text } from './Text';
 
 interface SectionTitleProps {
@@ -15,7 +15,7 @@ export function SectionTitle({ title, capitals }: SectionTitleProps): ReactEleme
     <Text
       role="heading"
       variant={capitals ? 'tinyStrong' : 'label'}
-      color={colors.secondText}
+      color={colors.textSecondary}
       style={capitals && styles.capitals}
     >
       {title}
@@ -28,10 +28,10 @@ export function Section({
   ...title
 }: SectionTitleProps & { children: ReactNode }): ReactElement {
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <SectionTitle {...title} />
       {children}
-    </Column>
+    </VStack>
   );
 }
 

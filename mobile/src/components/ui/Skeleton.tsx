@@ -3,25 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../core/theme';
 import { t } from '../../i18n';
 import { Panel } from './Group';
-import { Column, Line } from './Layout';
+import { VStack, HStack } from './Layout';
 
 export function Skeleton(): ReactElement {
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="sm">
+    <VStack accessible role="progressbar" aria-label={t('common.loading')} gap="sm">
       {[1, 0.7, 0.4].map((opacity) => (
         <View key={opacity} style={{ opacity }}>
           <Panel>
-            <Line gap="md">
+            <HStack gap="md">
               <View style={styles.tile} />
-              <Column fill gap="sm">
+              <VStack fill gap="sm">
                 <View style={[styles.bar, styles.long]} />
                 <View style={[styles.bar, styles.short]} />
-              </Column>
-            </Line>
+              </VStack>
+            </HStack>
           </Panel>
         </View>
       ))}
-    </Column>
+    </VStack>
   );
 }
 

@@ -31,7 +31,7 @@ export function Stepper({
     <Row title={title} detail={detail}>
       <IconButton
         icon={Minus}
-        variant="soft"
+        variant="secondary"
         label={t('common.decrease', { name: title })}
         disabled={value <= range.min}
         onPress={() => onChange(Math.max(range.min, value - step))}
@@ -41,7 +41,7 @@ export function Stepper({
       </Text>
       <IconButton
         icon={Plus}
-        variant="soft"
+        variant="secondary"
         label={t('common.increase', { name: title })}
         disabled={value >= range.max}
         onPress={() => onChange(Math.min(range.max, value + step))}

@@ -35,7 +35,7 @@ export function TilePicker<Value extends string>({
             </View>
             <Text
               variant={checked ? 'tinyStrong' : 'tiny'}
-              color={checked ? colors.text : colors.secondText}
+              color={checked ? colors.text : colors.textSecondary}
               maxFontSizeMultiplier={1.3}
             >
               {labelOf(option)}
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', justifyContent: 'space-between' },
   option: { alignItems: 'center', gap: space.xs },
   ring: { borderWidth: 2, borderColor: 'transparent', borderRadius: radius.panel },
-  checked: { borderColor: colors.action },
+  checked: { borderColor: colors.primary },
 });

@@ -7,7 +7,7 @@ import { hideToast, useShownToast } from '../../core/toasts';
 import { t } from '../../i18n';
 import { dotted } from '../../utils/words';
 import { Button } from './Button';
-import { Line } from './Layout';
+import { HStack } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -29,7 +29,7 @@ export function ToastHost(): ReactElement | null {
   const { ink, tint } = tones[toast.tone ?? 'good'];
 
   return (
-    <Line style={[styles.toast, { top: top + space.xs, backgroundColor: tint }]}>
+    <HStack style={[styles.toast, { top: top + space.xs, backgroundColor: tint }]}>
       <Tappable onPress={hideToast} accessibilityHint={t('common.dismiss')} style={styles.words}>
         {title !== undefined && (
           <Text variant="smallStrong" numberOfLines={1}>
@@ -51,7 +51,7 @@ export function ToastHost(): ReactElement | null {
           }}
         />
       )}
-    </Line>
+    </HStack>
   );
 }
 

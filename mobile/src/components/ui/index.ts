@@ -1,4 +1,4 @@
-export { ActionGradient } from './ActionGradient';
+export { PrimaryGradient } from './PrimaryGradient';
 export { Avatar, AvatarStack } from './Avatar';
 export { Badge, CountBadge, type BadgeProps } from './Badge';
 export { Button } from './Button';
@@ -11,7 +11,7 @@ export { Group, Panel } from './Group';
 export { Heading } from './Heading';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
-export { Line, Column } from './Layout';
+export { HStack, VStack } from './Layout';
 export { ListView } from './ListView';
 export { Notice, type NoticeProps } from './Notice';
 export { NotLoaded } from './NotLoaded';

@@ -18,8 +18,8 @@ export function usePullToRefresh(
         setIsPulled(true);
         void refresh().finally(() => setIsPulled(false));
       }}
-      tintColor={colors.action}
-      colors={[colors.action]}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
     />
   );
 }

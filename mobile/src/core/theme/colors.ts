@@ -1,9 +1,9 @@
 import { palette } from './palette';
 
 export const colors = {
-  action: palette.orange700,
-  actionGradient: [palette.orange700, palette.rose600],
-  onAction: palette.white,
+  primary: palette.orange700,
+  primaryGradient: [palette.orange700, palette.rose600],
+  onPrimary: palette.white,
   /** Too light to sit behind white text. */
   decoration: palette.orange500,
   decorationFaint: palette.orange500Faint,
@@ -20,8 +20,8 @@ export const colors = {
   border: palette.slate200,
   strongBorder: palette.slate300,
   text: palette.slate900,
-  secondText: palette.slate600,
-  thirdText: palette.slate500,
+  textSecondary: palette.slate600,
+  textTertiary: palette.slate500,
 } as const;
 
 /** An ink, and the tint on which it keeps a contrast of 4.5:1. */

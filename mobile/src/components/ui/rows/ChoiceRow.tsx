@@ -14,7 +14,7 @@ interface ChoiceRowProps extends Pick<RowProps, 'title' | 'detail' | 'detailColo
 export function ChoiceRow({ role = 'radio', checked, ...row }: ChoiceRowProps): ReactElement {
   const mark = (
     <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.checked]}>
-      {checked && <Check size={16} strokeWidth={3} color={colors.onAction} />}
+      {checked && <Check size={16} strokeWidth={3} color={colors.onPrimary} />}
     </View>
   );
   return <Row {...row} role={role} aria-checked={checked} trailing={mark} />;
@@ -27,9 +27,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderColor: colors.thirdText,
+    borderColor: colors.textTertiary,
     borderRadius: radius.badge,
   },
   round: { borderRadius: radius.round },
-  checked: { borderColor: colors.action, backgroundColor: colors.action },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

@@ -23,9 +23,9 @@ export function LinkRow({ icon, destructive, busy, onPress, ...text }: LinkRowPr
       leading={<IconTile icon={icon} size={36} tone={destructive ? 'danger' : 'warm'} />}
       trailing={
         busy ? (
-          <ActivityIndicator color={colors.action} />
+          <ActivityIndicator color={colors.primary} />
         ) : (
-          <ChevronRight size={18} color={colors.thirdText} />
+          <ChevronRight size={18} color={colors.textTertiary} />
         )
       }
       onPress={busy ? undefined : onPress}

@@ -1,6 +1,6 @@
 import type { Person } from '@stoopside/contract';
 import type { ReactElement } from 'react';
-import { useStack, type Whereabouts } from '../../../core/routes';
+import { useStack, type ReportLocation } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
 import { t } from '../../../i18n';
 import { Avatar } from '../Avatar';
@@ -8,7 +8,7 @@ import { Row, type RowProps } from './Row';
 
 interface PersonRowProps extends Omit<RowProps, 'title' | 'leading' | 'onPress'> {
   person: Person;
-  metIn?: Whereabouts;
+  metIn?: ReportLocation;
 }
 
 /** A name and avatar, which open the person's profile. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { colors, space } from '../../../core/theme';
-import { Column, Line } from '../Layout';
+import { VStack, HStack } from '../Layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
@@ -24,7 +24,7 @@ export function Row({
   title,
   titleColor,
   detail,
-  detailColor = colors.thirdText,
+  detailColor = colors.textTertiary,
   compact,
   leading,
   trailing,
@@ -36,7 +36,7 @@ export function Row({
   const content = (
     <>
       {leading}
-      <Column fill>
+      <VStack fill>
         <Text variant="label" color={titleColor} numberOfLines={numberOfLines}>
           {title}
         </Text>
@@ -45,13 +45,13 @@ export function Row({
             {detail}
           </Text>
         )}
-      </Column>
+      </VStack>
       {trailing}
     </>
   );
 
   return (
-    <Line gap="xs">
+    <HStack gap="xs">
       {onPress ? (
         <Tappable onPress={() => onPress()} style={styles.main} {...access}>
           {content}
@@ -60,7 +60,7 @@ export function Row({
         <View style={styles.main}>{content}</View>
       )}
       {children}
-    </Line>
+    </HStack>
   );
 }
 

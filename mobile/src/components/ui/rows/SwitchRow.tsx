@@ -18,7 +18,7 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps)
         value={value}
         disabled={disabled}
         onValueChange={onChange}
-        trackColor={{ true: colors.action, false: colors.strongBorder }}
+        trackColor={{ true: colors.primary, false: colors.strongBorder }}
         thumbColor={colors.surface}
         style={styles.control}
       />

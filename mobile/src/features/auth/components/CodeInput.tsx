@@ -29,7 +29,7 @@ export function CodeInput({ value, isWrong, onChange }: CodeInputProps): ReactEl
       autoFocus
       keyboardType="number-pad"
       autoComplete="one-time-code"
-      tintColor={isWrong ? colors.danger : colors.action}
+      tintColor={isWrong ? colors.danger : colors.primary}
       textInputStyle={styles.cell}
     />
   );

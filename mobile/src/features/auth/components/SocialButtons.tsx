@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Column, Text } from '../../../components/ui';
+import { VStack, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -12,16 +12,16 @@ export function SocialButtons(): ReactElement | null {
 
   if (providers.length === 0) return null;
   if (signIn.isPending) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />;
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
   }
   return (
-    <Column gap="md">
-      <Text variant="caption" color={colors.thirdText} centered>
+    <VStack gap="md">
+      <Text variant="caption" color={colors.textTertiary} centered>
         {t('auth.or')}
       </Text>
       {providers.map((provider) => (
         <Button key={provider} provider={provider} onPress={() => signIn.mutate(provider)} />
       ))}
-    </Column>
+    </VStack>
   );
 }

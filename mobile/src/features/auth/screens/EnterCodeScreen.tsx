@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@stoopside/contract';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
-  Column,
+  VStack,
   Field,
   Screen,
   ScreenHeader,
@@ -47,18 +47,18 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>): ReactEleme
   return (
     <Screen white header={<ScreenHeader />}>
       <ScrollBody gutter="xxl">
-        <Column gap="sm">
+        <VStack gap="sm">
           <Text role="heading" variant="display">
             {t('auth.checkEmail')}
           </Text>
-          <Text color={colors.secondText}>
+          <Text color={colors.textSecondary}>
             {t('auth.codeSent', { email, minutes: SIGN_IN_CODE_MINUTES })}
           </Text>
-        </Column>
+        </VStack>
         <Field label={t('auth.code')} error={verify.error?.message}>
           <CodeInput value={code} isWrong={isRefusal(verify.error)} onChange={changeCode} />
         </Field>
-        <Column gap="xs">
+        <VStack gap="xs">
           <Button
             label={verify.error && !isRefusal(verify.error) ? t('common.retry') : t('auth.signIn')}
             disabled={code.length < SIGN_IN_CODE_LENGTH}
@@ -71,7 +71,7 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>): ReactEleme
             busy={resend.isPending}
             onPress={() => resend.mutate(email, { onSuccess: startOver, onError: showFailure })}
           />
-        </Column>
+        </VStack>
       </ScrollBody>
     </Screen>
   );

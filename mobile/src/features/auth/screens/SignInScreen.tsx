@@ -8,7 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import logo from '../../../../assets/logo.png';
 import {
   Button,
-  Column,
+  VStack,
   FormTextField,
   Notice,
   Screen,
@@ -35,16 +35,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <Screen white header={<SafeAreaView edges={['top']} />}>
       <ScrollBody gutter="xxl">
-        <Column centered gap="sm" style={styles.welcome}>
+        <VStack centered gap="sm" style={styles.welcome}>
           <Image source={logo} style={styles.logo} />
           <Text role="heading" variant="display">
             {t('auth.title')}
           </Text>
-          <Text color={colors.secondText} centered>
+          <Text color={colors.textSecondary} centered>
             {t('auth.promise')}
           </Text>
-        </Column>
-        <Column gap="md">
+        </VStack>
+        <VStack gap="md">
           <FormTextField
             control={form.control}
             name="email"
@@ -64,8 +64,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             onPress={() => void submit()}
           />
           <SocialButtons />
-        </Column>
-        <Text variant="caption" color={colors.thirdText} centered>
+        </VStack>
+        <Text variant="caption" color={colors.textTertiary} centered>
           {t('auth.reassurance')}
         </Text>
       </ScrollBody>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionGradient, Tappable } from '../../../components/ui';
+import { PrimaryGradient, Tappable } from '../../../components/ui';
 import { colors, radius, space, tones, TOUCH_TARGET } from '../../../core/theme';
 import { t } from '../../../i18n';
 
@@ -23,7 +23,7 @@ export function Balloon({
   const style = [styles.balloon, styles[look], wide && styles.wide];
   const content = (
     <>
-      {look === 'mine' && <ActionGradient />}
+      {look === 'mine' && <PrimaryGradient />}
       {children}
     </>
   );
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   },
   wide: { width: 250 },
   theirs: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  mine: { backgroundColor: colors.action },
+  mine: { backgroundColor: colors.primary },
   myFile: { borderWidth: 1, borderColor: colors.warmBorder, backgroundColor: colors.warm },
   failed: { borderWidth: 1, borderColor: colors.dangerBorder, backgroundColor: tones.danger.tint },
 });

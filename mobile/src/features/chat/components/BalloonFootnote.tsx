@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Line, Text } from '../../../components/ui';
+import { HStack, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 
 interface BalloonFootnoteProps {
@@ -12,7 +12,7 @@ interface BalloonFootnoteProps {
 
 export function BalloonFootnote({ problem, children }: BalloonFootnoteProps): ReactElement {
   return (
-    <Line gap="xs" style={styles.footnote}>
+    <HStack gap="xs" style={styles.footnote}>
       {problem !== undefined && (
         <>
           <CircleAlert size={14} color={colors.danger} />
@@ -22,7 +22,7 @@ export function BalloonFootnote({ problem, children }: BalloonFootnoteProps): Re
         </>
       )}
       {children}
-    </Line>
+    </HStack>
   );
 }
 

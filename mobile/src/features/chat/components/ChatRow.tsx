@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Badge,
-  Column,
+  VStack,
   CountBadge,
   IconTile,
-  Line,
+  HStack,
   Row,
   Text,
 } from '../../../components/ui';
@@ -57,17 +57,17 @@ export const ChatRow = memo(function ChatRow({
       aria-label={dotted(withUnread(chat.title, chat.unreadCount), detail, warning)}
       leading={<ChatMark chat={chat} />}
       trailing={
-        <Column gap="xs" style={styles.marks}>
+        <VStack gap="xs" style={styles.marks}>
           {chat.lastMessage && (
-            <Text variant="tiny" color={colors.thirdText}>
+            <Text variant="tiny" color={colors.textTertiary}>
               {rowStamp(chat.lastMessage.createdAt, now)}
             </Text>
           )}
-          <Line gap="xs">
+          <HStack gap="xs">
             {warning !== undefined && <Badge tone="danger" label={warning} />}
             <CountBadge count={chat.unreadCount} />
-          </Line>
-        </Column>
+          </HStack>
+        </VStack>
       }
       onPress={() => stack.navigate('Chat', { chatId: chat.id })}
     />

@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Field, IconButton, Line, Notice } from '../../../components/ui';
+import { Field, IconButton, HStack, Notice } from '../../../components/ui';
 import { colors, space, TOUCH_TARGET, typography } from '../../../core/theme';
 import { showToast } from '../../../core/toasts';
 import { t } from '../../../i18n';
@@ -37,12 +37,16 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
           <Notice
             tone="danger"
             message={refusals.join('\n\n')}
-            action={{ label: t('common.dismiss'), variant: 'quietDanger', onPress: attach.reset }}
+            action={{
+              label: t('common.dismiss'),
+              variant: 'tertiaryDanger',
+              onPress: attach.reset,
+            }}
           />
         </ScrollView>
       )}
       <Field error={error?.issues[0]?.message}>
-        <Line gap="xs" style={styles.controls}>
+        <HStack gap="xs" style={styles.controls}>
           <IconButton
             icon={Paperclip}
             label={t('chat.attach')}
@@ -53,7 +57,7 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
             multiline
             aria-label={t('chat.message')}
             placeholder={t('chat.message')}
-            placeholderTextColor={colors.thirdText}
+            placeholderTextColor={colors.textTertiary}
             value={draft}
             onChangeText={setDraft}
             // iOS measures a cleared field by the text that it last held.
@@ -61,12 +65,12 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
           />
           <IconButton
             icon={Send}
-            variant={text ? 'main' : 'plain'}
+            variant={text ? 'primary' : 'plain'}
             label={t('chat.send')}
             disabled={!text}
             onPress={send}
           />
-        </Line>
+        </HStack>
       </Field>
     </View>
   );

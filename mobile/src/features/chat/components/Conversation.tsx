@@ -3,9 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Column, EmptyState, NotLoaded } from '../../../components/ui';
+import { VStack, EmptyState, NotLoaded } from '../../../components/ui';
 import { isRefusal } from '../../../core/errors';
-import { useStack, type Whereabouts } from '../../../core/routes';
+import { useStack, type ReportLocation } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
 import { t } from '../../../i18n';
 import { useHistory } from '../hooks/useHistory';
@@ -22,7 +22,7 @@ export function Conversation({
   chatId,
   communityId,
   hangId,
-}: { chatId: string } & Whereabouts): ReactElement {
+}: { chatId: string } & ReportLocation): ReactElement {
   const stack = useStack();
   const history = useHistory(chatId);
   const messages = history.data?.messages;
@@ -42,7 +42,7 @@ export function Conversation({
 
   return (
     <AboveKeyboard>
-      <Column fill>
+      <VStack fill>
         {!hasAccess && (
           <EmptyState
             icon={Lock}
@@ -72,7 +72,7 @@ export function Conversation({
             onLongPress={setPressed}
           />
         )}
-      </Column>
+      </VStack>
       {hasAccess && <Composer chatId={chatId} />}
       {pressed && <MessageActions message={pressed} onClose={() => setPressed(null)} />}
     </AboveKeyboard>

@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { Column, LinkRow, Sheet } from '../../../components/ui';
+import { VStack, LinkRow, Sheet } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
 import { showFailure } from '../../../core/toasts';
@@ -54,13 +54,13 @@ export function MessageActions({
       title={attachment?.name ?? t('chat.messageFrom', { name: sender.displayName })}
       onClose={onClose}
     >
-      <Column>
+      <VStack>
         {text !== null && <LinkRow icon={Copy} title={t('chat.copy')} onPress={() => copy(text)} />}
         {attachment && <ShareRow attachment={attachment} onChosen={onClose} />}
         {!isMe(sender.id) && (
           <LinkRow destructive icon={Flag} title={t('safety.reportMessage')} onPress={report} />
         )}
-      </Column>
+      </VStack>
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Column, IconButton } from '../../../components/ui';
+import { VStack, IconButton } from '../../../components/ui';
 import { colors, radius, shadows, space } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
@@ -65,7 +65,7 @@ export function MessageList({
   }
 
   return (
-    <Column fill>
+    <VStack fill>
       <FlashList
         ref={list}
         inverted
@@ -78,7 +78,7 @@ export function MessageList({
         onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
         ListFooterComponent={
           isLoadingOlder ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
           ) : null
         }
         maintainVisibleContentPosition={FOLLOW_NEWEST}
@@ -97,7 +97,7 @@ export function MessageList({
           />
         </View>
       )}
-    </Column>
+    </VStack>
   );
 }
 

@@ -29,7 +29,7 @@ function Signed({
       {!isMe(sender.id) && (
         <Text
           variant="tinyStrong"
-          color={colors.action}
+          color={colors.primary}
           numberOfLines={1}
           onPress={() => onOpenSender(sender.id)}
           style={styles.name}
@@ -40,7 +40,7 @@ function Signed({
       {children}
       <Text
         variant="tiny"
-        color={isOnGradient ? colors.onAction : colors.thirdText}
+        color={isOnGradient ? colors.onPrimary : colors.textTertiary}
         style={styles.time}
       >
         {clockTime(message.createdAt)}
@@ -76,7 +76,7 @@ function TextMessage(props: MessageProps): ReactElement {
     <BesideAvatar {...props}>
       <Balloon look={isMine ? 'mine' : 'theirs'} onLongPress={() => onLongPress(message)}>
         <Signed {...props}>
-          <Text color={isMine ? colors.onAction : colors.text}>{message.text}</Text>
+          <Text color={isMine ? colors.onPrimary : colors.text}>{message.text}</Text>
         </Signed>
       </Balloon>
     </BesideAvatar>
@@ -110,7 +110,7 @@ function FileMessage({
             <Button small variant="link" label={t('common.retry')} onPress={open} />
           )}
           {progress !== undefined && (
-            <Button small variant="quiet" label={t('common.cancel')} onPress={cancel} />
+            <Button small variant="tertiary" label={t('common.cancel')} onPress={cancel} />
           )}
         </BalloonFootnote>
       </View>
@@ -128,7 +128,7 @@ export const SentMessage = memo(function SentMessage({
     <View style={[styles.row, isMe(sender.id) && styles.mine]}>
       {day !== undefined && (
         <View style={styles.day}>
-          <Text role="heading" variant="tinyStrong" color={colors.secondText}>
+          <Text role="heading" variant="tinyStrong" color={colors.textSecondary}>
             {day}
           </Text>
         </View>

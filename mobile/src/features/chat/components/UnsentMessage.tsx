@@ -33,7 +33,7 @@ function NotSent({ unsent: { clientId, text, file, reason } }: UnsentProps): Rea
         />
         <Button
           small
-          variant="quiet"
+          variant="tertiary"
           label={t('common.delete')}
           onPress={() => ask('deleteUnsent', { onYes: () => removeUnsent(clientId) })}
         />
@@ -46,7 +46,11 @@ function OnItsWay({ unsent: { clientId, text, file } }: UnsentProps): ReactEleme
   const progress = useUploadProgress((uploads) => uploads[clientId]);
   const isOffline = useIsOffline();
   const status = (
-    <Text variant="tiny" color={file ? colors.thirdText : colors.onAction} style={styles.status}>
+    <Text
+      variant="tiny"
+      color={file ? colors.textTertiary : colors.onPrimary}
+      style={styles.status}
+    >
       {isOffline ? t('chat.waiting') : t('chat.sending')}
     </Text>
   );
@@ -54,7 +58,7 @@ function OnItsWay({ unsent: { clientId, text, file } }: UnsentProps): ReactEleme
   if (!file) {
     return (
       <Balloon look="mine">
-        <Text color={colors.onAction}>{text}</Text>
+        <Text color={colors.onPrimary}>{text}</Text>
         {status}
       </Balloon>
     );
@@ -67,7 +71,7 @@ function OnItsWay({ unsent: { clientId, text, file } }: UnsentProps): ReactEleme
       </Balloon>
       <Button
         small
-        variant="quiet"
+        variant="tertiary"
         label={t('common.cancel')}
         onPress={() => removeUnsent(clientId)}
       />

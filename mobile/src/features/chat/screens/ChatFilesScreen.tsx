@@ -8,7 +8,7 @@ import {
   EmptyState,
   Field,
   IconButton,
-  Line,
+  HStack,
   ListView,
   Screen,
   ScreenHeader,
@@ -25,7 +25,7 @@ import { useChatFiles } from '../hooks/useChats';
 function FileRow({ attachment, detail }: { attachment: Attachment; detail: string }): ReactElement {
   const { open, share, cancel, progress, problem } = useOpenableFile(attachment);
   return (
-    <Line gap="xs">
+    <HStack gap="xs">
       <Tappable onPress={open} onLongPress={share} style={styles.file}>
         <Field error={problem && t('files.tapToRetry', { problem })}>
           <FileSummary file={attachment} detail={detail} progress={progress} />
@@ -40,7 +40,7 @@ function FileRow({ attachment, detail }: { attachment: Attachment; detail: strin
           onPress={share}
         />
       )}
-    </Line>
+    </HStack>
   );
 }
 

@@ -47,15 +47,15 @@ export function InviteRow({ invite, communityName, now }: InviteRowProps): React
     >
       <Button
         small
-        variant="quietDanger"
+        variant="tertiaryDanger"
         label={t('invites.revoke')}
-        spokenLabel={t('invites.revokeCode', { code })}
+        accessibilityLabel={t('invites.revokeCode', { code })}
         busy={revoke.isPending}
         onPress={() => ask('revokeInvite', { onYes: revoke.mutate })}
       />
       <IconButton
         icon={Share}
-        variant="soft"
+        variant="secondary"
         label={t('common.shareName', { name: code })}
         onPress={share}
       />

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
-import { Column, LinkRow, Sheet } from '../../../components/ui';
+import { VStack, LinkRow, Sheet } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
 import { t } from '../../../i18n';
@@ -44,7 +44,7 @@ export function MemberActions({ communityId, member, onClose }: MemberActionsPro
   }
   return (
     <Sheet title={name} onClose={onClose}>
-      <Column>
+      <VStack>
         <LinkRow
           icon={isAdmin ? ShieldOff : ShieldCheck}
           title={isAdmin ? t('admin.demote') : t('admin.promote')}
@@ -63,7 +63,7 @@ export function MemberActions({ communityId, member, onClose }: MemberActionsPro
             })
           }
         />
-      </Column>
+      </VStack>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { AdminReport } from '@stoopside/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { Avatar, Badge, Button, Line, Notice, Panel, Row, Text } from '../../../components/ui';
+import { Avatar, Badge, Button, HStack, Notice, Panel, Row, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useAsk } from '../../../services';
@@ -45,12 +45,12 @@ export function ReportCard({ communityId, report, now }: ReportCardProps): React
         />
       )}
       {report.text !== null && (
-        <Text variant="small" color={colors.secondText}>
+        <Text variant="small" color={colors.textSecondary}>
           {t('common.quoted', { text: report.text })}
         </Text>
       )}
       {isOpen && (
-        <Line wrap>
+        <HStack wrap>
           {can.hideMessage && (
             <Button
               fill
@@ -81,7 +81,7 @@ export function ReportCard({ communityId, report, now }: ReportCardProps): React
             busy={resolve.isPending}
             onPress={resolve.mutate}
           />
-        </Line>
+        </HStack>
       )}
     </Panel>
   );

@@ -60,7 +60,7 @@ export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps
         </View>
       )}
       {(MapCanvas ?? spot) && (
-        <Text variant="caption" color={colors.thirdText}>
+        <Text variant="caption" color={colors.textTertiary}>
           {MapCanvas ? t('communityForm.spotHint') : t('communityForm.spotSet')}
         </Text>
       )}
@@ -69,7 +69,7 @@ export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps
       ) : (
         <Button
           small
-          variant="soft"
+          variant="secondary"
           icon={LocateFixed}
           label={t('communityForm.useMyPosition')}
           busy={finding.isPending}

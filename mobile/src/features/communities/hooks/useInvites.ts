@@ -2,7 +2,7 @@ import type { Community, Invite, NewInvite } from '@stoopside/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Action, Loadable, PagedList } from '../../../core/loadable';
 import { keys, usePagedList, useServices, useStandingError } from '../../../services';
-import { feelSuccess } from '../../../services/device/haptics';
+import { playSuccessHaptic } from '../../../services/device/haptics';
 import { showCommunityChange, useAdminAction } from './useCommunityActions';
 
 export function useInvites(communityId: string): PagedList<Invite> {
@@ -38,7 +38,7 @@ export function useRedeemInvite(code: string): Action<void, Community> {
   return useMutation({
     mutationFn: () => api.communities.redeemInvite(code),
     onSuccess(community) {
-      feelSuccess();
+      playSuccessHaptic();
       showCommunityChange(queryClient, community);
     },
   });

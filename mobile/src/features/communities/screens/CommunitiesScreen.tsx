@@ -29,7 +29,7 @@ export function CommunitiesScreen(): ReactElement {
     <TabHeader title={t('tabs.Communities')}>
       <IconButton
         icon={Plus}
-        variant="main"
+        variant="primary"
         label={t('communityForm.new')}
         onPress={() => stack.navigate('CreateCommunity')}
       />
@@ -39,13 +39,13 @@ export function CommunitiesScreen(): ReactElement {
   const waysToJoin = (
     <>
       <Button
-        variant="soft"
+        variant="secondary"
         icon={MapIcon}
         label={t('communities.findOnMap')}
         onPress={() => openTab('Map')}
       />
       <Button
-        variant="soft"
+        variant="secondary"
         icon={Link}
         label={t('invites.enter')}
         onPress={() => stack.navigate('EnterInvite')}

@@ -36,7 +36,7 @@ export function EnterInviteScreen({ navigation }: ScreenProps<'EnterInvite'>): R
           returnKeyType="go"
           onSubmitEditing={() => void submit()}
         />
-        <Text variant="small" color={colors.secondText}>
+        <Text variant="small" color={colors.textSecondary}>
           {t('invites.enterHint')}
         </Text>
       </ScrollBody>

@@ -61,7 +61,7 @@ export function JoinByInviteScreen({
       <Button label={t('map.join')} busy={redeem.isPending} onPress={join} />
       <Button
         small
-        variant="quiet"
+        variant="tertiary"
         label={t('common.notNow')}
         onPress={() => navigation.goBack()}
       />

@@ -16,10 +16,10 @@ export function CrewRow({ member, now }: { member: CrewMember; now: Date }): Rea
     : describeTimeTogether(member, now);
 
   return (
-    <PersonRow person={member} detail={detail} detailColor={hosting ? colors.action : undefined}>
+    <PersonRow person={member} detail={detail} detailColor={hosting ? colors.primary : undefined}>
       <IconButton
         icon={MessageCircle}
-        variant="soft"
+        variant="secondary"
         label={t('crew.messageName', { name: member.displayName })}
         busy={openChat.isPending}
         onPress={openChat.mutate}

@@ -89,7 +89,7 @@ export function InvitePicker({
               role="checkbox"
               title={person.displayName}
               detail={person.inCrew ? t('crew.inYourCrew') : undefined}
-              detailColor={colors.action}
+              detailColor={colors.primary}
               leading={<Avatar person={person} />}
               checked={isAmong(person, chosen)}
               onPress={() => toggle(person)}

@@ -19,10 +19,10 @@ function Suggestion({ person, detail }: { person: CrewSuggestion; detail?: strin
     <PersonRow person={person} metIn={{ hangId: person.metAt.id }} detail={detail}>
       <Button
         small
-        variant="soft"
+        variant="secondary"
         icon={UserPlus}
         label={t('crew.add')}
-        spokenLabel={t('crew.addName', { name })}
+        accessibilityLabel={t('crew.addName', { name })}
         busy={add.isPending}
         onPress={add.mutate}
       />

@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
-  Column,
+  VStack,
   EmptyState,
   ListView,
   Screen,
@@ -36,24 +36,24 @@ export function CrewScreen(): ReactElement {
   const matches = crew.data?.filter((member) => foldForSearch(member.displayName).includes(sought));
 
   const header = (
-    <Column gap="lg">
+    <VStack gap="lg">
       {size > 0 && <SearchField label={t('crew.search')} value={search} onChange={setSearch} />}
       {sought === '' && <PeopleYouMet />}
       {size > 0 && <SectionTitle title={t('crew.yours', { size })} />}
-    </Column>
+    </VStack>
   );
 
   const footer = (
     <>
       {size > 0 && (
         <Button
-          variant="soft"
+          variant="secondary"
           icon={Plus}
           label={t('crew.plan')}
           onPress={() => stack.navigate('CreateHang', { withCrew: true })}
         />
       )}
-      <Text variant="caption" color={colors.thirdText} centered>
+      <Text variant="caption" color={colors.textTertiary} centered>
         {t('crew.private')}
       </Text>
     </>

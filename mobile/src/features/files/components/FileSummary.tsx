@@ -6,7 +6,7 @@ import {
 } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Line, Text } from '../../../components/ui';
+import { VStack, HStack, Text } from '../../../components/ui';
 import { colors, radius, tones, type Tone } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { dotted, fileSize } from '../../../utils/words';
@@ -39,18 +39,18 @@ export function FileSummary({
   const percent = Math.round((progress ?? 0) * 100);
 
   return (
-    <Line gap="md">
+    <HStack gap="md">
       <View aria-hidden style={[styles.mark, { backgroundColor: tones[FAMILY_TONES[family]].ink }]}>
-        <Text variant="tab" color={colors.onAction} allowFontScaling={false}>
+        <Text variant="tab" color={colors.onPrimary} allowFontScaling={false}>
           {t(`files.marks.${family}`)}
         </Text>
       </View>
-      <Column fill style={styles.words}>
+      <VStack fill style={styles.words}>
         {/* Cut in the middle, so that the extension stays in view. */}
         <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
           {file.name}
         </Text>
-        <Text variant="tiny" color={colors.thirdText}>
+        <Text variant="tiny" color={colors.textTertiary}>
           {progress === undefined ? facts : t(`files.${direction}`, { percent })}
         </Text>
         {progress !== undefined && (
@@ -58,8 +58,8 @@ export function FileSummary({
             <View style={[styles.done, { width: `${percent}%` }]} />
           </View>
         )}
-      </Column>
-    </Line>
+      </VStack>
+    </HStack>
   );
 }
 
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   mark: { width: 40, height: 46, alignItems: 'center', justifyContent: 'center', borderRadius: 8 },
   words: { gap: 2 },
   track: { height: 4, marginTop: 2, borderRadius: radius.round, backgroundColor: colors.warmTrack },
-  done: { height: 4, borderRadius: radius.round, backgroundColor: colors.action },
+  done: { height: 4, borderRadius: radius.round, backgroundColor: colors.primary },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Line } from '../../../components/ui';
+import { Button, HStack } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { useAsk } from '../../../services';
 import { useHangCommand } from '../hooks/useHangActions';
@@ -16,7 +16,7 @@ export function InvitationAnswers({
   const decline = useHangCommand(hangId, 'leave');
 
   return (
-    <Line wrap>
+    <HStack wrap>
       <Button
         fill
         small={small}
@@ -34,6 +34,6 @@ export function InvitationAnswers({
         disabled={decline.isPending}
         onPress={accept.mutate}
       />
-    </Line>
+    </HStack>
   );
 }

@@ -13,7 +13,7 @@ import { showFailure, showToast } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { keys, useServices } from '../../../services';
 import type { HangCommand, HangsApi } from '../../../services/api/hangs';
-import { feelSuccess } from '../../../services/device/haptics';
+import { playSuccessHaptic } from '../../../services/device/haptics';
 import { showChangedHang } from '../liveChanges';
 import { positionForVisit } from '../nearby';
 
@@ -36,7 +36,7 @@ function useHangAction<Input = void>(
 
 async function withHaptics(action: Promise<Hang>): Promise<Hang> {
   const hang = await action;
-  feelSuccess();
+  playSuccessHaptic();
   return hang;
 }
 

@@ -3,7 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import {
-  Column,
+  VStack,
   EmptyState,
   IconButton,
   ListView,
@@ -70,7 +70,7 @@ export function ActivityScreen(): ReactElement {
       <UpdatesBell />
       <IconButton
         icon={Plus}
-        variant="main"
+        variant="primary"
         label={t('hangForm.new')}
         onPress={() => stack.navigate('CreateHang')}
       />
@@ -84,7 +84,7 @@ export function ActivityScreen(): ReactElement {
         kindOf={(row) => ('element' in row ? row.id : 'card')}
         renderItem={(row) => ('element' in row ? row.element : <HangCard hang={row} now={now} />)}
         header={
-          <Column gap="sm">
+          <VStack gap="sm">
             <MyHangsBanner now={now} />
             <Segments
               options={FILTERS}
@@ -92,7 +92,7 @@ export function ActivityScreen(): ReactElement {
               labelOf={(option) => t(`hangs.types.${option}`)}
               onChange={setFilter}
             />
-          </Column>
+          </VStack>
         }
       />
     </Screen>

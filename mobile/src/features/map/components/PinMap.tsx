@@ -2,7 +2,7 @@ import type { Area, Community, Position } from '@stoopside/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, IconButton, Notice } from '../../../components/ui';
+import { VStack, IconButton, Notice } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { radius, shadows, space } from '../../../core/theme';
 import { showFailure } from '../../../core/toasts';
@@ -38,7 +38,7 @@ export function PinMap({ MapCanvas, onChoose }: PinMapProps): ReactElement {
   }
 
   return (
-    <Column fill>
+    <VStack fill>
       <MapCanvas
         focus={focus}
         communities={pins.data}
@@ -55,7 +55,7 @@ export function PinMap({ MapCanvas, onChoose }: PinMapProps): ReactElement {
             message={pins.error.message}
             action={{
               label: t('common.retry'),
-              variant: 'quietDanger',
+              variant: 'tertiaryDanger',
               onPress: () => void pins.refetch(),
             }}
           />
@@ -71,7 +71,7 @@ export function PinMap({ MapCanvas, onChoose }: PinMapProps): ReactElement {
           />
         </View>
       )}
-    </Column>
+    </VStack>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Column, Group, SwitchRow } from '../../../components/ui';
+import { VStack, Group, SwitchRow } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { LocationNotice, useLocation } from '../../location';
 import { useSwitchVisibility } from '../hooks/useSwitchVisibility';
@@ -11,7 +11,7 @@ export function VisibilitySwitch(): ReactElement {
   const switching = useSwitchVisibility();
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <Group>
         <SwitchRow
           title={t('map.showMe')}
@@ -22,6 +22,6 @@ export function VisibilitySwitch(): ReactElement {
         />
       </Group>
       <LocationNotice reason={t('location.forMap')} />
-    </Column>
+    </VStack>
   );
 }

@@ -2,7 +2,7 @@ import { metersBetween, type Community, type JoinInput } from '@stoopside/contra
 import Link from 'lucide-react-native/icons/link';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, type ReactElement } from 'react';
-import { Button, Column, Notice, Text } from '../../../components/ui';
+import { Button, VStack, Notice, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -27,7 +27,11 @@ function JoinFailure({ error, onRetry }: { error: Error; onRetry: () => void }):
     ? { label: t('common.openSettings'), onPress: () => void device.openSettings() }
     : { label: t('common.retry'), onPress: onRetry };
   return (
-    <Notice tone="danger" message={error.message} action={{ ...action, variant: 'quietDanger' }} />
+    <Notice
+      tone="danger"
+      message={error.message}
+      action={{ ...action, variant: 'tertiaryDanger' }}
+    />
   );
 }
 
@@ -52,7 +56,7 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
 
   const joinAtPlace = (
     <Button
-      variant={isAtPlace ? 'main' : 'link'}
+      variant={isAtPlace ? 'primary' : 'link'}
       icon={MapPin}
       label={t('map.joinAtPlace')}
       disabled={access === 'denied'}
@@ -62,24 +66,29 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
   );
 
   return (
-    <Column gap="sm">
-      <Text variant="small" color={colors.secondText}>
+    <VStack gap="sm">
+      <Text variant="small" color={colors.textSecondary}>
         {wasRemoved ? t('map.removedReason') : t(`map.reasons.${community.joinPolicy}`)}
       </Text>
       {join.isError && <JoinFailure error={join.error} onRetry={() => joinVia(join.variables)} />}
       {isAtPlace && joinAtPlace}
       {isOpen ? (
         <Button
-          variant={isAtPlace ? 'soft' : 'main'}
+          variant={isAtPlace ? 'secondary' : 'primary'}
           label={t('map.join')}
           busy={join.isPending && join.variables === 'map'}
           onPress={() => joinVia('map')}
         />
       ) : (
-        <Button variant="soft" icon={Link} label={t('map.joinWithLink')} onPress={onEnterLink} />
+        <Button
+          variant="secondary"
+          icon={Link}
+          label={t('map.joinWithLink')}
+          onPress={onEnterLink}
+        />
       )}
       {!isAtPlace && !wasRemoved && joinAtPlace}
       {access === 'denied' && !wasRemoved && <LocationNotice reason={t('location.forPlaceJoin')} />}
-    </Column>
+    </VStack>
   );
 }

@@ -2,7 +2,7 @@ import type { Community, JoinInput } from '@stoopside/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { Action } from '../../../core/loadable';
 import { useServices } from '../../../services';
-import { feelSuccess } from '../../../services/device/haptics';
+import { playSuccessHaptic } from '../../../services/device/haptics';
 import { readExactPosition } from '../../../services/device/location';
 import { showCommunityChange } from '../../communities';
 import { askForLocation } from '../../location';
@@ -21,7 +21,7 @@ export function useJoin({ id }: Community): Action<JoinInput['via'], boolean> {
       const input = await prepareJoin(via);
       if (!input) return false;
       showCommunityChange(queryClient, await api.communities.join(id, input));
-      feelSuccess();
+      playSuccessHaptic();
       return true;
     },
     // The sheet shows the reason, with Retry.

@@ -36,7 +36,7 @@ export function MapScreen(): ReactElement {
       )}
       <IconButton
         icon={Plus}
-        variant="main"
+        variant="primary"
         label={t('communityForm.new')}
         onPress={() => stack.navigate('CreateCommunity')}
       />

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { IconTile, Line, Panel, Text } from '../../../components/ui';
+import { IconTile, HStack, Panel, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 
 interface ExplanationProps {
@@ -12,13 +12,13 @@ interface ExplanationProps {
 export function Explanation({ icon, title, text }: ExplanationProps): ReactElement {
   return (
     <Panel>
-      <Line gap="md">
+      <HStack gap="md">
         <IconTile icon={icon} size={36} tone="warm" />
         <Text role="heading" variant="row">
           {title}
         </Text>
-      </Line>
-      <Text variant="small" color={colors.secondText}>
+      </HStack>
+      <Text variant="small" color={colors.textSecondary}>
         {text}
       </Text>
     </Panel>

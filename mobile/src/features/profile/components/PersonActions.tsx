@@ -2,7 +2,7 @@ import type { Profile } from '@stoopside/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { Button, Column, Line, Notice } from '../../../components/ui';
+import { Button, VStack, HStack, Notice } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { useOpenDirectChat } from '../../chat';
 import { useAddToCrew, useRemoveFromCrew } from '../../crew';
@@ -14,8 +14,8 @@ export function PersonActions({ person }: { person: Profile }): ReactElement {
   const remove = useRemoveFromCrew(person);
 
   return (
-    <Column gap="sm">
-      <Line wrap>
+    <VStack gap="sm">
+      <HStack wrap>
         <Button
           fill
           small
@@ -38,7 +38,7 @@ export function PersonActions({ person }: { person: Profile }): ReactElement {
           <Button
             fill
             small
-            variant="soft"
+            variant="secondary"
             icon={UserPlus}
             label={t('crew.addToCrew')}
             disabled={!can.addToCrew}
@@ -46,9 +46,9 @@ export function PersonActions({ person }: { person: Profile }): ReactElement {
             onPress={add.mutate}
           />
         )}
-      </Line>
+      </HStack>
       {!can.message && <Notice message={t('profile.notConnected')} />}
       {can.message && !can.addToCrew && !inCrew && <Notice message={t('profile.onlyAsked')} />}
-    </Column>
+    </VStack>
   );
 }

@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from '@stoopside/contract';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Avatar, Button, Column, FormTextField, IconTile, Line } from '../../../components/ui';
+import { Avatar, Button, VStack, FormTextField, IconTile, HStack } from '../../../components/ui';
 import { useAccount } from '../../../core/signIn';
 import { showToast } from '../../../core/toasts';
 import { t } from '../../../i18n';
@@ -26,13 +26,13 @@ export function ProfileFields({ form: { control } }: Pick<ProfileForm, 'form'>):
 
   return (
     <>
-      <Column centered>
+      <VStack centered>
         {displayName || photoUrl ? (
           <Avatar person={{ id, displayName, photoUrl }} size={96} />
         ) : (
           <IconTile icon={Camera} size={96} round />
         )}
-        <Line wrap>
+        <HStack wrap>
           <Button
             small
             variant="link"
@@ -42,13 +42,13 @@ export function ProfileFields({ form: { control } }: Pick<ProfileForm, 'form'>):
           {photoUrl !== null && (
             <Button
               small
-              variant="quiet"
+              variant="tertiary"
               label={t('profile.removePhoto')}
               onPress={() => setPhoto(null)}
             />
           )}
-        </Line>
-      </Column>
+        </HStack>
+      </VStack>
       <FormTextField
         control={control}
         name="displayName"

@@ -17,11 +17,11 @@ export function ProfileSetupScreen(): ReactElement {
       footer={<Button label={t('common.continue')} busy={isSaving} onPress={save} />}
     >
       <ScrollBody>
-        <Text color={colors.secondText}>{t('profile.setupHint')}</Text>
+        <Text color={colors.textSecondary}>{t('profile.setupHint')}</Text>
         <ProfileFields form={form} />
         <Button
           small
-          variant="quiet"
+          variant="tertiary"
           label={t('profile.otherAccount')}
           busy={signOut.isPending}
           onPress={signOut.mutate}

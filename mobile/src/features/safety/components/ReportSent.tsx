@@ -28,7 +28,7 @@ export function ReportSent({ receipt, targetUserId }: ReportSentProps): ReactEle
           icon={ShieldCheck}
           title={t('safety.reportSent')}
           message={t(`safety.audience.${receipt.audience}`)}
-          action={isBlocked ? undefined : { ...blockToo, variant: 'soft' }}
+          action={isBlocked ? undefined : { ...blockToo, variant: 'secondary' }}
         />
       </ScrollBody>
     </Screen>

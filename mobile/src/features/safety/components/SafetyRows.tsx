@@ -2,14 +2,14 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { Group, LinkRow } from '../../../components/ui';
-import { useStack, type Whereabouts } from '../../../core/routes';
+import { useStack, type ReportLocation } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { useBlock } from '../hooks/useBlocking';
 
 interface SafetyRowsProps {
   userId: string;
   name?: string;
-  metIn?: Whereabouts;
+  metIn?: ReportLocation;
 }
 
 export function SafetyRows({ userId, name, metIn }: SafetyRowsProps): ReactElement {

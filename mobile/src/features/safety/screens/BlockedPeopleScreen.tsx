@@ -32,9 +32,9 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
       />
       <Button
         small
-        variant="soft"
+        variant="secondary"
         label={t('safety.unblock')}
-        spokenLabel={t('safety.unblockName', { name })}
+        accessibilityLabel={t('safety.unblockName', { name })}
         busy={unblock.isPending}
         onPress={() => ask('unblock', { name, onYes: unblock.mutate })}
       />

@@ -34,7 +34,7 @@ export function UpdatesScreen({ navigation }: ScreenProps<'Updates'>): ReactElem
         renderItem={(update) => (
           <Row
             title={update.text}
-            titleColor={update.read ? colors.secondText : colors.text}
+            titleColor={update.read ? colors.textSecondary : colors.text}
             detail={dotted(update.hangTitle, rowStamp(update.createdAt, now))}
             leading={
               update.actor ? (

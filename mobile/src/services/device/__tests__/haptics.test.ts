@@ -1,11 +1,11 @@
 import { requireNativeModule } from 'expo';
-import { feelSuccess } from '../haptics';
+import { playSuccessHaptic } from '../haptics';
 
 it('tries the success pattern, and does not mind a phone that cannot play it', () => {
   const native = requireNativeModule('ExpoHaptics');
   native.notificationAsync = jest.fn().mockRejectedValue(new Error('No vibrator'));
 
-  feelSuccess();
+  playSuccessHaptic();
 
   expect(native.notificationAsync).toHaveBeenCalledWith('success');
 });

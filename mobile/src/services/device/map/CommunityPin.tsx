@@ -21,7 +21,7 @@ export function CommunityPin({ community, coordinate, onPress }: CommunityPinPro
       color={tones[tone].ink}
       onPress={() => onPress?.(community.id)}
     >
-      <Icon size={20} color={colors.onAction} />
+      <Icon size={20} color={colors.onPrimary} />
     </RoundPin>
   );
 }

@@ -27,7 +27,7 @@ export function SpotCircle({ centre, radiusM }: SpotCircleProps): ReactElement {
         accessibilityLabel={t('device.map.spot')}
         title={t('device.map.spot')}
         coordinate={coordinate}
-        pinColor={colors.action}
+        pinColor={colors.primary}
         stopPropagation
       />
     </>

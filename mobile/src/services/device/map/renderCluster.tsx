@@ -33,5 +33,5 @@ export function renderCluster({ id, geometry, properties, onPress }: Cluster): R
 }
 
 const styles = StyleSheet.create({
-  count: { ...typography.label, color: colors.onAction },
+  count: { ...typography.label, color: colors.onPrimary },
 });

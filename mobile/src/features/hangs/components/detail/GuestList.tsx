@@ -1,7 +1,7 @@
 import type { Arrival, Hang } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Column, Group, PersonRow, Section } from '../../../../components/ui';
+import { Badge, VStack, Group, PersonRow, Section } from '../../../../components/ui';
 import type { Tone } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import { describeHeadcount, isOver } from '../../wording';
@@ -17,12 +17,12 @@ export function GuestList({ hang }: { hang: Hang }): ReactElement {
           const isHost = guest.id === hang.hostId;
           const arrival = isOver(hang) ? null : guest.arrival;
           const badges = (
-            <Column gap="xs" style={styles.badges}>
+            <VStack gap="xs" style={styles.badges}>
               {isHost && <Badge label={t('hangs.host')} />}
               {arrival && (
                 <Badge label={t(`hangs.arrivals.${arrival}`)} tone={ARRIVAL_TONES[arrival]} />
               )}
-            </Column>
+            </VStack>
           );
           return (
             <PersonRow key={guest.id} person={guest} metIn={{ hangId: hang.id }} trailing={badges}>

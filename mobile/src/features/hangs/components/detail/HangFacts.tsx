@@ -10,7 +10,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Group, IconButton, Line, Tappable, Text } from '../../../../components/ui';
+import { VStack, Group, IconButton, HStack, Tappable, Text } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
 import { colors, space, TOUCH_TARGET } from '../../../../core/theme';
 import { showFailure } from '../../../../core/toasts';
@@ -29,18 +29,18 @@ interface FactProps {
 
 function Fact({ icon: Icon, text, quiet, children }: FactProps): ReactElement {
   return (
-    <Line gap="md">
-      <Icon size={18} color={colors.thirdText} />
+    <HStack gap="md">
+      <Icon size={18} color={colors.textTertiary} />
       <Text
         selectable={!children}
         variant={quiet ? 'caption' : 'body'}
-        color={quiet ? colors.thirdText : colors.text}
+        color={quiet ? colors.textTertiary : colors.text}
         style={styles.factText}
       >
         {text}
       </Text>
       {children}
-    </Line>
+    </HStack>
   );
 }
 
@@ -59,7 +59,7 @@ export function HangFacts({ hang, now }: { hang: Hang; now: Date }): ReactElemen
 
   return (
     <Group>
-      <Column style={styles.facts}>
+      <VStack style={styles.facts}>
         <Fact icon={Clock} text={dayAndTime(hang.startsAt, now)}>
           {isAhead && hang.myState === 'joined' && (
             <IconButton
@@ -78,7 +78,7 @@ export function HangFacts({ hang, now }: { hang: Hang; now: Date }): ReactElemen
               icon={Paperclip}
               text={fileCount ? t('hangs.files', { count: fileCount }) : t('files.title')}
             >
-              <ChevronRight size={18} color={colors.thirdText} />
+              <ChevronRight size={18} color={colors.textTertiary} />
             </Fact>
           </Tappable>
         )}
@@ -86,7 +86,7 @@ export function HangFacts({ hang, now }: { hang: Hang; now: Date }): ReactElemen
           <Fact quiet icon={Eye} text={describeAudience(community.name, hang.showNearby)} />
         )}
         {isAhead && !community && <Fact quiet icon={Lock} text={t('hangs.placeHidden')} />}
-      </Column>
+      </VStack>
     </Group>
   );
 }

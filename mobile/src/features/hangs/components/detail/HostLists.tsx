@@ -29,9 +29,9 @@ function SecondChance({ hang, person }: { hang: Hang; person: Person }): ReactEl
   return (
     <Button
       small
-      variant="soft"
+      variant="secondary"
       label={t(`hosting.${decision}`)}
-      spokenLabel={t(`hosting.${decision}Name`, { name: person.displayName })}
+      accessibilityLabel={t(`hosting.${decision}Name`, { name: person.displayName })}
       busy={deciding.isPending}
       onPress={() => deciding.mutate(decision)}
     />

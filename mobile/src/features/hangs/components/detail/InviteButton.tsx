@@ -23,7 +23,7 @@ export function InviteButton({ hangId }: { hangId: string }): ReactElement {
   return (
     <>
       <Button
-        variant="soft"
+        variant="secondary"
         icon={UserPlus}
         label={t('crew.invite')}
         onPress={() => setIsPicking(true)}

@@ -2,7 +2,7 @@
 import type { Hang } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Line } from '../../../../components/ui';
+import { Button, HStack } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
 import { t } from '../../../../i18n';
 import { useAsk } from '../../../../services';
@@ -29,7 +29,7 @@ function AskFirstButton({
   return (
     <Button
       small
-      variant={action === 'closeHang' ? 'quiet' : 'quietDanger'}
+      variant={action === 'closeHang' ? 'tertiary' : 'tertiaryDanger'}
       label={t(`hangs.${action}`)}
       busy={command.isPending}
       onPress={() => ask(action, { onYes: command.mutate })}
@@ -43,11 +43,11 @@ export function QuietActions({ hang }: { hang: Hang }): ReactElement {
   const reopen = useHangCommand(id, 'reopen');
 
   return (
-    <Line wrap style={styles.actions}>
+    <HStack wrap style={styles.actions}>
       {can.hostAgain && !isOver(hang) && (
         <Button
           small
-          variant="quiet"
+          variant="tertiary"
           label={t('hangs.hostAgain')}
           onPress={() => stack.navigate('CreateHang', { againFromId: id })}
         />
@@ -70,7 +70,7 @@ export function QuietActions({ hang }: { hang: Hang }): ReactElement {
       {can.leave && myState === 'requested' && (
         <AskFirstButton hangId={id} action="withdrawRequest" />
       )}
-    </Line>
+    </HStack>
   );
 }
 

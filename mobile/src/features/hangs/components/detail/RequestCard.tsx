@@ -1,7 +1,7 @@
 import type { Asker, Hang, HostDecision } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Column, Group, Line, PersonRow, Text } from '../../../../components/ui';
+import { Badge, Button, VStack, Group, HStack, PersonRow, Text } from '../../../../components/ui';
 import { colors, space } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import { dotted } from '../../../../utils/words';
@@ -23,7 +23,7 @@ export function RequestCard({ hang, asker }: { hang: Hang; asker: Asker }): Reac
         small
         variant={decision === 'decline' ? 'neutral' : 'solid'}
         label={t(`hosting.${decision}`)}
-        spokenLabel={t(`hosting.${decision}Name`, { name: asker.displayName })}
+        accessibilityLabel={t(`hosting.${decision}Name`, { name: asker.displayName })}
         busy={deciding.isPending && deciding.variables === decision}
         disabled={deciding.isPending && deciding.variables !== decision}
         onPress={() => deciding.mutate(decision)}
@@ -33,7 +33,7 @@ export function RequestCard({ hang, asker }: { hang: Hang; asker: Asker }): Reac
 
   return (
     <Group>
-      <Column style={styles.card}>
+      <VStack style={styles.card}>
         <PersonRow
           person={asker}
           metIn={{ hangId: hang.id }}
@@ -41,16 +41,16 @@ export function RequestCard({ hang, asker }: { hang: Hang; asker: Asker }): Reac
           trailing={asker.inCrew && <Badge label={t('tabs.Crew')} />}
         />
         {asker.note !== null && (
-          <Text variant="small" color={colors.secondText} style={styles.note}>
+          <Text variant="small" color={colors.textSecondary} style={styles.note}>
             {t('common.quoted', { text: asker.note })}
           </Text>
         )}
-        <Line wrap>
+        <HStack wrap>
           {hang.can.decline && decisionButton('decline')}
           {hang.can.approve && decisionButton('approve')}
           {hang.can.waitlist && decisionButton('waitlist')}
-        </Line>
-      </Column>
+        </HStack>
+      </VStack>
     </Group>
   );
 }

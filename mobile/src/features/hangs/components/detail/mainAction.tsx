@@ -30,7 +30,7 @@ function GroupChatButton({ hang }: { hang: Hang }): ReactElement {
   return (
     <>
       {!isReady && (
-        <Text variant="caption" color={colors.thirdText} centered>
+        <Text variant="caption" color={colors.textTertiary} centered>
           {missing > 0 ? t('hangs.moreForChat', { count: missing }) : t('hangs.hostOpensChat')}
         </Text>
       )}
@@ -51,7 +51,7 @@ function Afterwards({ hang }: { hang: Hang }): ReactElement {
     <>
       {hang.can.hostAgain && (
         <Button
-          variant={hang.chatId ? 'soft' : 'main'}
+          variant={hang.chatId ? 'secondary' : 'primary'}
           icon={Repeat}
           label={t('hangs.hostAgain')}
           onPress={() => stack.navigate('CreateHang', { againFromId: hang.id })}

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import {
   ChoiceRow,
-  Column,
+  VStack,
   Field,
   fieldBox,
   IconTile,
@@ -42,15 +42,15 @@ export function CommunityField({
         onPress={() => setIsOpen(true)}
         style={fieldBox}
       >
-        <Icon size={20} color={colors.thirdText} />
-        <Column fill>
+        <Icon size={20} color={colors.textTertiary} />
+        <VStack fill>
           <Text numberOfLines={1}>{chosen.name}</Text>
-        </Column>
-        <ChevronDown size={20} color={colors.thirdText} />
+        </VStack>
+        <ChevronDown size={20} color={colors.textTertiary} />
       </Tappable>
       {isOpen && (
         <Sheet title={t('hangForm.postIn')} onClose={() => setIsOpen(false)}>
-          <Column>
+          <VStack>
             {communities.map(({ id, name, placeType }) => (
               <ChoiceRow
                 key={id}
@@ -60,7 +60,7 @@ export function CommunityField({
                 onPress={() => choose(id)}
               />
             ))}
-          </Column>
+          </VStack>
         </Sheet>
       )}
     </Field>

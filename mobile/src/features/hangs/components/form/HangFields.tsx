@@ -1,7 +1,7 @@
 import { HANG_TYPES, TEXT_LIMITS, type HangType } from '@stoopside/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Column, Field, FormTextField, SwitchRow, TilePicker } from '../../../../components/ui';
+import { VStack, Field, FormTextField, SwitchRow, TilePicker } from '../../../../components/ui';
 import { hangLooks } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import type { HangForm } from '../../hooks/useHangForm';
@@ -77,7 +77,7 @@ export function HangFields({
         optional
         multiline
       />
-      <Column>
+      <VStack>
         <CapField form={form} joinedCount={joinedCount} />
         <SwitchRow
           title={t('hangForm.showNearby')}
@@ -86,7 +86,7 @@ export function HangFields({
           onChange={showNearby.onChange}
         />
         {inviteesField}
-      </Column>
+      </VStack>
     </>
   );
 }

@@ -48,7 +48,7 @@ export function HangFormScreen({
 
   const footer = (
     <>
-      <Text variant="caption" color={colors.secondText} centered maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" color={colors.textSecondary} centered maxFontSizeMultiplier={1.2}>
         {describeAudience(communityName, showNearby ?? true)}
       </Text>
       <Button label={saveLabel} busy={isSubmitting} onPress={() => void submit()} />

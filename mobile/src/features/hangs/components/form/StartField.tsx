@@ -53,7 +53,7 @@ export function StartField({
         labelOf={(option) => t(`hangForm.starts.${option}`)}
         onChange={choose}
       />
-      <Text variant="smallStrong" color={colors.action} accessibilityLiveRegion="polite">
+      <Text variant="smallStrong" color={colors.primary} accessibilityLiveRegion="polite">
         {dayAndTime(field.value, now)}
       </Text>
       {isPicking && (

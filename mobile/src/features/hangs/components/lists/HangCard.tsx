@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import {
   AvatarStack,
   Badge,
-  Column,
+  VStack,
   IconTile,
-  Line,
+  HStack,
   Panel,
   Tappable,
   Text,
@@ -44,29 +44,29 @@ export const HangCard = memo(function HangCard({
         style={styles.card}
       >
         <IconTile {...hangLooks[hang.type]} />
-        <Column fill>
+        <VStack fill>
           <Text variant="row">{hang.title}</Text>
-          <Text variant="smallStrong" color={isOver(hang) ? colors.thirdText : colors.action}>
+          <Text variant="smallStrong" color={isOver(hang) ? colors.textTertiary : colors.primary}>
             {dayAndTime(hang.startsAt, now)}
           </Text>
-          <Text variant="caption" color={colors.thirdText}>
+          <Text variant="caption" color={colors.textTertiary}>
             {dotted(hostName, describeWhereabouts(hang))}
           </Text>
           {detailed && hang.placeText !== null && (
-            <Text variant="caption" color={colors.secondText}>
+            <Text variant="caption" color={colors.textSecondary}>
               {hang.placeText}
             </Text>
           )}
-          <Line wrap style={styles.people}>
+          <HStack wrap style={styles.people}>
             <AvatarStack people={hang.participants} />
-            <Text variant="caption" color={colors.secondText} style={styles.headcount}>
+            <Text variant="caption" color={colors.textSecondary} style={styles.headcount}>
               {describeHeadcount(hang)}
             </Text>
             {cardBadges(hang).map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}
-          </Line>
-        </Column>
+          </HStack>
+        </VStack>
       </Tappable>
       {detailed && hang.can.accept && <InvitationAnswers key={hang.id} hangId={hang.id} small />}
     </Panel>

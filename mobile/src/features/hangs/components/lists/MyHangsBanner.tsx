@@ -32,9 +32,9 @@ export function MyHangsBanner({ now }: { now: Date }): ReactElement {
       <Row
         title={t('board.myHangs')}
         detail={upcoming && summarize(upcoming, now)}
-        detailColor={colors.secondText}
-        leading={<CalendarCheck size={22} color={colors.action} />}
-        trailing={<ChevronRight size={20} color={colors.thirdText} />}
+        detailColor={colors.textSecondary}
+        leading={<CalendarCheck size={22} color={colors.primary} />}
+        trailing={<ChevronRight size={20} color={colors.textTertiary} />}
         onPress={() => stack.navigate('MyHangs')}
       />
     </View>

@@ -25,7 +25,7 @@ function endOfSection(hangs: PagedList<HangSummary>, empty: ReactElement): React
   return (
     <Button
       small
-      variant="soft"
+      variant="secondary"
       label={t('common.showMore')}
       busy={hangs.isLoadingMore}
       onPress={hangs.loadMore}

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../core/theme';
 
 /** Fills its parent, behind the parent's other children. The parent clips it to its corners. */
-export function ActionGradient(): ReactElement {
+export function PrimaryGradient(): ReactElement {
   return (
     <LinearGradient
-      colors={colors.actionGradient}
+      colors={colors.primaryGradient}
       start={[0, 0]}
       end={[1, 1]}
       style={[StyleSheet.absoluteFill, styles.behind]}
