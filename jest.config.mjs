@@ -40,16 +40,23 @@ function project(name, platform, settings) {
 /** The real device services and the app's plain logic, with only native modules replaced. */
 function unitTests(platform) {
   return project('unit', platform, {
-    testMatch: [`<rootDir>/mobile/src/**/__tests__/*.test?(.${platform}).{ts,tsx}`],
+    testMatch: [
+      `<rootDir>/mobile/src/**/__tests__/*.test?(.${platform}).ts`,
+      `<rootDir>/mobile/src/{components,services}/**/__tests__/*.test?(.${platform}).tsx`,
+    ],
     setupFilesAfterEnv: ['<rootDir>/mobile/src/services/device/__tests__/support/nativeModules.ts'],
   });
 }
 
 /** The whole app, rendered and pressed through against the real server. */
 export function appTests(platform) {
+  // Most screens do not differ by platform, so one preset is enough for them.
+  const fileName = platform === 'android' ? '*' : '*OnEachPlatform';
   return project('app', platform, {
-    // What is in flows/ does not differ by platform, so one preset is enough for it.
-    testMatch: [`<rootDir>/dev/acceptance/${platform === 'android' ? '**/' : ''}*.test.{ts,tsx}`],
+    testMatch: [
+      '<rootDir>/dev/acceptance/*.test.ts',
+      `<rootDir>/mobile/src/{features,navigation}/**/__tests__/${fileName}.test.tsx`,
+    ],
     testEnvironment: '<rootDir>/dev/acceptance/support/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/dev/acceptance/support/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',

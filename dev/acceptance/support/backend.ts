@@ -17,4 +17,7 @@ export const {
   postHang,
 } = serverSide;
 
+/** Everything that dev/testing exports, for what is not named above. */
+export const testing = serverSide;
+
 export const server = serverSide.testServer();

@@ -1,4 +1,4 @@
-// phone.tsx unmounts the app itself, once it has checked the controls that are on screen.
+// phone.tsx unmounts the app itself, before it resets the phone.
 import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 import type * as Zustand from 'zustand';

@@ -15,7 +15,7 @@ import {
   switchState,
   tap,
   typeInto,
-} from '../support';
+} from '@stoopside/dev/app';
 
 const SHOW_ME = 'Show me on map';
 const ENDED = "You're no longer shown on the map";

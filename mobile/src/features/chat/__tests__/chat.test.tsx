@@ -14,7 +14,7 @@ import {
   shown,
   tap,
   typeInto,
-} from '../support';
+} from '@stoopside/dev/app';
 import {
   conversation,
   conversationReads,
@@ -23,9 +23,9 @@ import {
   openChat,
   sayAll,
   send,
-} from '../support/chatting';
-import { openAppOnLine } from '../support/line';
-import { stored, storedText } from '../support/storage';
+} from '@stoopside/dev/app/chatting';
+import { openAppOnLine } from '@stoopside/dev/app/line';
+import { stored, storedText } from '@stoopside/dev/app/storage';
 
 function scrollBack(y) {
   fireEvent.scroll(screen.getByLabelText('Messages'), {

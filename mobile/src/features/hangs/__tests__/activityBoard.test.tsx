@@ -15,7 +15,7 @@ import {
   screen,
   shown,
   tap,
-} from '../support';
+} from '@stoopside/dev/app';
 import {
   COFFEE,
   localTime,

@@ -10,7 +10,7 @@ import {
   shown,
   tap,
   typeInto,
-} from '../support';
+} from '@stoopside/dev/app';
 import { COFFEE, localTime, openAppNow, openMyHang, passTime, row, travelTo } from './hangSteps';
 
 const startsAt = localTime('2027-03-30T18:00');

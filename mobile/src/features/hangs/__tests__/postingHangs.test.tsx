@@ -1,6 +1,14 @@
 import { MINUTE_MS } from '@stoopside/contract';
 import { fireEvent } from '@testing-library/react-native';
-import { createCommunity, createHang, screen, setSwitch, shown, tap, typeInto } from '../support';
+import {
+  createCommunity,
+  createHang,
+  screen,
+  setSwitch,
+  shown,
+  tap,
+  typeInto,
+} from '@stoopside/dev/app';
 import { COFFEE, localTime, openAppNow, openMyHang, passTime, travelTo } from './hangSteps';
 
 beforeEach(() => travelTo('2027-03-30T15:00'));

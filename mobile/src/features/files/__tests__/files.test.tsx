@@ -13,9 +13,9 @@ import {
   screen,
   shown,
   tap,
-} from '../support';
-import { conversationReads, delivered, openChat, send } from '../support/chatting';
-import { openAppOnLine } from '../support/line';
+} from '@stoopside/dev/app';
+import { conversationReads, delivered, openChat, send } from '@stoopside/dev/app/chatting';
+import { openAppOnLine } from '@stoopside/dev/app/line';
 
 const RULES = { 'Rules.pdf': buildDocument('pdf') };
 const UPLOAD = 'POST /files';

@@ -14,7 +14,7 @@ import {
   server,
   shown,
   tap,
-} from '../support';
+} from '@stoopside/dev/app';
 import {
   conversationReads,
   delivered,
@@ -22,9 +22,9 @@ import {
   openChat,
   sayAll,
   send,
-} from '../support/chatting';
-import { openAppOnLine, startLine } from '../support/line';
-import { stored, storedText } from '../support/storage';
+} from '@stoopside/dev/app/chatting';
+import { openAppOnLine, startLine } from '@stoopside/dev/app/line';
+import { stored, storedText } from '@stoopside/dev/app/storage';
 
 describe('a cold start', () => {
   it('with no network shows every list under "Offline", though none had been opened', async () => {

@@ -11,7 +11,7 @@ import {
   shown,
   tap,
   typeInto,
-} from '../support';
+} from '@stoopside/dev/app';
 
 const PHOTO = readFileSync(`${__dirname}/../../../mobile/assets/logo.png`);
 const CODE = '6-digit code';

@@ -16,7 +16,7 @@ import {
   switchState,
   tap,
   type Phone,
-} from './support';
+} from '@stoopside/dev/app';
 
 const SHOW_ME = 'Show me on map';
 

@@ -12,7 +12,7 @@ import {
   shown,
   tap,
   typeInto,
-} from '../support';
+} from '@stoopside/dev/app';
 
 const JOINED = 'Apartments · 2 members';
 

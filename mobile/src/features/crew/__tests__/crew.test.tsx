@@ -10,8 +10,15 @@ import {
   shown,
   tap,
   typeInto,
-} from '../support';
-import { COFFEE, localTime, openAppNow, openMyHang, row, travelTo } from './hangSteps';
+} from '@stoopside/dev/app';
+import {
+  COFFEE,
+  localTime,
+  openAppNow,
+  openMyHang,
+  row,
+  travelTo,
+} from '../../hangs/__tests__/hangSteps';
 
 beforeEach(() => travelTo('2027-03-30T15:00'));
 

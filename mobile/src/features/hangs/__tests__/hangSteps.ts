@@ -1,9 +1,9 @@
 /** Steps that the tests of hangs, Updates and the Crew share. */
 import { act } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
-import type { TestUser } from '../../testing';
-import { eventually, openApp, screen, server, shown, tap, type Phone } from '../support';
-import { PhoneClock } from '../support/phoneClock';
+import type { TestUser } from '@stoopside/dev/testing';
+import { eventually, openApp, screen, server, shown, tap, type Phone } from '@stoopside/dev/app';
+import { PhoneClock } from '@stoopside/dev/app/phoneClock';
 
 /** The title that the factories give a hang. */
 export const COFFEE = 'Coffee on the steps';

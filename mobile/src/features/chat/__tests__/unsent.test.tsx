@@ -10,10 +10,10 @@ import {
   screen,
   shown,
   tap,
-} from '../support';
-import { conversationReads, delivered, openChat, send } from '../support/chatting';
-import { openAppOnLine } from '../support/line';
-import { stored } from '../support/storage';
+} from '@stoopside/dev/app';
+import { conversationReads, delivered, openChat, send } from '@stoopside/dev/app/chatting';
+import { openAppOnLine } from '@stoopside/dev/app/line';
+import { stored } from '@stoopside/dev/app/storage';
 
 /** A direct chat in which "Hello" has just been sent. */
 async function startChatting() {

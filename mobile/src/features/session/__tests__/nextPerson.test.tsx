@@ -14,10 +14,10 @@ import {
   shown,
   tap,
   typeInto,
-} from '../support';
-import { conversationReads, delivered, openChat, send } from '../support/chatting';
-import { openAppOnLine } from '../support/line';
-import { stored, storedText } from '../support/storage';
+} from '@stoopside/dev/app';
+import { conversationReads, delivered, openChat, send } from '@stoopside/dev/app/chatting';
+import { openAppOnLine } from '@stoopside/dev/app/line';
+import { stored, storedText } from '@stoopside/dev/app/storage';
 
 describe('signing out', () => {
   /** Leaves lists, a reminder, a download, an unsent message and file, and a draft behind. */
