@@ -1,5 +1,5 @@
 import { t } from '..';
-import { en } from '../en';
+import * as en from '../en';
 
 describe('plurals on Hermes, which has no Intl.PluralRules', () => {
   const { PluralRules } = Intl;

@@ -74,3 +74,18 @@ export const deletion = {
   staysText:
     'Your messages, files and past hangs stay, under the name “Deleted user”. Where you are the last admin, the longest-standing member takes over; a community left empty is deleted. Signing in again starts a new account.',
 } as const;
+
+export const accountQuestions = {
+  signOut: {
+    title: 'Sign out?',
+    message: 'Unsent messages, saved files and reminders are removed from this phone.',
+    yes: 'Sign out',
+    no: 'Cancel',
+  },
+  deleteAccount: {
+    title: 'Delete your account?',
+    message: "This can't be undone.",
+    yes: 'Delete',
+    no: 'Cancel',
+  },
+} as const;

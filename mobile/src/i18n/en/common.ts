@@ -58,12 +58,3 @@ export const units = {
   meters: '{{amount}} m',
   kilometers: '{{amount}} km',
 } as const;
-
-export const location = {
-  allow: 'Use my location',
-  off: 'Location is off',
-  forNearby: 'See open hangs within 5 km. Your position is rounded, and never stored.',
-  forMap: 'Location finds the communities near you, and is needed to show you on the map.',
-  forPlaceJoin: 'Joining at the place needs your location.',
-  forSpot: 'Location lets you put the community where you are now.',
-} as const;

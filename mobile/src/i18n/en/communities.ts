@@ -119,3 +119,47 @@ export const map = {
   },
   removedReason: 'You were removed from this community. Only a new invite link lets you back in.',
 } as const;
+
+export const location = {
+  allow: 'Use my location',
+  off: 'Location is off',
+  forNearby: 'See open hangs within 5 km. Your position is rounded, and never stored.',
+  forMap: 'Location finds the communities near you, and is needed to show you on the map.',
+  forPlaceJoin: 'Joining at the place needs your location.',
+  forSpot: 'Location lets you put the community where you are now.',
+} as const;
+
+export const communityQuestions = {
+  leaveCommunity: {
+    title: 'Leave {{name}}?',
+    message: 'You give up its chat and member list, but keep your seats in hangs.',
+    yes: 'Leave',
+    no: 'Stay',
+  },
+  deleteCommunity: {
+    title: 'Delete {{name}}?',
+    message:
+      "It leaves the map, its chat is deleted and its upcoming hangs are cancelled. This can't be undone.",
+    yes: 'Delete',
+    no: 'Cancel',
+  },
+  removeMember: {
+    title: 'Remove {{name}}?',
+    message:
+      "They lose this community's chats and hangs. Only a new invite link lets them back in.",
+    yes: 'Remove',
+    no: 'Cancel',
+  },
+  stepDown: {
+    title: 'Step down as admin?',
+    message: 'Only another admin can give you the role back.',
+    yes: 'Step down',
+    no: 'Cancel',
+  },
+  revokeInvite: {
+    title: 'Revoke this link?',
+    message: 'It stops working. People who joined with it stay.',
+    yes: 'Revoke',
+    no: 'Cancel',
+  },
+} as const;
