@@ -18,6 +18,8 @@ export const TEXT_LIMITS = {
   hangNote: { min: 0, max: 300 },
   placeText: { min: 0, max: 120 },
   requestNote: { min: 0, max: 140 },
+  announcement: { min: 1, max: 300 },
+  cancelReason: { min: 0, max: 300 },
   message: { min: 0, max: 4000 },
   reportText: { min: 0, max: 500 },
   search: { min: 0, max: 60 },
@@ -28,6 +30,10 @@ export const GROUP_CHAT_MIN_PEOPLE = 3;
 export const NEARBY_RADIUS_M = 5000;
 export const MAX_INVITEES_AT_ONCE = 50;
 export const MAX_DAILY_INVITATIONS_TO_ONE_PERSON = 5;
+export const MAX_INVITATIONS_TO_ONE_HANG = 2;
+export const MAX_DAILY_ANNOUNCED_HANGS = 3;
+export const MAX_HANG_DOCUMENTS = 3;
+export const TIME_OPTIONS: Range = { min: 2, max: 3 };
 
 export const COMMUNITY_RADIUS_M: Range = { min: 50, max: 500 };
 export const DEFAULT_COMMUNITY_RADIUS_M = 150;
@@ -36,8 +42,10 @@ export const MAP_VISIBILITY_MS = HOUR_MS;
 
 export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const MAX_PHOTO_MEGAPIXELS = 25;
 export const MAX_FILE_NAME_LENGTH = 255;
 export const MAX_BODY_BYTES = 100 * 1024;
+export const MAX_PINS = 10;
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 100;

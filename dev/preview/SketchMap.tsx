@@ -3,7 +3,7 @@ import { toRadians, wrapLongitude, type Position } from '@stoopside/contract';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Avatar, IconTile, Tappable, Text } from '../../mobile/src/components/ui';
-import { colors, placeLooks } from '../../mobile/src/core/theme';
+import { colors, placeIcon } from '../../mobile/src/core/theme';
 import type { MapCanvasProps } from '../../mobile/src/services/device/types';
 import { MAPLE_COURT_POSITION } from '../server/sample/position';
 
@@ -50,7 +50,7 @@ export function SketchMap({
           style={at(community)}
           onPress={() => onCommunityPress?.(community.id)}
         >
-          <IconTile {...placeLooks[community.placeType]} round />
+          <IconTile {...placeIcon(community.placeType)} round />
         </Tappable>
       ))}
       {people.map((person) => (

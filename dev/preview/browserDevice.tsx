@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
+import { version } from '../../mobile/package.json';
 import { clock } from '../../mobile/src/services/device/clock';
 import type { DateTimePromptProps, Device } from '../../mobile/src/services/device/types';
 import { MemoryFiles, type HandedFile } from '../standIns/memoryFiles';
@@ -30,7 +31,8 @@ function explain(message: string): Promise<void> {
 }
 
 export const browserDevice: Device = {
-  clock: clock,
+  appVersion: version,
+  clock,
   tokenVault: {
     read: () => Promise.resolve(localStorage.getItem(TOKEN_KEY)),
     write: (token) => Promise.resolve(localStorage.setItem(TOKEN_KEY, token)),
@@ -52,6 +54,7 @@ export const browserDevice: Device = {
   MapCanvas: SketchMap,
   addToCalendar: ({ title }) => explain(`A phone would open its calendar with “${title}”.`),
   shareText: (text) => explain(`A phone would share:\n\n${text}`),
+  openUrl: (url) => Promise.resolve(void open(url, '_blank', 'noopener')),
   openSettings: () => explain('Allow location for this page in your browser, then reload it.'),
   reportCrash: console.error,
 };

@@ -1,3 +1,4 @@
+export * from '../released';
 export * from './client/http';
 export * from './client/socket';
 export * from './client/user';

@@ -13,6 +13,8 @@ export interface ServerConfig {
   trustedProxies?: number;
   appStoreUrl?: string;
   playStoreUrl?: string;
+  /** An app older than this is asked to update. */
+  minAppVersion?: string;
 }
 
 export interface Config extends ServerConfig {
@@ -26,6 +28,7 @@ export interface Config extends ServerConfig {
 const webUrl = z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' });
 const count = z.string().regex(/^\d+$/, 'must be a whole number').transform(Number);
 const mailbox = z.string().regex(/[^\s@]@[^\s@]/, 'must be an e-mail address');
+const version = z.string().regex(/^\d+\.\d+\.\d+$/, 'must be a version, such as 1.2.0');
 const list = z
   .string()
   .transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -53,6 +56,7 @@ const settingsSchema = z.object({
   GOOGLE_CLIENT_IDS: list,
   APP_STORE_URL: webUrl.optional(),
   PLAY_STORE_URL: webUrl.optional(),
+  MIN_APP_VERSION: version.optional(),
 });
 
 export function readConfig(env: Record<string, string | undefined>): Config {
@@ -84,5 +88,6 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     socialClientIds: { apple: settings.APPLE_CLIENT_IDS, google: settings.GOOGLE_CLIENT_IDS },
     appStoreUrl: settings.APP_STORE_URL,
     playStoreUrl: settings.PLAY_STORE_URL,
+    minAppVersion: settings.MIN_APP_VERSION,
   };
 }

@@ -15,6 +15,9 @@ export const {
   createUser,
   metersNorthOf,
   postHang,
+  readReleasedFile,
+  released,
+  restoreRelease,
 } = serverSide;
 
 /** Everything that dev/testing exports, for what is not named above. */

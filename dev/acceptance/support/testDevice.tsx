@@ -1,6 +1,7 @@
 /** The device that tests hand to the app. It records what the app asks of it. */
 import { useEffect, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { version } from '../../../mobile/package.json';
 import type {
   CalendarEvent,
   DateTimePromptProps,
@@ -56,6 +57,7 @@ function record<Entry>(entries: Entry[], entry: Entry): Promise<void> {
 }
 
 export class TestDevice implements Device {
+  appVersion = version;
   token: string | null = null;
   /** What the user says to each question. */
   answersYes = true;
@@ -67,6 +69,7 @@ export class TestDevice implements Device {
   readonly handedFiles: HandedFile[] = [];
   readonly calendarEvents: CalendarEvent[] = [];
   readonly sharedTexts: string[] = [];
+  readonly openedUrls: string[] = [];
   readonly crashes: unknown[] = [];
   readonly settingsVisits: Date[] = [];
 
@@ -81,6 +84,7 @@ export class TestDevice implements Device {
 
   readonly addToCalendar: Device['addToCalendar'] = (event) => record(this.calendarEvents, event);
   readonly shareText: Device['shareText'] = (text) => record(this.sharedTexts, text);
+  readonly openUrl: Device['openUrl'] = (url) => record(this.openedUrls, url);
   readonly openSettings: Device['openSettings'] = () =>
     record(this.settingsVisits, this.clock.now());
   readonly reportCrash: Device['reportCrash'] = (error) => void this.crashes.push(error);

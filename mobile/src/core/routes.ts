@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { HangType } from '@stoopside/contract';
+import type { HangType, Person } from '@stoopside/contract';
 
 export type TabRoutes = {
   Activity: undefined;
@@ -28,15 +28,25 @@ export type StackRoutes = {
   ProfileSetup: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
-  Hang: { hangId: string };
+  Hang: { hangId: string; justPosted?: boolean };
   CreateHang:
-    { communityId?: string; type?: HangType; againFromId?: string; withCrew?: boolean } | undefined;
+    | {
+        communityId?: string;
+        type?: HangType;
+        againFromId?: string;
+        withCrew?: boolean;
+        invitee?: Person;
+      }
+    | undefined;
   EditHang: { hangId: string };
+  TellGuests: { hangId: string };
+  CancelHang: { hangId: string };
   MyHangs: undefined;
   Updates: undefined;
 
   Chat: { chatId: string };
   ChatFiles: { chatId: string };
+  ChatPins: { chatId: string };
 
   Community: { communityId: string; tab?: (typeof COMMUNITY_TABS)[number] };
   CreateCommunity: undefined;
@@ -50,6 +60,7 @@ export type StackRoutes = {
 
   Person: { userId: string } & ReportLocation;
   Report: { targetUserId: string; messageId?: string } & ReportLocation;
+  HangsTogether: { userId: string; name: string };
   EditProfile: undefined;
   Settings: undefined;
   BlockedPeople: undefined;

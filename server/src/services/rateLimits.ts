@@ -11,10 +11,17 @@ const LIMITS = {
   codesPerAddress: { points: 300, duration: HOUR, what: 'sign-in codes from this network' },
   messages: { points: 300, duration: MINUTE, what: 'messages' },
   uploads: { points: 200, duration: HOUR, what: 'uploads' },
+  uploadedKilobytes: {
+    points: 500 * 1024,
+    duration: 24 * HOUR,
+    what: 'uploads: you can upload 500 MB a day',
+  },
   hangs: { points: 60, duration: HOUR, what: 'new hangs' },
+  hangEdits: { points: 20, duration: HOUR, what: 'edits and announcements for this hang' },
   asks: { points: 120, duration: HOUR, what: 'requests to join' },
   communities: { points: 20, duration: HOUR, what: 'new communities' },
   reports: { points: 30, duration: HOUR, what: 'reports' },
+  writes: { points: 120, duration: MINUTE, what: 'changes' },
   updateEmails: { points: 1, duration: 10 * MINUTE, what: 'e-mails' },
 };
 
@@ -25,8 +32,12 @@ type LimitName = keyof typeof LIMITS;
  * own: make it before a transaction, never inside one.
  */
 export interface RateLimits {
-  /** Counts one use, and refuses it if it is past the limit. */
-  spend: (name: LimitName, key: string) => Promise<void>;
+  /** Counts a use, and refuses it if it is past the limit. */
+  spend: (name: LimitName, key: string, points?: number) => Promise<void>;
+  /** Refuses a use that would be past the limit, without counting it. */
+  assertRoom: (name: LimitName, key: string, points: number) => Promise<void>;
+  /** Takes back a use that came to nothing. */
+  refund: (name: LimitName, key: string, points?: number) => Promise<void>;
   /** Counts one use, and says whether it was within the limit. */
   allows: (name: LimitName, key: string) => Promise<boolean>;
   forget: (name: LimitName, key: string) => Promise<void>;
@@ -37,6 +48,11 @@ function describeWait(ms: number): string {
   const minutes = Math.ceil(ms / 60_000);
   if (minutes <= 1) return 'a minute';
   return minutes <= 90 ? `${minutes} minutes` : `${Math.ceil(minutes / 60)} hours`;
+}
+
+function rateLimited(name: LimitName, waitMs: number): Refusal {
+  const message = `Too many ${LIMITS[name].what}. Try again in ${describeWait(waitMs)}`;
+  return new Refusal('rate_limited', message);
 }
 
 export function createRateLimits(db: Sequelize): RateLimits {
@@ -54,9 +70,9 @@ export function createRateLimits(db: Sequelize): RateLimits {
   }
 
   /** How long until the limit lifts, or null if this use is within it. */
-  async function count(name: LimitName, key: string): Promise<number | null> {
+  async function count(name: LimitName, key: string, points = 1): Promise<number | null> {
     try {
-      await limiter(name).consume(key);
+      await limiter(name).consume(key, points);
       return null;
     } catch (error) {
       if (error instanceof RateLimiterRes) return error.msBeforeNext;
@@ -65,11 +81,18 @@ export function createRateLimits(db: Sequelize): RateLimits {
   }
 
   return {
-    async spend(name, key) {
-      const waitMs = await count(name, key);
-      if (waitMs === null) return;
-      const message = `Too many ${LIMITS[name].what}. Try again in ${describeWait(waitMs)}`;
-      throw new Refusal('rate_limited', message);
+    async spend(name, key, points) {
+      const waitMs = await count(name, key, points);
+      if (waitMs !== null) throw rateLimited(name, waitMs);
+    },
+    async assertRoom(name, key, points) {
+      const used = await limiter(name).get(key);
+      if (used && used.consumedPoints + points > LIMITS[name].points) {
+        throw rateLimited(name, used.msBeforeNext);
+      }
+    },
+    async refund(name, key, points) {
+      await limiter(name).reward(key, points);
     },
     async allows(name, key) {
       return (await count(name, key)) === null;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { colors, type Look } from '../../core/theme';
+import { colors, type TintedIcon } from '../../core/theme';
 import { IconTile } from './IconTile';
 import { VStack, HStack } from './Layout';
 import { Text } from './Text';
 
 interface HeadingProps {
-  look: Look;
+  look: TintedIcon;
   title: string;
   detail: string;
 }

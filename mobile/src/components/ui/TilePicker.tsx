@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, type Look } from '../../core/theme';
+import { colors, radius, space, type TintedIcon } from '../../core/theme';
 import type { ChoiceProps } from './Chips';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface TilePickerProps<Value extends string> extends ChoiceProps<Value> {
-  looks: Record<Value, Look>;
+  iconOf: (option: Value) => TintedIcon;
 }
 
 export function TilePicker<Value extends string>({
   options,
   value,
   labelOf,
-  looks,
+  iconOf,
   onChange,
 }: TilePickerProps<Value>): ReactElement {
   return (
     <View role="radiogroup" style={styles.tiles}>
       {options.map((option) => {
         const checked = option === value;
-        const { icon, tone } = looks[option];
+        const { icon, tone } = iconOf(option);
         return (
           <Tappable
             key={option}

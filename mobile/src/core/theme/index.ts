@@ -1,3 +1,3 @@
 export { colors, tones, type Tone } from './colors';
 export { radius, shadows, space, TOUCH_TARGET, typography } from './metrics';
-export { hangLooks, placeLooks, toneForId, type Look } from './subjects';
+export { hangIcon, placeIcon, toneForId, type TintedIcon } from './subjects';

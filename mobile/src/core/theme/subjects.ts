@@ -12,12 +12,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wine from 'lucide-react-native/icons/wine';
 import type { Tone } from './colors';
 
-export interface Look {
+export interface TintedIcon {
   icon: LucideIcon;
   tone: Tone;
 }
 
-export const hangLooks: Record<HangType, Look> = {
+const HANG_ICONS: Record<HangType, TintedIcon> = {
   coffee: { icon: Coffee, tone: 'orange' },
   drinks: { icon: Wine, tone: 'rose' },
   walk: { icon: Footprints, tone: 'green' },
@@ -25,12 +25,22 @@ export const hangLooks: Record<HangType, Look> = {
   other: { icon: Sparkles, tone: 'blue' },
 };
 
-export const placeLooks: Record<PlaceType, Look> = {
+const PLACE_ICONS: Record<PlaceType, TintedIcon> = {
   apartment: { icon: Building, tone: 'orange' },
   coworking: { icon: Laptop, tone: 'violet' },
   office: { icon: Briefcase, tone: 'blue' },
   gym: { icon: Dumbbell, tone: 'green' },
 };
+
+/** A newer server may send a type that this app does not know. */
+export function hangIcon(type: HangType): TintedIcon {
+  return HANG_ICONS[type] ?? HANG_ICONS.other;
+}
+
+/** A newer server may send a type that this app does not know. */
+export function placeIcon(type: PlaceType): TintedIcon {
+  return PLACE_ICONS[type] ?? { icon: Building, tone: 'neutral' };
+}
 
 const PERSON_TONES: Tone[] = ['orange', 'rose', 'green', 'violet', 'blue'];
 

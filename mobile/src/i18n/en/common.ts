@@ -20,6 +20,7 @@ export const common = {
   openSettings: 'Open settings',
   optional: 'optional',
   quoted: '“{{text}}”',
+  linkNotOpened: "The phone couldn't open this link",
   retry: 'Retry',
   save: 'Save',
   saveChanges: 'Save changes',

@@ -12,6 +12,8 @@ export const keys = {
   myHangs: (when: HangPeriod): QueryKey => ['hangs', 'mine', when],
   allCommunityHangs: ['hangs', 'community'],
   communityHangs: (id: string, when: HangPeriod): QueryKey => ['hangs', 'community', id, when],
+  hangsTogether: (userId: string): QueryKey => ['hangs', 'together', userId],
+  hangsHostedBy: (userId: string): QueryKey => ['hangs', 'hostedBy', userId],
   hangDetails: ['hang'],
   hang: (id: string): QueryKey => ['hang', id],
   updates: ['updates'],
@@ -21,6 +23,7 @@ export const keys = {
   histories: ['history'],
   history: (chatId: string): QueryKey => ['history', chatId],
   chatFiles: (chatId: string): QueryKey => ['chatFiles', chatId],
+  pins: (chatId: string): QueryKey => ['pins', chatId],
 
   myCommunities: ['myCommunities'],
   community: (id: string): QueryKey => ['community', id],

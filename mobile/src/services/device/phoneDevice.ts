@@ -1,4 +1,5 @@
 import { Linking, Platform, Share } from 'react-native';
+import { version } from '../../../package.json';
 import type { BuildSettings } from '../../core/buildSettings';
 import { addToCalendar } from './calendar';
 import { clock } from './clock';
@@ -20,6 +21,7 @@ export function createPhoneDevice(settings: BuildSettings): Device {
   const isAndroid = Platform.OS === 'android';
 
   return {
+    appVersion: version,
     clock,
     tokenVault,
     dialogs: { confirm, DateTimePrompt: isAndroid ? DateThenTimeDialogs : DateTimeWheels },
@@ -30,6 +32,9 @@ export function createPhoneDevice(settings: BuildSettings): Device {
     addToCalendar,
     async shareText(message) {
       await Share.share({ message });
+    },
+    async openUrl(url) {
+      await Linking.openURL(url);
     },
     openSettings: () => Linking.openSettings(),
     reportCrash,

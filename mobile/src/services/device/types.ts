@@ -1,7 +1,6 @@
 /** What an entry point hands to the app: the parts that exist only on a phone. */
 import type {
   Area,
-  Attachment,
   Community,
   DeviceTokenInput,
   Position,
@@ -10,8 +9,12 @@ import type {
   VisiblePerson,
 } from '@stoopside/contract';
 import type { ComponentType } from 'react';
+import type { FileService } from './files/types';
+
+export type { Download, FileService, Transfer } from './files/types';
 
 export interface Device {
+  appVersion: string;
   clock: Clock;
   tokenVault: TokenVault;
   dialogs: Dialogs;
@@ -23,6 +26,8 @@ export interface Device {
   /** Opens the calendar's own editor. Android never says whether the event was saved. */
   addToCalendar: (event: CalendarEvent) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  /** Opens a web address in the browser, or a `mailto:` one in the mail app. */
+  openUrl: (url: string) => Promise<void>;
   openSettings: () => Promise<void>;
   reportCrash: (error: unknown) => void;
 }
@@ -62,37 +67,6 @@ export interface DateTimePromptProps {
   onChange: (value: Date) => void;
   /** Android's dialogs have closed. The iOS picker sits in the form and never calls this. */
   onClose: () => void;
-}
-
-export interface Transfer {
-  /** From 0 to 1. */
-  onProgress: (fraction: number) => void;
-  signal: AbortSignal;
-}
-
-export interface Download extends Transfer {
-  url: string;
-  headers: Record<string, string>;
-}
-
-export interface FileService {
-  sizeOf: (uri: string) => Promise<number>;
-  /** Keeps a picked file under an id, safe from cache purges, until it is sent. */
-  keep: (uri: string, id: string) => Promise<void>;
-  /** Where a kept file is now. iOS moves the app's folders at each update. */
-  keptUri: (id: string) => string;
-  discard: (id: string) => Promise<void>;
-  /** Adds a local file to a multipart form as its `file` part. */
-  appendTo: (form: FormData, uri: string, mime: string) => Promise<void>;
-  /** The address of an attachment's saved copy, if there is one. */
-  findSaved: (attachment: Attachment) => Promise<string | null>;
-  /** Saves a whole copy and returns its address. A failure leaves nothing behind. */
-  download: (attachment: Attachment, download: Download) => Promise<string>;
-  /** Opens the system viewer, or the share sheet if the phone has none for the type. */
-  open: (uri: string, attachment: Attachment) => Promise<void>;
-  share: (uri: string, attachment: Attachment) => Promise<void>;
-  /** Deletes every kept, picked and saved file. */
-  clear: () => Promise<void>;
 }
 
 export interface Reminder {

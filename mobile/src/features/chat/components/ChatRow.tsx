@@ -14,15 +14,15 @@ import {
 } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
-import { colors, hangLooks, placeLooks } from '../../../core/theme';
+import { colors, hangIcon, placeIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { rowStamp } from '../../../utils/time';
 import { dotted, withUnread } from '../../../utils/words';
 import { useUnsentIn } from '../store/outbox';
 
 function ChatMark({ chat }: { chat: Chat }): ReactElement {
-  if (chat.hang) return <IconTile {...hangLooks[chat.hang.type]} />;
-  if (chat.community) return <IconTile {...placeLooks[chat.community.placeType]} />;
+  if (chat.hang) return <IconTile {...hangIcon(chat.hang.type)} />;
+  if (chat.community) return <IconTile {...placeIcon(chat.community.placeType)} />;
   if (chat.person && !chat.unavailable) return <Avatar person={chat.person} />;
   return <IconTile icon={EyeOff} tone="neutral" round />;
 }

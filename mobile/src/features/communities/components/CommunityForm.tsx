@@ -24,7 +24,7 @@ import {
   TilePicker,
 } from '../../../components/ui';
 import { showFormProblem } from '../../../core/formFailures';
-import { placeLooks } from '../../../core/theme';
+import { placeIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useDiscardQuestion } from '../../../services';
 import { useSaveCommunity } from '../hooks/useCommunityActions';
@@ -103,7 +103,7 @@ export function CommunityForm({ community, onSaved }: CommunityFormProps): React
         <Field label={t('communityForm.placeType')}>
           <TilePicker
             options={PLACE_TYPES}
-            looks={placeLooks}
+            iconOf={placeIcon}
             value={placeType}
             labelOf={(option) => t(`communities.placeTypes.${option}`)}
             onChange={(option) => setValue('placeType', option, { shouldDirty: true })}

@@ -1,13 +1,13 @@
 import type { Community } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { Heading } from '../../../components/ui';
-import { placeLooks } from '../../../core/theme';
+import { placeIcon } from '../../../core/theme';
 import { describeCommunity } from '../describeCommunity';
 
 export function CommunityHeading({ community }: { community: Community }): ReactElement {
   return (
     <Heading
-      look={placeLooks[community.placeType]}
+      look={placeIcon(community.placeType)}
       title={community.name}
       detail={describeCommunity(community)}
     />

@@ -13,7 +13,7 @@ import {
   TabHeader,
 } from '../../../components/ui';
 import { useOpenTab, useStack } from '../../../core/routes';
-import { placeLooks } from '../../../core/theme';
+import { placeIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { dotted, withUnread } from '../../../utils/words';
 import { FindCommunityPrompt } from '../components/FindCommunityPrompt';
@@ -68,7 +68,7 @@ export function CommunitiesScreen(): ReactElement {
               withUnread(community.name, community.unreadCount),
               describeCommunity(community),
             )}
-            leading={<IconTile {...placeLooks[community.placeType]} />}
+            leading={<IconTile {...placeIcon(community.placeType)} />}
             trailing={<CountBadge count={community.unreadCount} />}
             onPress={() => stack.navigate('Community', { communityId: community.id })}
           />

@@ -3,7 +3,7 @@ import Building from 'lucide-react-native/icons/building-complex';
 import type { ReactElement } from 'react';
 import { Badge, EmptyState, IconTile, ListView, Row } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
-import { placeLooks } from '../../../core/theme';
+import { placeIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { distance, dotted } from '../../../utils/words';
 import { describeCommunity } from '../../communities';
@@ -35,7 +35,7 @@ export function NearestList({
         <Row
           title={community.name}
           detail={dotted(distance(community.distanceM), describeCommunity(community))}
-          leading={<IconTile {...placeLooks[community.placeType]} />}
+          leading={<IconTile {...placeIcon(community.placeType)} />}
           trailing={community.myRole && <Badge tone="good" label={t('map.joined')} />}
           onPress={() => onChoose(community)}
         />

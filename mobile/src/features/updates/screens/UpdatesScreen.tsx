@@ -11,7 +11,7 @@ import {
   ScreenHeader,
 } from '../../../components/ui';
 import type { ScreenProps } from '../../../core/routes';
-import { colors, hangLooks } from '../../../core/theme';
+import { colors, hangIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
 import { rowStamp } from '../../../utils/time';
@@ -40,7 +40,7 @@ export function UpdatesScreen({ navigation }: ScreenProps<'Updates'>): ReactElem
               update.actor ? (
                 <Avatar person={update.actor} />
               ) : (
-                <IconTile {...hangLooks[update.hangType]} />
+                <IconTile {...hangIcon(update.hangType)} />
               )
             }
             trailing={!update.read && <Badge label={t('updates.new')} />}

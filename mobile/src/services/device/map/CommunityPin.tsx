@@ -1,7 +1,7 @@
 import type { Community } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import type { LatLng } from 'react-native-maps';
-import { colors, placeLooks, tones } from '../../../core/theme';
+import { colors, placeIcon, tones } from '../../../core/theme';
 import { RoundPin } from './RoundPin';
 
 interface CommunityPinProps {
@@ -12,7 +12,7 @@ interface CommunityPinProps {
 }
 
 export function CommunityPin({ community, coordinate, onPress }: CommunityPinProps): ReactElement {
-  const { icon: Icon, tone } = placeLooks[community.placeType];
+  const { icon: Icon, tone } = placeIcon(community.placeType);
 
   return (
     <RoundPin

@@ -2,7 +2,7 @@ import type { Hang } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { Heading } from '../../../../components/ui';
 import { isMe } from '../../../../core/signIn';
-import { hangLooks } from '../../../../core/theme';
+import { hangIcon } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import { dotted } from '../../../../utils/words';
 import { describeWhereabouts } from '../../wording';
@@ -13,7 +13,7 @@ export function HangHeading({ hang }: { hang: Hang }): ReactElement {
     : t('hangs.hostedBy', { name: hang.host.displayName });
   return (
     <Heading
-      look={hangLooks[hang.type]}
+      look={hangIcon(hang.type)}
       title={hang.title}
       detail={dotted(hostedBy, describeWhereabouts(hang))}
     />

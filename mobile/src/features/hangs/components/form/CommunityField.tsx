@@ -11,7 +11,7 @@ import {
   Tappable,
   Text,
 } from '../../../../components/ui';
-import { colors, placeLooks } from '../../../../core/theme';
+import { colors, placeIcon } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import { dotted } from '../../../../utils/words';
 
@@ -28,7 +28,7 @@ export function CommunityField({
 }: CommunityFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const label = t('hangForm.community');
-  const Icon = placeLooks[chosen.placeType].icon;
+  const Icon = placeIcon(chosen.placeType).icon;
 
   function choose(communityId: string): void {
     onChange(communityId);
@@ -55,7 +55,7 @@ export function CommunityField({
               <ChoiceRow
                 key={id}
                 title={name}
-                leading={<IconTile {...placeLooks[placeType]} size={36} />}
+                leading={<IconTile {...placeIcon(placeType)} size={36} />}
                 checked={id === chosen.id}
                 onPress={() => choose(id)}
               />

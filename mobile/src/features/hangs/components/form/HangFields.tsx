@@ -2,7 +2,7 @@ import { HANG_TYPES, TEXT_LIMITS, type HangType } from '@stoopside/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { VStack, Field, FormTextField, SwitchRow, TilePicker } from '../../../../components/ui';
-import { hangLooks } from '../../../../core/theme';
+import { hangIcon } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import type { HangForm } from '../../hooks/useHangForm';
 import { CapField } from './CapField';
@@ -45,7 +45,7 @@ export function HangFields({
       <Field label={t('hangForm.type')}>
         <TilePicker
           options={HANG_TYPES}
-          looks={hangLooks}
+          iconOf={hangIcon}
           value={type.value}
           labelOf={(option) => t(`hangs.types.${option}`)}
           onChange={chooseType}

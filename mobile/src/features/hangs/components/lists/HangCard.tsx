@@ -13,7 +13,7 @@ import {
 } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
 import { isMe } from '../../../../core/signIn';
-import { colors, hangLooks, space } from '../../../../core/theme';
+import { colors, hangIcon, space } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import { dayAndTime } from '../../../../utils/time';
 import { dotted } from '../../../../utils/words';
@@ -43,7 +43,7 @@ export const HangCard = memo(function HangCard({
         onPress={() => stack.navigate('Hang', { hangId: hang.id })}
         style={styles.card}
       >
-        <IconTile {...hangLooks[hang.type]} />
+        <IconTile {...hangIcon(hang.type)} />
         <VStack fill>
           <Text variant="row">{hang.title}</Text>
           <Text variant="smallStrong" color={isOver(hang) ? colors.textTertiary : colors.primary}>
