@@ -64,3 +64,13 @@ export interface MessagePush {
 }
 
 export type PushPayload = UpdatePush | MessagePush;
+
+/** Which e-mails a person wants. New hangs have a switch on each community. */
+export interface EmailSettings {
+  chats: boolean;
+  updates: boolean;
+}
+
+export const emailSettingsChangesSchema = z
+  .object({ chats: z.boolean(), updates: z.boolean() })
+  .partial();
