@@ -1,6 +1,9 @@
+export { InviteToHangSheet } from './components/InviteToHangSheet';
 export { CommunityHangs } from './components/lists/CommunityHangs';
+export { HangCard } from './components/lists/HangCard';
 export { useReminders } from './hooks/useReminders';
 export { listenForHangChanges } from './liveChanges';
+export { remindersFor } from './reminders';
 export { ActivityScreen } from './screens/ActivityScreen';
 export { CreateHangScreen } from './screens/CreateHangScreen';
 export { EditHangScreen } from './screens/EditHangScreen';

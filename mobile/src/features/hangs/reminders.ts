@@ -1,19 +1,28 @@
 import { MINUTE_MS, type HangSummary } from '@stoopside/contract';
+import { Platform } from 'react-native';
 import { t } from '../../i18n';
 import type { Reminder } from '../../services/device/types';
 import { clockTime } from '../../utils/time';
 import { isOver } from './wording';
 
-const REMINDER_LEAD_MS = 30 * MINUTE_MS;
+const LEAD_MS = 30 * MINUTE_MS;
+/** Android may ring a reminder that was set long ahead up to an hour late. */
+const ANDROID_LEAD_MS = 90 * MINUTE_MS;
 
-export function remindersFor(upcoming: HangSummary[]): Reminder[] {
+function reminderTime(startsAt: string, now: Date): Date {
+  const startMs = Date.parse(startsAt);
+  const early = new Date(startMs - ANDROID_LEAD_MS);
+  return Platform.OS === 'android' && early > now ? early : new Date(startMs - LEAD_MS);
+}
+
+export function remindersFor(upcoming: HangSummary[], now: Date): Reminder[] {
   return upcoming
     .filter((hang) => hang.myState === 'joined' && !isOver(hang))
     .map((hang) => ({
       hangId: hang.id,
       title: hang.title,
-      // The phone learns of a change only when it next connects, so this promises nothing.
+      // The hang may change before the phone next connects, so this promises nothing.
       body: t('hangs.reminder', { time: clockTime(hang.startsAt) }),
-      at: new Date(Date.parse(hang.startsAt) - REMINDER_LEAD_MS),
+      at: reminderTime(hang.startsAt, now),
     }));
 }

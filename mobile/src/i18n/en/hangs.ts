@@ -48,6 +48,8 @@ export const hangs = {
 
 export const hosting = {
   asking: 'Asking to join',
+  inviteName: 'Invite {{name}}',
+  invitedTo: '{{name}} is invited to {{title}}',
   approve: 'Approve',
   approveName: 'Approve {{name}}',
   decline: 'Decline',

@@ -14,14 +14,14 @@ async function registerDevice({ api, device }: Services): Promise<void> {
 /** Keeps the phone's reminders in step with the seats that the user holds. */
 export function useReminders(): void {
   const services = useServices();
-  const { notifications } = services.device;
+  const { clock, notifications } = services.device;
   const upcoming = useMyHangs('upcoming').data;
   const isEnabled = useAccount()?.notificationsEnabled ?? false;
   const mayPrompt = useMayPrompt();
 
   useEffect(() => {
     if (!upcoming) return;
-    const reminders = isEnabled ? remindersFor(upcoming) : [];
+    const reminders = isEnabled ? remindersFor(upcoming, clock.now()) : [];
     let isCurrent = true;
 
     async function schedule(): Promise<void> {
@@ -34,7 +34,7 @@ export function useReminders(): void {
     return () => {
       isCurrent = false;
     };
-  }, [notifications, upcoming, isEnabled, mayPrompt]);
+  }, [clock, notifications, upcoming, isEnabled, mayPrompt]);
 
   useEffect(() => {
     if (isEnabled) ignoreFailure(registerDevice(services));
