@@ -9,6 +9,7 @@ export * from './hangs';
 export * from './hangTimes';
 export * from './invites';
 export * from './limits';
+export * from './links';
 export * from './paging';
 export * from './people';
 export * from './presence';

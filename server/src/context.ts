@@ -28,4 +28,6 @@ export interface Context extends Omit<Services, 'createPushSender'> {
   limits: RateLimits;
   push: PushSender;
   background: Background;
+  /** Aborted when the server begins to stop, so that long background work ends early. */
+  stopSignal: AbortSignal;
 }

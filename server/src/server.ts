@@ -35,6 +35,7 @@ export async function startServer(
   const limits = createRateLimits(db);
   const push = services.createPushSender({ live, mailer, limits });
   const background = createBackground(log);
+  const stopping = new AbortController();
   const context = {
     config,
     clock,
@@ -47,6 +48,7 @@ export async function startServer(
     limits,
     push,
     background,
+    stopSignal: stopping.signal,
   };
 
   const { httpServer, drain } = createHttpService(createApp(context));
@@ -56,6 +58,7 @@ export async function startServer(
   log.info({ port }, 'listening');
 
   async function stop(): Promise<void> {
+    stopping.abort();
     stopJobs();
     await drain(cluster.io.close());
     await background.settled();

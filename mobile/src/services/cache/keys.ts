@@ -17,6 +17,8 @@ export const keys = {
   hangDetails: ['hang'],
   hang: (id: string): QueryKey => ['hang', id],
   updates: ['updates'],
+  unreadUpdates: ['unreadUpdates'],
+  emailSettings: ['emailSettings'],
 
   chats: ['chats'],
   chat: (id: string): QueryKey => ['chat', id],

@@ -8,6 +8,7 @@ import { defineCommunityModels } from './communities';
 import { defineCrewModels } from './crew';
 import { defineFileModels } from './files';
 import { defineHangModels } from './hangs';
+import { defineMailModels } from './mail';
 import { definePeopleModels } from './people';
 import { definePresenceModels } from './presence';
 import { defineSafetyModels } from './safety';
@@ -19,6 +20,7 @@ export * from './communities';
 export * from './crew';
 export * from './files';
 export * from './hangs';
+export * from './mail';
 export * from './people';
 export * from './presence';
 export * from './safety';
@@ -37,4 +39,5 @@ export function defineModels(sequelize: Sequelize): void {
   defineChatModels(sequelize);
   defineSafetyModels(sequelize);
   defineUpdateModels(sequelize);
+  defineMailModels(sequelize);
 }
