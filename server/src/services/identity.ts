@@ -1,6 +1,7 @@
 import type { SocialProvider, SocialSignInInput } from '@stoopside/contract';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { Refusal } from '../refusal';
+import type { AppleAuth } from './appleAuth';
 import { sha256 } from './secrets';
 
 export type SocialClientIds = Record<SocialProvider, string[]>;
@@ -8,12 +9,16 @@ export type ProviderKeys = Record<SocialProvider, JWTVerifyGetKey>;
 
 export interface SocialIdentity {
   subject: string;
+  /** Which of our client ids the token was made for. */
+  clientId: string;
   /** Null unless the provider vouches that this person owns the address. */
   email: string | null;
 }
 
 export interface IdentityProviders {
   verify: (input: SocialSignInInput, now: Date) => Promise<SocialIdentity>;
+  /** Absent where Apple's key is not configured. */
+  apple?: AppleAuth;
 }
 
 export const publishedKeys: ProviderKeys = {
@@ -58,8 +63,10 @@ function vouchedEmail(provider: SocialProvider, claims: JWTPayload): string | nu
 export function createIdentityProviders(
   clientIds: SocialClientIds,
   keys: ProviderKeys,
+  apple?: AppleAuth,
 ): IdentityProviders {
   return {
+    apple,
     async verify(input, now) {
       const { provider, idToken } = input;
       if (clientIds[provider].length === 0) {
@@ -77,7 +84,11 @@ export function createIdentityProviders(
       });
       if (!claims.sub || !nonceMatches(input, claims)) throw refusedToken();
 
-      return { subject: claims.sub, email: vouchedEmail(provider, claims) };
+      return {
+        subject: claims.sub,
+        clientId: String(claims.aud),
+        email: vouchedEmail(provider, claims),
+      };
     },
   };
 }
