@@ -1,4 +1,4 @@
-/** Generates the native projects in a scratch folder, and reads what they ask of a phone. */
+/** Generates the native projects in a scratch folder, and reads them. */
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -8,8 +8,12 @@ import { MOBILE, ROOT, runTool, SCRATCH } from './tools.mjs';
 
 export type Manifest = AndroidConfig.Manifest.AndroidManifest;
 
-interface NativeProjects {
+export interface NativeProjects {
   infoPlist: Record<string, unknown>;
+  entitlements: Record<string, unknown>;
+  appGradle: string;
+  androidStyles: string;
+  androidColors: string;
   appManifest: Manifest;
   /** Gradle merges these into the app's own. */
   libraryManifests: Manifest[];
@@ -32,19 +36,27 @@ const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
 export async function generateNativeProjects(): Promise<NativeProjects> {
   // Prebuild rewrites package.json, so it gets a copy of the files that it reads.
   const project = path.join(SCRATCH, 'mobile');
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
     cpSync(path.join(MOBILE, name), path.join(project, name), { recursive: true });
   }
   symlinkSync(path.join(ROOT, 'node_modules'), path.join(SCRATCH, 'node_modules'));
   runTool('expo', ['prebuild', '--no-install'], project);
 
-  const infoPlist = readFileSync(path.join(project, 'ios/Stoopside/Info.plist'), 'utf8');
+  const read = (file: string): string => readFileSync(path.join(project, file), 'utf8');
   const libraryFiles = linkedLibraryFolders().map(manifestIn).filter(existsSync);
   return {
-    infoPlist: plist.parse(infoPlist) as Record<string, unknown>,
+    infoPlist: parsePlist(read('ios/Stoopside/Info.plist')),
+    entitlements: parsePlist(read('ios/Stoopside/Stoopside.entitlements')),
+    appGradle: read('android/app/build.gradle'),
+    androidStyles: read('android/app/src/main/res/values/styles.xml'),
+    androidColors: read('android/app/src/main/res/values/colors.xml'),
     appManifest: await readAndroidManifestAsync(manifestIn(path.join(project, 'android/app'))),
     libraryManifests: await Promise.all(libraryFiles.map(readAndroidManifestAsync)),
   };
+}
+
+function parsePlist(text: string): Record<string, unknown> {
+  return plist.parse(text) as Record<string, unknown>;
 }
 
 function manifestIn(folder: string): string {

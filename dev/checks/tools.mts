@@ -14,6 +14,8 @@ const RELEASE_SETTINGS = {
   EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web.apps.googleusercontent.com',
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'ios.apps.googleusercontent.com',
   EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.example.com/1',
+  IOS_BUILD_NUMBER: '41',
+  ANDROID_VERSION_CODE: '42',
 };
 
 /** A folder outside the project, which is deleted when the check ends. */

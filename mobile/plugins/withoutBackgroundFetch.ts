@@ -1,0 +1,11 @@
+import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+
+/** expo-task-manager always adds the `fetch` mode, but our task needs only `processing`. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (infoPlist) => {
+    const modes = (infoPlist.modResults.UIBackgroundModes ?? []) as string[];
+    infoPlist.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return infoPlist;
+  });
+
+export default withoutBackgroundFetch;
