@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { HangType, Person } from '@stoopside/contract';
+import type { OutgoingFile } from './outgoingFile';
 
 export type TabRoutes = {
   Activity: undefined;
@@ -46,6 +47,7 @@ export type StackRoutes = {
 
   Chat: { chatId: string };
   ChatFiles: { chatId: string };
+  ChooseChat: { file: OutgoingFile };
   ChatPins: { chatId: string };
 
   Community: { communityId: string; tab?: (typeof COMMUNITY_TABS)[number] };

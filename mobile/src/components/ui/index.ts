@@ -12,6 +12,7 @@ export { Heading } from './Heading';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { HStack, VStack } from './Layout';
+export { LinkedText } from './LinkedText';
 export { ListView } from './ListView';
 export { Notice, type NoticeProps } from './Notice';
 export { NotLoaded } from './NotLoaded';

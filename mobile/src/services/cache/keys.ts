@@ -29,13 +29,14 @@ export const keys = {
 
   myCommunities: ['myCommunities'],
   community: (id: string): QueryKey => ['community', id],
-  members: (id: string, moderation: boolean): QueryKey => ['community', id, 'members', moderation],
+  members: (id: string, filter: object = {}): QueryKey => ['community', id, 'members', filter],
   invites: (id: string): QueryKey => ['community', id, 'invites'],
   reports: (id: string): QueryKey => ['community', id, 'reports'],
   invitePreview: (code: string): QueryKey => ['invitePreview', code],
   communitiesInArea: (area: Area | null): QueryKey => ['communitiesInArea', area],
   communitiesAround: (spot: Position | null): QueryKey => ['communitiesAround', spot],
   nearestCommunities: ['nearestCommunities'],
+  myPresence: ['myPresence'],
   peopleOnMap: ['peopleOnMap'],
 
   people: ['people'],

@@ -4,6 +4,9 @@ import { hangs } from './003-hangs';
 import { chats } from './004-chats';
 import { relations } from './005-relations';
 import { sharedState } from './006-shared-state';
+import { accounts } from './007-accounts';
+import { memberships } from './009-memberships';
+import { reports } from './010-reports';
 import { updates } from './016-updates';
 import { mail } from './017-mail';
 
@@ -15,6 +18,9 @@ export const migrations = [
   { name: '004-chats', sql: chats },
   { name: '005-relations', sql: relations },
   { name: '006-shared-state', sql: sharedState },
+  { name: '007-accounts', sql: accounts },
+  { name: '009-memberships', sql: memberships },
+  { name: '010-reports', sql: reports },
   { name: '016-updates', sql: updates },
   { name: '017-mail', sql: mail },
 ];
