@@ -1,9 +1,15 @@
 import { z } from 'zod';
+import type { Message } from './chats';
 import type { ErrorBody } from './errors';
-import { MAX_FILE_BYTES, MAX_FILE_NAME_LENGTH } from './limits';
-import { requiredText } from './text';
+import { MAX_FILE_BYTES, MAX_FILE_NAME_LENGTH, TEXT_LIMITS } from './limits';
+import { pageQuerySchema } from './paging';
+import { optionalLine, requiredLine } from './text';
+import { idSchema } from './values';
 
 const OFFICE_XML = 'application/vnd.openxmlformats-officedocument';
+
+export const FILE_FAMILIES = ['pdf', 'word', 'excel', 'powerpoint', 'text'] as const;
+export type FileFamily = (typeof FILE_FAMILIES)[number];
 
 export const FILE_TYPES = {
   pdf: { family: 'pdf', mime: 'application/pdf' },
@@ -14,10 +20,9 @@ export const FILE_TYPES = {
   ppt: { family: 'powerpoint', mime: 'application/vnd.ms-powerpoint' },
   pptx: { family: 'powerpoint', mime: `${OFFICE_XML}.presentationml.presentation` },
   txt: { family: 'text', mime: 'text/plain' },
-} as const;
+} as const satisfies Record<string, { family: FileFamily; mime: string }>;
 
 export type FileExtension = keyof typeof FILE_TYPES;
-export type FileFamily = (typeof FILE_TYPES)[FileExtension]['family'];
 export const FILE_EXTENSIONS = Object.keys(FILE_TYPES) as FileExtension[];
 
 export interface Attachment {
@@ -27,8 +32,27 @@ export interface Attachment {
   sizeBytes: number;
 }
 
+/** A message with a file, in the list of all the user's files. */
+export interface ChatFile extends Message {
+  chatTitle: string;
+  /** The start of the hang whose chat it is in. The weeks of a weekly hang share a title. */
+  hangStartsAt: string | null;
+}
+
+export const filesQuerySchema = pageQuerySchema.extend({
+  search: optionalLine(TEXT_LIMITS.search),
+  family: z.enum(FILE_FAMILIES).optional(),
+});
+export type FilesQuery = z.output<typeof filesQuerySchema>;
+export type FilesFilter = Pick<FilesQuery, 'search' | 'family'>;
+
+export const MAX_FILE_KEYS_AT_ONCE = 1000;
+
+export const fileKeySchema = z.object({ key: idSchema });
+export const fileKeysSchema = z.object({ keys: z.array(idSchema).max(MAX_FILE_KEYS_AT_ONCE) });
+
 export const fileNameSchema = z.object({
-  name: requiredText({ min: 1, max: MAX_FILE_NAME_LENGTH }),
+  name: requiredLine({ min: 1, max: MAX_FILE_NAME_LENGTH }),
 });
 
 /** The name's extension, if it is one that may be sent. */
