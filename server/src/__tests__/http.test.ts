@@ -77,7 +77,7 @@ describe('a refusal', () => {
     await expect(user.get('/users/%E0%A4%A')).rejects.toMatchObject({ status: 400 });
   });
 
-  it.each(['', 'nonsense', btoa('[1,2]'), btoa(`["2030-01-01T00:00:00+23:59","${user.id}"]`)])(
+  it.each(['', 'nonsense', btoa('[1,2]'), btoa(`["2030-02-30T00:00:00Z","${user.id}"]`)])(
     'of a malformed cursor names the field (%#)',
     async (cursor) => {
       await expect(user.get('/board/mine', { cursor })).rejects.toMatchObject({

@@ -1,8 +1,9 @@
 import type pg from 'pg';
 import { ConnectionError, DatabaseError, type Sequelize } from 'sequelize';
 
-// The network's errors, and PostgreSQL's for a broken connection, a shutdown or no room.
-const OUTAGE_CODES = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|08...$|57P..$|53300$)/;
+// The network's errors, and PostgreSQL's for a broken connection, a timeout, a shutdown or no room.
+const OUTAGE_CODES =
+  /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|08...$|57014$|57P..$|53300$)/;
 // The driver gives these no code.
 const OUTAGE_MESSAGES = /^(Connection terminated|Query read timeout|Client .* is not queryable)/;
 

@@ -1,12 +1,14 @@
 /** Lists are paged by the sort value and id of their last row, so new rows never shift a page. */
 import { idSchema, timeSchema, type Page, type PageQuery } from '@stoopside/contract';
+import { literal, Op, Utils } from 'sequelize';
+import type { FindOptions, Model, OrderItem, WhereOptions } from 'sequelize';
 import { z } from 'zod';
 import { invalidField } from '../refusal';
-import { isoTime, type Bindings } from './sql';
+import type { Bindings } from './sql';
 
 const SORT_VALUES = {
-  // Ours are in UTC, and PostgreSQL refuses some offsets that ISO 8601 allows.
-  timestamptz: timeSchema.endsWith('Z'),
+  // PostgreSQL refuses some offsets that ISO 8601 allows.
+  timestamptz: timeSchema.transform((time) => new Date(time).toISOString()),
   float8: z.number(),
   bigint: z.string().regex(/^\d{1,18}$/),
   uuid: idSchema,
@@ -14,7 +16,10 @@ const SORT_VALUES = {
 };
 
 export interface Sort {
-  /** The SQL for the value to sort by, and for the id that breaks ties. */
+  /**
+   * The value to sort by, and the id that breaks ties. Each is SQL for `pageBy`, and an attribute's
+   * name for `pageModelsBy`, where `by` may also be an included model's, such as `user.searchName`.
+   */
   by: string;
   id: string;
   type: keyof typeof SORT_VALUES;
@@ -46,7 +51,7 @@ function readCursor(cursor: string, sort: Sort): [unknown, string] {
 }
 
 export function pageBy(sort: Sort, { cursor, limit }: PageQuery): Paging {
-  const column = `${sort.type === 'timestamptz' ? isoTime(sort.by) : sort.by} AS "sortValue"`;
+  const column = `${sort.by} AS "sortValue"`;
   const direction = sort.descending ? 'DESC' : 'ASC';
   const order = `ORDER BY ${sort.by} ${direction}, ${sort.id} ${direction}`;
   const ending = `${order} LIMIT $rowLimit`;
@@ -61,15 +66,65 @@ export function pageBy(sort: Sort, { cursor, limit }: PageQuery): Paging {
   return { column, order, tail, bind: { rowLimit, lastValue, lastId } };
 }
 
-export function toPage<Row extends SortedRow, Item>(
+/** Options for `findAll`, which hold the list's own `where` and `bind` too. */
+export function pageModelsBy(
+  sort: Sort,
+  { cursor, limit }: PageQuery,
+  where: WhereOptions = {},
+  bind?: Bindings,
+): Pick<FindOptions, 'where' | 'bind' | 'order' | 'limit'> {
+  const direction = sort.descending ? 'DESC' : 'ASC';
+  const order = [sort.by, sort.id].map((path) => [...path.split('.'), direction] as OrderItem);
+  if (cursor === undefined) return { where, bind, order, limit: limit + 1 };
+
+  const [lastValue, lastId] = readCursor(cursor, sort);
+  const by = sort.by.includes('.') ? `$${Utils.underscoredIf(sort.by, true)}$` : sort.by;
+  const beyond = sort.descending ? Op.lt : Op.gt;
+  const isAfterCursor = {
+    [Op.or]: [
+      { [by]: { [beyond]: literal('$lastValue') } },
+      { [by]: { [Op.eq]: literal('$lastValue') }, [sort.id]: { [beyond]: lastId } },
+    ],
+  };
+  return {
+    where: { [Op.and]: [where, isAfterCursor] },
+    bind: { ...bind, lastValue },
+    order,
+    limit: limit + 1,
+  };
+}
+
+function buildPage<Row, Item>(
   rows: Row[],
   { limit }: PageQuery,
   present: (row: Row) => Item,
+  cursorOf: (row: Row) => [sortValue: unknown, id: unknown],
 ): Page<Item> {
-  const items = rows.slice(0, limit).map(present);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  if (!last) return { items, nextCursor: null };
+  return {
+    items: rows.slice(0, limit).map(present),
+    nextCursor: last ? Buffer.from(JSON.stringify(cursorOf(last))).toString('base64url') : null,
+  };
+}
 
-  const cursor = JSON.stringify([last.sortValue, last.id]);
-  return { items, nextCursor: Buffer.from(cursor).toString('base64url') };
+export function toPage<Row extends SortedRow, Item>(
+  rows: Row[],
+  query: PageQuery,
+  present: (row: Row) => Item,
+): Page<Item> {
+  return buildPage(rows, query, present, (row) => [row.sortValue, row.id]);
+}
+
+function attributeAt(row: Model, path: string): unknown {
+  const [name = '', nestedName] = path.split('.');
+  return nestedName ? (row.get(name) as Model).get(nestedName) : row.get(name);
+}
+
+export function toModelPage<Row extends Model, Item>(
+  rows: Row[],
+  sort: Sort,
+  query: PageQuery,
+  present: (row: Row) => Item,
+): Page<Item> {
+  return buildPage(rows, query, present, (row) => [attributeAt(row, sort.by), row.get(sort.id)]);
 }

@@ -1,5 +1,4 @@
 import { DatabaseError, QueryTypes, UniqueConstraintError, type Sequelize } from 'sequelize';
-import { prepared } from './prepared';
 
 const DEADLOCK_DETECTED = '40P01';
 
@@ -17,10 +16,13 @@ export function selectRows<Row extends object>(
   sql: string,
   bind: Bindings,
 ): Promise<Row[]> {
-  return db.query<Row>(prepared(sql), { bind, type: QueryTypes.SELECT });
+  return db.query<Row>(sql, { bind, type: QueryTypes.SELECT });
 }
 
-/** The rows come as one JSON value, which is quicker to read than many columns. Times are text. */
+/**
+ * The rows come as one JSON value, which saves the board a seventh of its time in Node. Times in
+ * them are text, in the database's time zone.
+ */
 export async function selectWideRows<Row extends object>(
   db: Sequelize,
   sql: string,
