@@ -12,7 +12,7 @@ export async function runUntilStopped(start: () => Promise<RunningServer>): Prom
       process.on('SIGINT', resolve);
       process.on('SIGTERM', resolve);
     });
-    // A silent database never answers the goodbye.
+    // Closing a connection to a database that has gone silent never finishes.
     setTimeout(() => process.exit(1), LONGEST_SHUTDOWN_MS);
     await server.stop();
     process.exit(0);

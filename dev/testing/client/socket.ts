@@ -9,9 +9,12 @@ export class SocketClient {
   readonly events: { event: string; payload: unknown }[] = [];
   /** Resolves to socket.io's reason when the connection ends. */
   readonly closed: Promise<string>;
+  /** Set it to false for a phone that has gone silent. */
+  confirms = true;
 
   private constructor(readonly socket: Socket) {
     socket.onAny((event: string, payload: unknown) => this.events.push({ event, payload }));
+    socket.on('notification', (_payload, confirm?: () => void) => this.confirms && confirm?.());
     this.closed = new Promise((resolve) => socket.once('disconnect', resolve));
   }
 

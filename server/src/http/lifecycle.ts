@@ -15,7 +15,7 @@ const SWEEP_EVERY_MS = 50;
 
 export interface HttpService {
   httpServer: Server;
-  /** Waits for a close, which only the requests under way may hold up, and not for long. */
+  /** Waits for the server to close. Requests under way get a few seconds to finish. */
   drain: (closing: Promise<void>) => Promise<void>;
 }
 
@@ -25,7 +25,7 @@ export function createHttpService(app: RequestListener): HttpService {
     app,
   );
 
-  // Node never closes these for us, and a phone with no signal does not answer a goodbye.
+  // Node never closes these for us, and a phone with no signal never answers a close frame.
   const webSockets = new Set<Duplex>();
   httpServer.on('upgrade', (_request, socket) => {
     webSockets.add(socket);
@@ -39,10 +39,10 @@ export function createHttpService(app: RequestListener): HttpService {
 
   async function drain(closing: Promise<void>): Promise<void> {
     const sweeping = setInterval(closeAllButRequests, SWEEP_EVERY_MS);
-    const impatience = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await closing;
     clearInterval(sweeping);
-    clearTimeout(impatience);
+    clearTimeout(deadline);
   }
 
   return { httpServer, drain };

@@ -1,33 +1,34 @@
-import type { PhoneSocket } from '../services/live';
+import type { Writable } from 'node:stream';
 
-const BATCH_MS = 10;
+export const BATCH_MS = 10;
 
-export interface Batches {
-  /** Sends what is held, and the next write, without waiting. */
-  hurry: () => void;
+export interface WriteBatcher {
+  /** Call it just before each write to the connection. */
+  beforeWrite: () => void;
+  /** Sends what is held, and lets the next write go without waiting. */
+  flush: () => void;
 }
 
 /**
- * Holds a connection's events for a moment, so that a burst of them leaves in one system call. In
- * a busy chat, a call for each member and each message costs more than all the rest.
+ * A write that closely follows another waits a moment, so that a burst leaves in one system call.
+ * In a busy chat, a call for each member and each message costs more than all the other work.
  */
-export function batchWrites(socket: PhoneSocket): Batches {
-  const tcp = socket.request.socket;
-  let isHurried = false;
-
-  socket.conn.on('flush', () => {
-    if (isHurried) {
-      isHurried = false;
-      return;
-    }
-    tcp.cork();
-    setTimeout(() => tcp.uncork(), BATCH_MS);
-  });
+export function batchWrites(connection: Writable): WriteBatcher {
+  let burstEndsAt = 0;
 
   return {
-    hurry() {
-      isHurried = true;
-      tcp.uncork();
+    beforeWrite() {
+      const now = performance.now();
+      const waitMs = now < burstEndsAt ? BATCH_MS : 0;
+      burstEndsAt = now + waitMs + BATCH_MS;
+      if (waitMs === 0) return;
+
+      connection.cork();
+      setTimeout(() => connection.uncork(), waitMs);
+    },
+    flush() {
+      burstEndsAt = 0;
+      connection.uncork();
     },
   };
 }

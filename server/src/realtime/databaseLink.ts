@@ -1,19 +1,19 @@
 import { EventEmitter } from 'node:events';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { CONNECT_TIMEOUT_MS, QUERY_TIMEOUT_MS } from '../db/connect';
 
-const CHECK_EVERY_MS = 500;
+const PING_EVERY_MS = 500;
 
 interface LinkEvents {
-  notification: [notification: pg.Notification];
+  message: [text: string];
   lost: [error: unknown];
   restored: [];
 }
 
 /**
- * One connection that listens on a channel and publishes too, so that nothing goes missing in
- * either direction without a `lost` and a `restored`. It reconnects by itself.
+ * Listens and publishes on one connection, so that no message goes missing in either direction
+ * without a `lost` and a `restored` event. It reconnects by itself.
  */
 export class DatabaseLink extends EventEmitter<LinkEvents> {
   private client: pg.Client | null = null;
@@ -28,12 +28,13 @@ export class DatabaseLink extends EventEmitter<LinkEvents> {
 
   async open(): Promise<void> {
     await this.connect();
-    void this.keepUp();
+    void this.stayConnected();
   }
 
-  async query(sql: string, values?: unknown[]): Promise<pg.QueryResult> {
-    if (!this.client) throw new Error('The database link is down');
-    return this.client.query(sql, values);
+  /** PostgreSQL refuses a text of 8,000 bytes or more. */
+  async publish(text: string): Promise<void> {
+    if (!this.client) throw new Error('The database is unreachable');
+    await this.client.query('SELECT pg_notify($1, $2)', [this.channel, text]);
   }
 
   async close(): Promise<void> {
@@ -50,7 +51,7 @@ export class DatabaseLink extends EventEmitter<LinkEvents> {
       pipeline: true,
     });
     client.on('error', (error) => this.drop(client, error));
-    client.on('notification', (notification) => this.emit('notification', notification));
+    client.on('notification', ({ payload }) => payload && this.emit('message', payload));
     try {
       await client.connect();
       await client.query(`LISTEN ${pg.escapeIdentifier(this.channel)}`);
@@ -68,19 +69,19 @@ export class DatabaseLink extends EventEmitter<LinkEvents> {
     this.emit('lost', error);
   }
 
-  /** A connection that has died in silence shows it only when it is asked something. */
-  private async keepUp(): Promise<void> {
+  /** A lost network raises no error on an idle connection, so only a ping can detect it. */
+  private async stayConnected(): Promise<void> {
     while (!this.isClosed) {
       const { client } = this;
       if (client) await client.query('SELECT 1').catch((error) => this.drop(client, error));
-      else await this.tryToRestore();
-      await pause(CHECK_EVERY_MS, undefined, { ref: false });
+      else await this.tryToReconnect();
+      await sleep(PING_EVERY_MS, undefined, { ref: false });
     }
     // A reconnection may have been under way at the close.
     await this.client?.end();
   }
 
-  private async tryToRestore(): Promise<void> {
+  private async tryToReconnect(): Promise<void> {
     const [attempt] = await Promise.allSettled([this.connect()]);
     if (attempt.status === 'fulfilled' && !this.isClosed) this.emit('restored');
   }

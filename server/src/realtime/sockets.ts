@@ -1,74 +1,31 @@
 import type { Server as HttpServer } from 'node:http';
-import { chatJoinSchema, MAX_BODY_BYTES, newMessageSchema } from '@stoopside/contract';
-import type { Ack, EventsToServer } from '@stoopside/contract';
+import { MAX_BODY_BYTES } from '@stoopside/contract';
+import PQueue from 'p-queue';
 import type { Context } from '../context';
 import { explainError } from '../explainError';
 import { closeSignedOutSockets } from '../features/auth/commands/sessions';
 import { requireSession } from '../features/auth/queries';
 import { deliverFromElsewhere } from '../features/chats/commands/deliver';
-import { sendMessage } from '../features/chats/commands/send';
 import { endPresence } from '../features/presence/commands';
-import { requireReadableChat } from '../policies/chats';
-import { parseInput } from '../refusal';
+import { requireSupportedApp } from '../http/appVersion';
 import type { PhoneSocket } from '../services/live';
+import { answerEvents } from './answerEvents';
 import { batchWrites } from './batchWrites';
 import type { Cluster } from './cluster';
-import { createTaskLine } from './taskLine';
 
-const MAX_UNANSWERED_EVENTS = 500;
-
-type Reply = (ack: Ack<object>) => void;
-
-async function acknowledge(context: Context, handling: Promise<object>): Promise<Ack<object>> {
-  try {
-    return { ok: true, ...(await handling) };
-  } catch (error) {
-    return { ok: false, error: explainError(error, context.log) };
-  }
+async function authenticate(context: Context, socket: PhoneSocket): Promise<void> {
+  const { headers } = socket.handshake;
+  requireSupportedApp(context.config, headers);
+  socket.data = await requireSession(context, headers.authorization);
 }
 
-function answerEvents(context: Context, socket: PhoneSocket): void {
-  const { userId } = socket.data;
-  const line = createTaskLine(context.background, 'answer a socket event');
-  const batches = batchWrites(socket);
-
-  function answer(
-    event: keyof EventsToServer,
-    handle: (payload: unknown) => Promise<object>,
-  ): void {
-    socket.on(event, (...parts) => {
-      const reply = parts.find((part): part is Reply => typeof part === 'function');
-      if (line.length() >= MAX_UNANSWERED_EVENTS) {
-        reply?.({
-          ok: false,
-          error: { code: 'rate_limited', message: 'Too many messages at once' },
-        });
-        return;
-      }
-      line.add(async () => {
-        const ack = await acknowledge(context, handle(parts[0]));
-        batches.hurry();
-        reply?.(ack);
-      });
-    });
-  }
-
-  answer('chat:join', async (payload) => {
-    const { chatId } = parseInput(chatJoinSchema, payload);
-    const { lastSeq } = await requireReadableChat(context, userId, chatId);
-    return { lastSeq };
-  });
-
-  answer('message:send', async (payload) => {
-    const message = await sendMessage(context, userId, parseInput(newMessageSchema, payload));
-    return { message };
-  });
-}
-
-function welcome(context: Context, socket: PhoneSocket): void {
+function setUpConnection(context: Context, socket: PhoneSocket): void {
   const { userId, sessionId } = socket.data;
   void socket.join([userId, sessionId]);
-  answerEvents(context, socket);
+
+  const batcher = batchWrites(socket.request.socket);
+  socket.conn.on('flush', batcher.beforeWrite);
+  answerEvents(context, socket, batcher);
 
   // A sign-out during the handshake found no socket to close.
   context.background.run('recheck a session', () => closeSignedOutSockets(context, [sessionId]));
@@ -78,7 +35,7 @@ function welcome(context: Context, socket: PhoneSocket): void {
 }
 
 /** While a process was cut off, events to and from it were lost, and sign-outs with them. */
-function makeUpForOutage(context: Context): void {
+function recoverFromOutage(context: Context): void {
   context.live.announceMissedEventsHere();
   context.background.run('recheck sessions', () =>
     closeSignedOutSockets(context, context.live.sessionsHere()),
@@ -86,15 +43,17 @@ function makeUpForOutage(context: Context): void {
 }
 
 function followOtherProcesses(context: Context, { io, link }: Cluster): void {
-  const relayed = createTaskLine(context.background, 'deliver a relayed message');
-  io.on('message:stored', (messageId) =>
-    relayed.add(() => deliverFromElsewhere(context, messageId)),
-  );
+  // One at a time, so that readers get messages in the order in which they were stored.
+  const relayQueue = new PQueue({ concurrency: 1 });
+  io.on('message:stored', (messageId) => {
+    const delivered = relayQueue.add(() => deliverFromElsewhere(context, messageId));
+    context.background.run('deliver a relayed message', () => delivered);
+  });
 
-  io.on('link:restored', () => makeUpForOutage(context));
+  io.on('link:restored', () => recoverFromOutage(context));
   link.on('restored', () => {
     io.serverSideEmit('link:restored');
-    makeUpForOutage(context);
+    recoverFromOutage(context);
   });
 }
 
@@ -103,17 +62,14 @@ export function serveSockets(context: Context, cluster: Cluster, httpServer: Htt
   io.attach(httpServer, { transports: ['websocket'], maxHttpBufferSize: MAX_BODY_BYTES });
 
   io.use((socket, next) => {
-    requireSession(context, socket.handshake.headers.authorization).then(
-      (owner) => {
-        socket.data = owner;
-        next();
-      },
+    authenticate(context, socket).then(
+      () => next(),
       (error: unknown) => {
         const refusal = explainError(error, context.log);
         next(Object.assign(new Error(refusal.message), { data: refusal }));
       },
     );
   });
-  io.on('connection', (socket) => welcome(context, socket));
+  io.on('connection', (socket) => setUpConnection(context, socket));
   followOtherProcesses(context, cluster);
 }

@@ -1,5 +1,5 @@
 /** The one module that emits socket events. Each user has a room, and chats have none. */
-import type { EventsToPhone, Message } from '@stoopside/contract';
+import type { EventsToPhone, Message, PushPayload } from '@stoopside/contract';
 import type { Server, Socket } from 'socket.io';
 
 export interface Caller {
@@ -12,7 +12,8 @@ type UncheckedEvents = Record<string, (...parts: unknown[]) => void>;
 
 interface EventsBetweenProcesses {
   'message:stored': (messageId: string) => void;
-  'user:sought': (userId: string, answer: (isHere: boolean) => void) => void;
+  'notification:sent': (userId: string, payload: PushPayload) => void;
+  'user:isConnected': (userId: string, answer: (isHere: boolean) => void) => void;
   'link:restored': () => void;
 }
 
@@ -30,6 +31,10 @@ export interface Live {
   deliverHere: (readerIds: string[], message: Message) => void;
   /** Other processes get only the id, and read the message and its readers for themselves. */
   deliverElsewhere: (messageId: string) => void;
+  /** Reaches the user's phones on every process, and asks each to confirm. */
+  notify: (userId: string, payload: PushPayload) => void;
+  /** Sets who hears that a phone on this process has confirmed a notification. */
+  onConfirmed: (listener: (payload: PushPayload) => void) => void;
   announceMissedEventsHere: () => void;
   isConnected: (userId: string) => Promise<boolean>;
   sessionsHere: () => string[];
@@ -37,16 +42,27 @@ export interface Live {
   disconnect: (ownerId: string) => void;
 }
 
-// More rooms would pass the 8 kB that PostgreSQL's NOTIFY carries, and go through a table instead.
+// More rooms would pass the 8 kB that PostgreSQL's NOTIFY carries.
 const ROOMS_PER_EMIT = 100;
 
 export function createLive(io: SocketServer): Live {
+  let confirmationListener: ((payload: PushPayload) => void) | undefined;
+
   function isHere(userId: string): boolean {
     return io.sockets.adapter.rooms.has(userId);
   }
 
+  // Socket by socket, since a broadcast's ack would wait for the phones that have gone silent.
+  function notifyHere(userId: string, payload: PushPayload): void {
+    for (const socketId of io.sockets.adapter.rooms.get(userId) ?? []) {
+      const socket = io.sockets.sockets.get(socketId);
+      socket?.emit('notification', payload, () => confirmationListener?.(payload));
+    }
+  }
+
+  io.on('notification:sent', notifyHere);
   // The adapter's own fetchSockets would send each handshake, token and all, through the database.
-  io.on('user:sought', (userId, answer) => answer(isHere(userId)));
+  io.on('user:isConnected', (userId, answer) => answer(isHere(userId)));
 
   return {
     emit(userIds, event, ...payload) {
@@ -64,6 +80,13 @@ export function createLive(io: SocketServer): Live {
     deliverElsewhere(messageId) {
       io.serverSideEmit('message:stored', messageId);
     },
+    notify(userId, payload) {
+      notifyHere(userId, payload);
+      io.serverSideEmit('notification:sent', userId, payload);
+    },
+    onConfirmed(listener) {
+      confirmationListener = listener;
+    },
     announceMissedEventsHere() {
       io.local.emit('events:missed');
     },
@@ -71,7 +94,7 @@ export function createLive(io: SocketServer): Live {
       if (isHere(userId)) return Promise.resolve(true);
       return new Promise((resolve) => {
         // A process that has just died never answers. The answers of the others still count.
-        io.serverSideEmit('user:sought', userId, (_timeout, answers) =>
+        io.serverSideEmit('user:isConnected', userId, (_timeout, answers) =>
           resolve(answers.includes(true)),
         );
       });

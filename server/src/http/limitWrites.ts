@@ -1,0 +1,24 @@
+import { Router, type NextFunction, type Request, type Response } from 'express';
+import type { RateLimits } from '../services/rateLimits';
+
+function exempt(_request: Request, _response: Response, next: NextFunction): void {
+  next('router');
+}
+
+/** Limits every write that is not listed here, so that a new route has a limit from the start. */
+export function limitWrites(limits: RateLimits): Router {
+  const router = Router();
+
+  // These have limits of their own.
+  router.post(['/hangs', '/hangs/:id/requests', '/communities', '/reports', '/files'], exempt);
+  // The app sends these by itself.
+  router.put(['/chats/:id/read', '/updates/read'], exempt);
+  router.delete('/auth/session', exempt);
+
+  router.use(async ({ method, userId }, _response, next) => {
+    if (method !== 'GET' && method !== 'HEAD') await limits.spend('writes', userId);
+    next();
+  });
+
+  return router;
+}
