@@ -3,11 +3,16 @@ import { latSchema, lngSchema, positionQuerySchema, type Position } from './geo'
 import { COMMUNITY_RADIUS_M, DEFAULT_COMMUNITY_RADIUS_M, TEXT_LIMITS } from './limits';
 import { pageQuerySchema } from './paging';
 import type { Person } from './people';
-import { requiredText } from './text';
+import { requiredLine } from './text';
 import { fromQuery, wholeNumber } from './values';
 
 export const PLACE_TYPES = ['apartment', 'coworking', 'office', 'gym'] as const;
 export type PlaceType = (typeof PLACE_TYPES)[number];
+
+/** People live there, so it shows less to those who have only just joined. */
+export function isHome(placeType: PlaceType): boolean {
+  return placeType === 'apartment';
+}
 
 export const JOIN_POLICIES = ['link_or_place', 'open'] as const;
 export type JoinPolicy = (typeof JOIN_POLICIES)[number];
@@ -16,6 +21,8 @@ export const roleChangeSchema = z.object({ role: z.enum(['member', 'admin']) });
 export type Role = z.output<typeof roleChangeSchema>['role'];
 
 export type MembershipStatus = 'active' | 'removed' | 'left';
+
+export type JoinedVia = 'map' | 'link' | 'place' | 'creator';
 
 export interface Community extends Position {
   id: string;
@@ -29,6 +36,12 @@ export interface Community extends Position {
   chatId: string | null;
   myRole: Role | null;
   myStatus: MembershipStatus | null;
+  /** The viewer's "Tell me about new hangs". Null unless they are a member. */
+  notifyNewHangs: boolean | null;
+  /** Whether the viewer last let people nearby see a hang of theirs in this home, if ever asked. */
+  myShowNearby: boolean | null;
+  /** Null unless the viewer is an admin. */
+  openReportCount: number | null;
 }
 
 export interface MyCommunity extends Community {
@@ -44,7 +57,7 @@ export interface Member extends Person {
 }
 
 const communityFields = z.object({
-  name: requiredText(TEXT_LIMITS.communityName),
+  name: requiredLine(TEXT_LIMITS.communityName),
   placeType: z.enum(PLACE_TYPES, 'Choose a kind of place'),
   lat: latSchema,
   lng: lngSchema,
@@ -59,6 +72,8 @@ export type NewCommunity = z.output<typeof newCommunitySchema>;
 
 export const communityChangesSchema = communityFields.partial();
 export type CommunityChanges = z.output<typeof communityChangesSchema>;
+
+export const communityNotificationsSchema = z.object({ newHangs: z.boolean('Give true or false') });
 
 export const joinSchema = z.discriminatedUnion('via', [
   z.object({ via: z.literal('map') }),

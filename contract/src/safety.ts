@@ -44,6 +44,8 @@ export interface AdminReport {
   messageId: string | null;
   /** The reported message as it was when reported. */
   message: { text: string | null; fileName: string | null } | null;
+  /** The hang that it was made from, as that was then. */
+  hang: { title: string; note: string | null } | null;
   status: ReportStatus;
   createdAt: string;
   can: { hideMessage: boolean; removeMember: boolean };

@@ -1,7 +1,7 @@
-import { metersBetween, WORST_PLACE_ACCURACY_M, type JoinInput } from '@stoopside/contract';
+import { isHome, metersBetween, WORST_PLACE_ACCURACY_M, type JoinInput } from '@stoopside/contract';
 import { Op } from 'sequelize';
 import { LOCKED } from '../db/locks';
-import { Community, Membership } from '../db/models';
+import { Community, Membership, type Chat } from '../db/models';
 import { Refusal } from '../refusal';
 
 export function communityNotFound(): Refusal {
@@ -68,4 +68,17 @@ export function assertMayJoin(community: Community, input: JoinInput): void {
       `Out of range. Be within ${community.radiusM} m of the place to join`,
     );
   }
+}
+
+/**
+ * The `seq` after which someone who joins now reads the chat. What was written in a home stays with
+ * those who had joined by then, also once the community is no longer a home.
+ */
+export function readsAfterSeqOnJoining(
+  community: Community,
+  chat: Chat,
+  earlier: Membership | null,
+): number {
+  if (earlier?.status === 'left') return earlier.readsAfterSeq;
+  return isHome(community.placeType) ? chat.lastSeq : community.homeUntilSeq;
 }

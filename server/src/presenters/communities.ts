@@ -19,5 +19,8 @@ export function presentCommunity(row: CommunityRow): Community {
     chatId: isMember ? row.chatId : null,
     myRole: isMember ? row.myRole : null,
     myStatus: row.myStatus,
+    notifyNewHangs: isMember ? row.notifyNewHangs : null,
+    myShowNearby: isMember ? row.myShowNearby : null,
+    openReportCount: row.myRole === 'admin' ? row.openReportCount : null,
   };
 }

@@ -1,4 +1,4 @@
-import type { JoinPolicy, MembershipStatus, PlaceType, Role } from '@stoopside/contract';
+import type { JoinedVia, JoinPolicy, MembershipStatus, PlaceType, Role } from '@stoopside/contract';
 import { DataTypes, Model } from 'sequelize';
 import type {
   CreationOptional,
@@ -21,7 +21,10 @@ export class Community extends Model<
   declare lng: number;
   declare radiusM: number;
   declare joinPolicy: JoinPolicy;
+  /** Its chat's last `seq` when it stopped being a home, or 0. */
+  declare homeUntilSeq: CreationOptional<number>;
   declare createdBy: string;
+  declare clientId: string | null;
   declare createdAt: Date;
   /** A deleted community keeps its row, since its hangs and their chats outlive it. */
   declare deletedAt: Date | null;
@@ -36,10 +39,16 @@ export class Membership extends Model<
   declare communityId: string;
   declare userId: string;
   declare role: Role;
-  declare joinedVia: 'map' | 'link' | 'place' | 'creator';
+  declare joinedVia: JoinedVia;
   declare status: MembershipStatus;
   declare joinedAt: Date;
+  declare leftAt: Date | null;
   declare removedAt: Date | null;
+  /** The member reads the community chat's messages that have a higher `seq`. */
+  declare readsAfterSeq: CreationOptional<number>;
+  declare notifyNewHangs: CreationOptional<boolean>;
+  /** Their last answer, in a home, to whether people nearby may see their hang. */
+  declare showNearby: boolean | null;
 
   declare community: NonAttribute<Community>;
   declare user: NonAttribute<User>;
@@ -53,6 +62,7 @@ export class InviteLink extends Model<
   declare communityId: string;
   declare code: string;
   declare createdBy: string;
+  declare clientId: string | null;
   declare createdAt: Date;
   declare expiresAt: Date | null;
   declare maxUses: number | null;
@@ -72,7 +82,9 @@ export function defineCommunityModels(sequelize: Sequelize): void {
       lng: DataTypes.DOUBLE,
       radiusM: DataTypes.INTEGER,
       joinPolicy: DataTypes.TEXT,
+      homeUntilSeq: DataTypes.INTEGER,
       createdBy: DataTypes.UUID,
+      clientId: DataTypes.UUID,
       createdAt: DataTypes.DATE,
       deletedAt: DataTypes.DATE,
     },
@@ -86,9 +98,20 @@ export function defineCommunityModels(sequelize: Sequelize): void {
       joinedVia: DataTypes.TEXT,
       status: DataTypes.TEXT,
       joinedAt: DataTypes.DATE,
+      leftAt: DataTypes.DATE,
       removedAt: DataTypes.DATE,
+      readsAfterSeq: DataTypes.INTEGER,
+      notifyNewHangs: DataTypes.BOOLEAN,
+      showNearby: DataTypes.BOOLEAN,
     },
-    { sequelize, tableName: 'memberships' },
+    {
+      sequelize,
+      tableName: 'memberships',
+      scopes: {
+        active: { where: { status: 'active' } },
+        admins: { where: { status: 'active', role: 'admin' } },
+      },
+    },
   );
   InviteLink.init(
     {
@@ -96,6 +119,7 @@ export function defineCommunityModels(sequelize: Sequelize): void {
       communityId: DataTypes.UUID,
       code: DataTypes.TEXT,
       createdBy: DataTypes.UUID,
+      clientId: DataTypes.UUID,
       createdAt: DataTypes.DATE,
       expiresAt: DataTypes.DATE,
       maxUses: DataTypes.INTEGER,

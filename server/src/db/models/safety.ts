@@ -25,17 +25,21 @@ export class Block extends Model<InferAttributes<Block>> {
 export class Report extends Model<InferAttributes<Report>, InferCreationAttributes<Report>> {
   declare id: CreationOptional<string>;
   declare reporterId: string;
+  declare clientId: string | null;
   declare targetUserId: string;
   declare messageId: string | null;
   declare messageCopy: AdminReport['message'];
+  declare hangCopy: AdminReport['hang'];
   /** The community whose admins read it. Null for a report made to the operator. */
   declare communityId: string | null;
   declare reason: ReportReason;
   declare text: string | null;
   declare status: ReportStatus;
+  /** When its e-mail to the operator was queued. */
   declare mailedAt: Date | null;
   declare createdAt: Date;
 
+  declare reporter: NonAttribute<User>;
   declare target: NonAttribute<User>;
   declare message: NonAttribute<Message | null>;
   declare community: NonAttribute<Community | null>;
@@ -55,9 +59,11 @@ export function defineSafetyModels(sequelize: Sequelize): void {
     {
       id: generatedId(),
       reporterId: DataTypes.UUID,
+      clientId: DataTypes.UUID,
       targetUserId: DataTypes.UUID,
       messageId: DataTypes.UUID,
       messageCopy: DataTypes.JSONB,
+      hangCopy: DataTypes.JSONB,
       communityId: DataTypes.UUID,
       reason: DataTypes.TEXT,
       text: DataTypes.TEXT,
@@ -69,6 +75,7 @@ export function defineSafetyModels(sequelize: Sequelize): void {
   );
 
   Block.belongsTo(User, { as: 'blocked', foreignKey: 'blockedId' });
+  Report.belongsTo(User, { as: 'reporter', foreignKey: 'reporterId' });
   Report.belongsTo(User, { as: 'target', foreignKey: 'targetUserId' });
   Report.belongsTo(Message, { as: 'message', foreignKey: 'messageId' });
   Report.belongsTo(Community, { as: 'community', foreignKey: 'communityId' });

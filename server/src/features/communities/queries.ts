@@ -12,6 +12,7 @@ import type {
 } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { areaAround, communityInArea, distanceTo } from '../../db/geography';
+import { Chat } from '../../db/models';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRow, selectRows } from '../../db/sql';
 import { assertAdmin, communityNotFound, requireMember } from '../../policies/communities';
@@ -26,6 +27,11 @@ const COMMUNITY_COLUMNS = `
   c.id, c.name, c.place_type AS "placeType", c.lat, c.lng, c.radius_m AS "radiusM",
   c.join_policy AS "joinPolicy", c.created_at AS "createdAt",
   mine.role AS "myRole", mine.status AS "myStatus", chat.id AS "chatId",
+  mine.notify_new_hangs AS "notifyNewHangs", mine.show_nearby AS "myShowNearby",
+  (
+    SELECT count(*)::int FROM reports
+    WHERE community_id = c.id AND status = 'open' AND target_user_id <> $viewerId
+  ) AS "openReportCount",
   (SELECT count(*)::int FROM memberships WHERE community_id = c.id AND status = 'active') AS "memberCount"`;
 
 const FROM_COMMUNITIES = `
@@ -35,6 +41,10 @@ const FROM_COMMUNITIES = `
   WHERE c.deleted_at IS NULL`;
 
 type ListedRow = CommunityRow & SortedRow;
+
+export function getCommunityChat(communityId: string): Promise<Chat> {
+  return Chat.findOne({ where: { kind: 'community', communityId }, rejectOnEmpty: true });
+}
 
 export async function getCommunity(
   context: Context,

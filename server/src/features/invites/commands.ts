@@ -9,7 +9,7 @@ import { requireLinkFor } from '../../policies/invites';
 import { presentInvite } from '../../presenters/invites';
 import { invalidField, Refusal } from '../../refusal';
 import { randomCode } from '../../services/secrets';
-import { admit } from '../communities/commands/joining';
+import { addMember } from '../communities/commands/joining';
 import { getCommunity } from '../communities/queries';
 
 // Without 0, 1, I, L and O, which people mix up when they type a code from a poster.
@@ -58,13 +58,13 @@ export async function redeemInvite(
 
   await inTransaction(context, async () => {
     await lockAccount(userId);
-    await lockCommunity(communityId);
+    const community = await lockCommunity(communityId);
     // Others may have used the link up while we waited for the lock.
     const { link, membership } = await requireLinkFor(context, userId, code);
     if (membership?.status === 'active') return;
 
     await link.increment('uses');
-    await admit(context, userId, communityId, 'link');
+    await addMember(context, community, userId, 'link');
   });
   return getCommunity(context, userId, communityId);
 }

@@ -14,7 +14,9 @@ import { routeReport } from '../../policies/reports';
 import { presentPerson, unavailablePerson, type PersonRow } from '../../presenters/people';
 
 interface ReportRow
-  extends SortedRow, Pick<AdminReport, 'reason' | 'text' | 'messageId' | 'message' | 'status'> {
+  extends
+    SortedRow,
+    Pick<AdminReport, 'reason' | 'text' | 'messageId' | 'message' | 'hang' | 'status'> {
   target: PersonRow;
   targetIsHidden: boolean;
   createdAt: Date;
@@ -33,7 +35,7 @@ const TARGET_IS_HIDDEN = `(
 )`;
 
 const REPORT_COLUMNS = `
-  r.id, r.reason, r.text, r.message_id AS "messageId", r.message_copy AS message, r.status,
+  r.id, r.reason, r.text, r.message_id AS "messageId", r.message_copy AS message, r.hang_copy AS hang, r.status,
   r.created_at AS "createdAt",
   (SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key) FROM users WHERE id = r.target_user_id) AS target,
   ${TARGET_IS_HIDDEN} AS "targetIsHidden",
@@ -73,6 +75,7 @@ export async function listReports(
     text: row.text,
     messageId: row.messageId,
     message: row.message,
+    hang: row.hang,
     status: row.status,
     createdAt: row.createdAt.toISOString(),
     can: { hideMessage: row.canHideMessage, removeMember: row.canRemoveMember },

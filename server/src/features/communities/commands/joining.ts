@@ -1,21 +1,30 @@
-import type { Community as CommunityReply, JoinInput } from '@stoopside/contract';
+import type { Community as CommunityReply, JoinedVia, JoinInput } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { Chat, Membership } from '../../../db/models';
+import { Membership, type Community } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { lockAccount } from '../../../policies/accounts';
-import { assertMayJoin, findMembership, lockCommunity } from '../../../policies/communities';
+import {
+  assertMayJoin,
+  findMembership,
+  lockCommunity,
+  readsAfterSeqOnJoining,
+} from '../../../policies/communities';
 import { Refusal } from '../../../refusal';
 import { advanceReadMark } from '../../chats/commands/reading';
-import { getCommunity } from '../queries';
+import { getCommunity, getCommunityChat } from '../queries';
 import { announceCommunity } from './announce';
 
-/** Makes someone a member of a locked community. What was said before they came is not unread. */
-export async function admit(
+/** Call it with the community locked. Earlier messages do not count as unread. */
+export async function addMember(
   context: Context,
+  community: Community,
   userId: string,
-  communityId: string,
-  joinedVia: Membership['joinedVia'],
+  joinedVia: JoinedVia,
 ): Promise<void> {
+  const communityId = community.id;
+  const earlier = await findMembership(userId, communityId);
+  const chat = await getCommunityChat(communityId);
+
   await Membership.upsert({
     communityId,
     userId,
@@ -23,10 +32,8 @@ export async function admit(
     role: joinedVia === 'creator' ? 'admin' : 'member',
     status: 'active',
     joinedAt: context.clock.now(),
-  });
-  const chat = await Chat.findOne({
-    where: { kind: 'community', communityId },
-    rejectOnEmpty: true,
+    leftAt: null,
+    readsAfterSeq: readsAfterSeqOnJoining(community, chat, earlier),
   });
   await advanceReadMark(context, userId, chat.id, chat.lastSeq);
   announceCommunity(context, communityId);
@@ -51,7 +58,7 @@ export async function joinCommunity(
     }
 
     assertMayJoin(community, input);
-    await admit(context, userId, communityId, input.via);
+    await addMember(context, community, userId, input.via);
   });
   return getCommunity(context, userId, communityId);
 }

@@ -1,4 +1,5 @@
 /** Creating, editing and deleting a community. */
+import { isHome } from '@stoopside/contract';
 import type {
   CommunityChanges,
   Community as CommunityReply,
@@ -12,9 +13,9 @@ import { lockAsAdmin } from '../../../policies/communities';
 import { Refusal } from '../../../refusal';
 import { cancelCommunityHangs } from '../../hangs/commands/withdrawal';
 import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
-import { getCommunity } from '../queries';
+import { getCommunity, getCommunityChat } from '../queries';
 import { announceCommunity, announceLostAccess } from './announce';
-import { admit } from './joining';
+import { addMember } from './joining';
 
 export async function createCommunity(
   context: Context,
@@ -26,10 +27,10 @@ export async function createCommunity(
   const communityId = await inTransaction(context, async () => {
     await lockAccount(userId);
     const createdAt = context.clock.now();
-    const { id } = await Community.create({ ...input, createdBy: userId, createdAt });
-    await Chat.create({ kind: 'community', communityId: id, createdAt });
-    await admit(context, userId, id, 'creator');
-    return id;
+    const community = await Community.create({ ...input, createdBy: userId, createdAt });
+    await Chat.create({ kind: 'community', communityId: community.id, createdAt });
+    await addMember(context, community, userId, 'creator');
+    return community.id;
   });
   return getCommunity(context, userId, communityId);
 }
@@ -42,7 +43,12 @@ export async function editCommunity(
 ): Promise<CommunityReply> {
   await inTransaction(context, async () => {
     const community = await lockAsAdmin(adminId, communityId);
-    await community.update(changes);
+    const wasHome = isHome(community.placeType);
+    community.set(changes);
+    if (wasHome && !isHome(community.placeType)) {
+      community.homeUntilSeq = (await getCommunityChat(communityId)).lastSeq;
+    }
+    await community.save();
     announceCommunity(context, communityId);
   });
   return getCommunity(context, adminId, communityId);
