@@ -20,7 +20,7 @@ const SERVER_LAYERS = [
 ];
 
 const SERVER_FEATURE_LAYERS = [
-  ['account', 'invites', 'operator'],
+  ['account', 'invites', 'operator', 'site'],
   ['blocks', 'communities'],
   ['auth', 'crew', 'reports'],
   ['hangs'],

@@ -13,6 +13,7 @@ import { invitePageRoutes, inviteRoutes } from './features/invites/routes';
 import { peopleRoutes } from './features/people/routes';
 import { presenceRoutes } from './features/presence/routes';
 import { reportRoutes } from './features/reports/routes';
+import { siteRoutes } from './features/site/routes';
 import { updateRoutes } from './features/updates/routes';
 import { authenticate } from './http/authenticate';
 import { answerErrors, refuseUnknownRoute } from './http/errors';
@@ -31,6 +32,7 @@ export function createApp(context: Context): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+  app.use(siteRoutes(context));
   app.use(readJsonBody());
 
   app.get('/health', async (_request, response) => {

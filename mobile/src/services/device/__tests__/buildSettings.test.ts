@@ -1,4 +1,4 @@
-import { LINK_SCHEME } from '@stoopside/contract';
+import { APP_ID, LINK_SCHEME } from '@stoopside/contract';
 import appConfig from '../../../../app.config';
 import { readBuildSettings } from '../../../core/buildSettings';
 
@@ -69,6 +69,13 @@ describe.each([
 describe('the native configuration', () => {
   it('opens the links that the server makes', () => {
     expect(appConfig().scheme).toBe(LINK_SCHEME);
+  });
+
+  it('has the id that the server vouches for', () => {
+    expect(appConfig()).toMatchObject({
+      ios: { bundleIdentifier: APP_ID },
+      android: { package: APP_ID },
+    });
   });
 
   it('gives Google a way back into the iOS app', () => {
