@@ -3,11 +3,8 @@ import { resolve } from 'node:path';
 import { readConfig } from '../../server/src/config';
 import { User } from '../../server/src/db/models';
 import { runUntilStopped } from '../../server/src/lifetime';
+import { createProductionServices } from '../../server/src/productionServices';
 import { startServer } from '../../server/src/server';
-import { systemClock } from '../../server/src/services/clock';
-import { openDiskFileStore } from '../../server/src/services/fileStore';
-import { createIdentityProviders, publishedKeys } from '../../server/src/services/identity';
-import { openLog } from '../../server/src/services/log';
 import { apiUrlForPhones } from '../lanAddress';
 import { BRIDGE_PORT } from '../ports';
 import { openBrowserBridge } from './browserBridge';
@@ -30,11 +27,8 @@ await runUntilStopped(async () => {
 
   const mailbox = new Mailbox();
   const server = await startServer(config, {
-    clock: systemClock,
-    log: openLog(config.logLevel),
+    ...(await createProductionServices(config)),
     mailer: mailbox,
-    files: await openDiskFileStore(config.filesDir),
-    identity: createIdentityProviders(config.socialClientIds, publishedKeys),
     createPushSender: new PushRecorder().createSender,
   });
 

@@ -25,6 +25,8 @@ export const keys = {
   histories: ['history'],
   history: (chatId: string): QueryKey => ['history', chatId],
   chatFiles: (chatId: string): QueryKey => ['chatFiles', chatId],
+  allMyFiles: ['myFiles'],
+  myFiles: (filter: object): QueryKey => ['myFiles', filter],
   pins: (chatId: string): QueryKey => ['pins', chatId],
 
   myCommunities: ['myCommunities'],

@@ -5,8 +5,11 @@ import { chats } from './004-chats';
 import { relations } from './005-relations';
 import { sharedState } from './006-shared-state';
 import { accounts } from './007-accounts';
+import { searchNames } from './008-search-names';
 import { memberships } from './009-memberships';
 import { reports } from './010-reports';
+import { messages } from './014-messages';
+import { fileSearch } from './015-file-search';
 import { updates } from './016-updates';
 import { mail } from './017-mail';
 
@@ -19,8 +22,11 @@ export const migrations = [
   { name: '005-relations', sql: relations },
   { name: '006-shared-state', sql: sharedState },
   { name: '007-accounts', sql: accounts },
+  { name: '008-search-names', up: searchNames },
   { name: '009-memberships', sql: memberships },
   { name: '010-reports', sql: reports },
+  { name: '014-messages', sql: messages },
+  { name: '015-file-search', up: fileSearch },
   { name: '016-updates', sql: updates },
   { name: '017-mail', sql: mail },
 ];
