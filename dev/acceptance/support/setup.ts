@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import type * as Zustand from 'zustand';
 import { AppState } from 'react-native';
 import { listenTo } from './handset';
+import './listSizes';
 import * as mockNative from './nativeModules';
 import { trackStores as mockTrackStores } from './stores';
 
@@ -32,17 +33,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
-
-// Nothing has a size here, so a list would draw no rows.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const screen = { x: 0, y: 0, width: 400, height: 900 };
-  return {
-    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => screen,
-    measureFirstChildLayout: () => screen,
-    measureItemLayout: () => ({ ...screen, height: 70 }),
-  };
-});
 
 jest.mock('zustand', () => mockTrackStores(jest.requireActual<typeof Zustand>('zustand')));
 
