@@ -20,6 +20,20 @@ export type HangStatus = 'open' | 'full' | 'closed' | 'cancelled' | 'expired';
 export type ParticipantState =
   'requested' | 'waitlisted' | 'invited' | 'joined' | 'declined' | 'left';
 
+/** How someone came to be in the `left` state. */
+export type LeftReason =
+  | 'said_no'
+  | 'gave_up_seat'
+  | 'left_waitlist'
+  | 'withdrew_request'
+  | 'uninvited'
+  | 'closed'
+  | 'cancelled'
+  | 'expired';
+
+/** How far a guest is with "Still coming?". */
+export type Confirmation = 'asked' | 'confirmed';
+
 export type HangAction =
   | HostDecision
   | 'ask'

@@ -3,39 +3,62 @@ import { NEARBY_RADIUS_M } from '@stoopside/contract';
 import type { Context } from '../context';
 import type { Hang } from '../db/models';
 import { selectIds } from '../db/sql';
+import { Refusal } from '../refusal';
 import { hiddenFrom } from './blocks';
 
-/** In this form PostgreSQL reads the viewer's memberships once for a list, not once for each hang. */
-function withMembership(hang: string, viewerId: string, status: 'active' | 'removed'): string {
-  return `(${hang}.community_id IN (
-    SELECT community_id FROM memberships WHERE user_id = ${viewerId} AND status = '${status}'
+export function hangNotFound(): Refusal {
+  return new Refusal('not_found', 'This hang is not available');
+}
+
+/** In this form PostgreSQL reads the user's memberships once for a list, not once for each hang. */
+function withMembership(communityId: string, userId: string, status: 'active' | 'removed'): string {
+  return `(${communityId} IN (
+    SELECT community_id FROM memberships WHERE user_id = ${userId} AND status = '${status}'
   ))`;
 }
 
 export function hangInCommunityOf(hang: string, viewerId: string): string {
-  return withMembership(hang, viewerId, 'active');
+  return withMembership(`${hang}.community_id`, viewerId, 'active');
 }
 
-function participantState(hang: string, viewerId: string): string {
-  return `(SELECT state FROM hang_participants WHERE hang_id = ${hang}.id AND user_id = ${viewerId})`;
+function neitherBlockedNorRemoved(userId: string, communityId: string, hostId: string): string {
+  return `NOT ${hiddenFrom(userId, hostId)} AND NOT ${withMembership(communityId, userId, 'removed')}`;
 }
 
 /** `distanceM` is the viewer's distance from the hang's community, where they gave a position. */
 export function hangVisibleTo(hang: string, viewerId: string, distanceM = 'NULL'): string {
-  return `(NOT ${hiddenFrom(viewerId, `${hang}.host_id`)}
-    AND NOT ${withMembership(hang, viewerId, 'removed')}
-    AND (
-      ${hangInCommunityOf(hang, viewerId)}
-      OR (${hang}.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M})
-      OR ${participantState(hang, viewerId)} IS NOT NULL
-    ))`;
+  return `(${neitherBlockedNorRemoved(viewerId, `${hang}.community_id`, `${hang}.host_id`)} AND (
+    (${hang}.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M})
+    OR (NOT ${hang}.invite_only AND ${hangInCommunityOf(hang, viewerId)})
+    OR (
+      SELECT NOT (${hang}.invite_only AND excluded)
+      FROM hang_participants WHERE hang_id = ${hang}.id AND user_id = ${viewerId}
+    )
+  ))`;
 }
 
-/** The user may have a part in the hang: they are not deleted, blocked or removed. */
-export function userAdmissibleTo(user: string, hang: string): string {
+/** What a hang's announcements and documents need, beyond seeing the hang. */
+export function seatedOrInvited(hang: string, viewerId: string): string {
+  return `((
+    SELECT state IN ('joined', 'invited')
+    FROM hang_participants WHERE hang_id = ${hang}.id AND user_id = ${viewerId}
+  ) IS TRUE)`;
+}
+
+/** The place can say where the host lives. */
+export function placeVisibleTo(hang: string, viewerId: string): string {
+  return `(${hangInCommunityOf(hang, viewerId)}
+    OR ${seatedOrInvited(hang, viewerId)})`;
+}
+
+/** The user may have a part in the host's hangs there: they are not deleted, blocked or removed. */
+export function userAdmissibleIn(user: string, communityId: string, hostId: string): string {
   return `(${user}.deleted_at IS NULL
-    AND NOT ${hiddenFrom(`${hang}.host_id`, `${user}.id`)}
-    AND NOT ${withMembership(hang, `${user}.id`, 'removed')})`;
+    AND ${neitherBlockedNorRemoved(`${user}.id`, communityId, hostId)})`;
+}
+
+export function userAdmissibleTo(user: string, hang: string): string {
+  return userAdmissibleIn(user, `${hang}.community_id`, `${hang}.host_id`);
 }
 
 export function listAdmissible(context: Context, hang: Hang, userIds: string[]): Promise<string[]> {
@@ -45,10 +68,4 @@ export function listAdmissible(context: Context, hang: Hang, userIds: string[]):
      WHERE u.id = ANY($userIds) AND h.id = $hangId AND ${userAdmissibleTo('u', 'h')}`,
     { hangId: hang.id, userIds },
   );
-}
-
-/** The place text and the community, with the host's name, say where someone lives. */
-export function placeVisibleTo(hang: string, viewerId: string): string {
-  return `(${hangInCommunityOf(hang, viewerId)}
-    OR ${participantState(hang, viewerId)} IN ('joined', 'invited')) IS TRUE`;
 }

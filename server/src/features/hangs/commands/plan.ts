@@ -37,7 +37,15 @@ export async function createHang(
     await requireMember(hostId, input.communityId);
 
     const createdAt = context.clock.now();
-    const hang = await Hang.create({ ...input, startsAt, hostId, status: 'open', createdAt });
+    const hang = await Hang.create({
+      ...input,
+      startsAt,
+      hostId,
+      status: 'open',
+      createdAt,
+      inviteOnly: false,
+      inHome: false,
+    });
     await moveTo(context, hang, hostId, 'joined');
     announceHang(context, hang.id, 'board');
     return hang.id;
