@@ -8,6 +8,7 @@ export * from './files';
 export * from './geo';
 export * from './hangs';
 export * from './hangTimes';
+export * from './http';
 export * from './invites';
 export * from './limits';
 export * from './links';

@@ -27,7 +27,7 @@ export async function openBrowserBridge(
     );
     response.type('text').send(letters.reverse().join('\n\n----------\n\n') || 'No mail yet.');
   });
-  app.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/ }));
+  app.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, exposedHeaders: '*' }));
   app.use((request, response) => api.emit('request', request, response));
 
   const bridge = app.listen(port, '127.0.0.1');

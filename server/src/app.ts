@@ -15,10 +15,13 @@ import { presenceRoutes } from './features/presence/routes';
 import { reportRoutes } from './features/reports/routes';
 import { siteRoutes } from './features/site/routes';
 import { updateRoutes } from './features/updates/routes';
+import { checkAppVersion } from './http/appVersion';
 import { authenticate } from './http/authenticate';
 import { answerErrors, refuseUnknownRoute } from './http/errors';
 import { readJsonBody } from './http/jsonBody';
+import { limitWrites } from './http/limitWrites';
 import { logRequests } from './http/logRequests';
+import { setReplyHeaders } from './http/replyHeaders';
 
 export function createApp(context: Context): Express {
   const app = express();
@@ -27,11 +30,8 @@ export function createApp(context: Context): Express {
 
   app.use(logRequests(context.log));
   app.use(helmet());
-  app.use((_request, response, next) => {
-    // A phone's HTTP cache would outlive a block or a sign-out.
-    response.setHeader('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(setReplyHeaders(context.clock));
+  app.use(checkAppVersion(context.config));
   app.use(siteRoutes(context));
   app.use(readJsonBody());
 
@@ -42,6 +42,7 @@ export function createApp(context: Context): Express {
   app.use(signInRoutes(context), invitePageRoutes(context), photoRoutes(context));
 
   app.use(authenticate(context));
+  app.use(limitWrites(context.limits));
   app.use(
     hangRoutes(context),
     chatRoutes(context),

@@ -8,6 +8,7 @@ export const netInfo = {
     report();
     return listenTo('network', report).remove;
   },
+  configure: () => undefined,
   refresh: () => Promise.resolve(),
 };
 

@@ -86,8 +86,32 @@ export class TestUser extends HttpClient {
     return this.call('POST', `/hangs/${id}/reopen`);
   }
 
-  cancelHang(id: string): Promise<Api.Hang> {
-    return this.call('POST', `/hangs/${id}/cancel`);
+  cancelHang(id: string, cancellation: Body = {}): Promise<Api.Hang> {
+    return this.call('POST', `/hangs/${id}/cancel`, cancellation);
+  }
+
+  tellGuests(id: string, text: string, clientId?: string): Promise<Api.Hang> {
+    return this.call('POST', `/hangs/${id}/announcements`, { text, clientId });
+  }
+
+  confirmComing(id: string): Promise<Api.Hang> {
+    return this.call('POST', `/hangs/${id}/confirm`);
+  }
+
+  startWeekly(id: string): Promise<Api.Hang> {
+    return this.call('PUT', `/hangs/${id}/weekly`);
+  }
+
+  stopWeekly(id: string): Promise<Api.Hang> {
+    return this.call('DELETE', `/hangs/${id}/weekly`);
+  }
+
+  setAvailability(id: string, times: string[]): Promise<Api.Hang> {
+    return this.call('PUT', `/hangs/${id}/availability`, { times });
+  }
+
+  pickTime(id: string, startsAt: string): Promise<Api.Hang> {
+    return this.call('POST', `/hangs/${id}/time`, { startsAt });
   }
 
   askToJoin(id: string, ask: Api.AskInput = {}): Promise<Api.Hang> {
@@ -124,6 +148,10 @@ export class TestUser extends HttpClient {
 
   block(userId: string): Promise<void> {
     return this.call('PUT', `/blocks/${userId}`);
+  }
+
+  unblock(userId: string): Promise<void> {
+    return this.call('DELETE', `/blocks/${userId}`);
   }
 
   report(report: Body): Promise<Api.ReportReceipt> {

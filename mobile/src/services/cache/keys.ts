@@ -47,6 +47,7 @@ export const keys = {
   profile: (userId: string): QueryKey => ['people', 'profile', userId],
   connections: (filter: object): QueryKey => ['people', 'connections', filter],
 
+  appRelease: ['appRelease'],
   blocked: ['blocked'],
   reportAudience: (subject: object): QueryKey => ['reportAudience', subject],
 };

@@ -8,10 +8,13 @@ import { accounts } from './007-accounts';
 import { searchNames } from './008-search-names';
 import { memberships } from './009-memberships';
 import { reports } from './010-reports';
+import { hangPlans } from './011-hang-plans';
+import { weeklyHangs } from './012-weekly-hangs';
 import { messages } from './014-messages';
 import { fileSearch } from './015-file-search';
 import { updates } from './016-updates';
 import { mail } from './017-mail';
+import { eventPayloads } from './018-event-payloads';
 
 /** In the order they run. A released one is never edited: add another. */
 export const migrations = [
@@ -25,8 +28,11 @@ export const migrations = [
   { name: '008-search-names', up: searchNames },
   { name: '009-memberships', sql: memberships },
   { name: '010-reports', sql: reports },
+  { name: '011-hang-plans', sql: hangPlans },
+  { name: '012-weekly-hangs', sql: weeklyHangs },
   { name: '014-messages', sql: messages },
   { name: '015-file-search', up: fileSearch },
   { name: '016-updates', sql: updates },
   { name: '017-mail', sql: mail },
+  { name: '018-event-payloads', sql: eventPayloads },
 ];
