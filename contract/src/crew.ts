@@ -40,6 +40,8 @@ export type SuggestionsQuery = z.output<typeof suggestionsQuerySchema>;
 export const connectionsQuerySchema = pageQuerySchema.extend({
   /** Only the people who can still be invited to this hang of the viewer's. */
   hangId: idSchema.optional(),
+  /** Only the people who can be invited to a new hang in this community of the viewer's. */
+  communityId: idSchema.optional(),
   /** Only the people with a seat in this hang of the viewer's. */
   guestsOf: idSchema.optional(),
   search: optionalText(TEXT_LIMITS.search),

@@ -4,6 +4,7 @@ import type { User } from '../db/models';
 import { selectRows } from '../db/sql';
 import { Refusal } from '../refusal';
 import { hiddenFrom } from './blocks';
+import { hangVisibleTo } from './hangVisibility';
 
 export function userVisibleTo(user: string, viewerId: string): string {
   return `(${user}.deleted_at IS NULL AND NOT ${hiddenFrom(viewerId, `${user}.id`)})`;
@@ -13,55 +14,49 @@ export function userInCrewOf(user: string, ownerId: string): string {
   return `${user}.id IN (SELECT member_id FROM crew_links WHERE owner_id = ${ownerId})`;
 }
 
-const SHARED_SEATS = `
-  SELECT theirs.user_id, theirs.hang_id
-  FROM hang_participants mine
-  JOIN hang_participants theirs USING (hang_id)
-  WHERE mine.user_id = $viewerId AND mine.state = 'joined'
-    AND theirs.user_id <> $viewerId AND theirs.state = 'joined'`;
+/** Both had a seat in a hang that took place, and the viewer may still see it. Binds `$now`. */
+export function hadTogether(viewerId: string, userId: string, hang: string): string {
+  return `(${hang}.starts_at <= $now AND ${hang}.status <> 'cancelled' AND ${userId} <> ${viewerId}
+    AND ${hang}.id IN (SELECT hang_id FROM hang_participants WHERE user_id = ${viewerId} AND state = 'joined')
+    AND (${hang}.id, ${userId}) IN (SELECT hang_id, user_id FROM hang_participants WHERE state = 'joined')
+    AND ${hangVisibleTo(hang, viewerId)})`;
+}
 
-/** A row for each person and each hang that they have had together with `$viewerId`. */
-export const HANGS_TOGETHER = `
-  SELECT seat.user_id, seat.hang_id, hangs.starts_at
-  FROM (${SHARED_SEATS}) seat
-  JOIN hangs ON hangs.id = seat.hang_id
-  WHERE hangs.starts_at <= $now AND hangs.status <> 'cancelled'`;
+/** The viewer may message this user, invite them, and add them to their Crew. */
+export function userConnectedTo(user: string, viewerId: string): string {
+  return `(${user}.id <> ${viewerId} AND EXISTS (SELECT FROM (
+    -- They share a community.
+    SELECT theirs.user_id
+    FROM memberships mine JOIN memberships theirs USING (community_id)
+    WHERE mine.user_id = ${viewerId} AND mine.status = 'active' AND theirs.status = 'active'
+    UNION ALL
+    -- They shared one, neither was removed from it, and the user is in the Crew of the viewer.
+    SELECT theirs.user_id
+    FROM memberships mine JOIN memberships theirs USING (community_id)
+    JOIN crew_links ON owner_id = mine.user_id AND member_id = theirs.user_id
+    WHERE mine.user_id = ${viewerId} AND mine.status <> 'removed' AND theirs.status <> 'removed'
+    UNION ALL
+    -- Each has a seat in the same hang, or had it at the start.
+    SELECT theirs.user_id
+    FROM hang_participants mine JOIN hang_participants theirs USING (hang_id)
+    WHERE mine.user_id = ${viewerId}
+      AND mine.state = 'joined' AND theirs.state = 'joined'
+    UNION ALL
+    -- The user has written to the viewer in a direct chat.
+    SELECT writer.id
+    FROM chats direct, unnest(direct.member_ids) writer (id)
+    WHERE (direct.member_ids[1] = ${viewerId} OR direct.member_ids[2] = ${viewerId})
+      AND EXISTS (SELECT FROM messages WHERE chat_id = direct.id AND sender_id = writer.id)
+  ) connected WHERE connected.user_id = ${user}.id))`;
+}
 
-/** The `user_id` of everyone to whom `$viewerId` is connected, with repeats. */
-export const CONNECTIONS = `
-  SELECT theirs.user_id
-  FROM memberships mine
-  JOIN memberships theirs USING (community_id)
-  WHERE mine.user_id = $viewerId AND mine.status <> 'removed'
-    AND theirs.user_id <> $viewerId AND theirs.status <> 'removed'
-  UNION ALL
-  SELECT user_id FROM (${SHARED_SEATS}) seat
-  UNION ALL
-  SELECT written.sender_id
-  FROM chats, LATERAL (
-    SELECT sender_id FROM messages
-    WHERE chat_id = chats.id AND sender_id <> $viewerId
-    ORDER BY seq LIMIT 1
-  ) written
-  WHERE chats.member_ids[1] = $viewerId OR chats.member_ids[2] = $viewerId`;
-
-const ASKERS = `
-  SELECT asker.user_id
-  FROM hangs JOIN hang_participants asker ON asker.hang_id = hangs.id
-  WHERE hangs.host_id = $viewerId AND asker.asked_at IS NOT NULL`;
-
-const RELATIONS = `
-  SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey",
-    u.id IN (SELECT user_id FROM (${CONNECTIONS}) c WHERE user_id = ANY($userIds)) AS "isConnected",
-    u.id IN (SELECT user_id FROM (${ASKERS}) a WHERE user_id = ANY($userIds)) AS "hasAsked"
-  FROM users u
-  WHERE u.id = ANY($userIds) AND ${userVisibleTo('u', '$viewerId')}`;
-
-/** How the viewer stands toward another person. */
+/** What the viewer may do toward another person. */
 export interface Relation extends Pick<User, 'id' | 'displayName' | 'photoKey'> {
   isConnected: boolean;
-  /** They have asked to join one of the viewer's hangs. */
-  hasAsked: boolean;
+  /** They have asked to join one of the viewer's hangs, or are invited to one or on its waitlist. */
+  isWouldBeGuest: boolean;
+  /** They have invited the viewer to a hang, or put the viewer on its waitlist. */
+  isHost: boolean;
 }
 
 /** Leaves out anyone who is hidden from the viewer, deleted or unknown. */
@@ -70,7 +65,23 @@ export function findRelations(
   viewerId: string,
   userIds: string[],
 ): Promise<Relation[]> {
-  return selectRows<Relation>(context.db, RELATIONS, { viewerId, userIds });
+  return selectRows<Relation>(
+    context.db,
+    `SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey",
+       ${userConnectedTo('u', '$viewerId')} AS "isConnected",
+       EXISTS (
+         SELECT FROM hangs h JOIN hang_participants p ON p.hang_id = h.id
+         WHERE h.host_id = $viewerId AND p.user_id = u.id
+           AND (p.asked_at IS NOT NULL OR p.state IN ('invited', 'waitlisted'))
+       ) AS "isWouldBeGuest",
+       EXISTS (
+         SELECT FROM hangs h JOIN hang_participants p ON p.hang_id = h.id
+         WHERE h.host_id = u.id AND p.user_id = $viewerId AND p.state IN ('invited', 'waitlisted')
+       ) AS "isHost"
+     FROM users u
+     WHERE u.id = ANY($userIds) AND ${userVisibleTo('u', '$viewerId')}`,
+    { viewerId, userIds },
+  );
 }
 
 export function personNotFound(): Refusal {
@@ -99,7 +110,7 @@ export async function requireRelation(
 }
 
 export function mayMessage(relation: Relation): boolean {
-  return relation.isConnected || relation.hasAsked;
+  return relation.isConnected || relation.isWouldBeGuest || relation.isHost;
 }
 
 export async function assertMayMessage(

@@ -1,4 +1,4 @@
-import type { Account, Person } from '@stoopside/contract';
+import { PLACEHOLDER_NAMES, type Account, type Person } from '@stoopside/contract';
 import type { Context } from '../context';
 import type { User } from '../db/models';
 
@@ -15,14 +15,14 @@ function photoUrl({ config }: Context, key: string | null): string | null {
 export function presentPerson(context: Context, row: PersonRow): Person {
   return {
     id: row.id,
-    displayName: row.displayName ?? 'Someone new',
+    displayName: row.displayName ?? PLACEHOLDER_NAMES.unnamed,
     photoUrl: photoUrl(context, row.photoKey),
   };
 }
 
-/** Stands in for someone whom a block hides, where they must still be open to a report. */
+/** Someone whom a block hides. The id stays, so that they can still be reported. */
 export function unavailablePerson(id: string): Person {
-  return { id, displayName: 'Unavailable', photoUrl: null };
+  return { id, displayName: PLACEHOLDER_NAMES.hidden, photoUrl: null };
 }
 
 export function presentAccount(context: Context, user: User): Account {

@@ -15,6 +15,8 @@ export class CrewLink extends Model<InferAttributes<CrewLink>> {
 export class CrewDismissal extends Model<InferAttributes<CrewDismissal>> {
   declare ownerId: string;
   declare memberId: string;
+  /** Set if the owner removed them from the Crew, which can be undone for a short while. */
+  declare removedFromCrewAt: Date | null;
 }
 
 export function defineCrewModels(sequelize: Sequelize): void {
@@ -23,7 +25,7 @@ export function defineCrewModels(sequelize: Sequelize): void {
     { sequelize, tableName: 'crew_links' },
   );
   CrewDismissal.init(
-    { ownerId: keyPart(), memberId: keyPart() },
+    { ownerId: keyPart(), memberId: keyPart(), removedFromCrewAt: DataTypes.DATE },
     { sequelize, tableName: 'crew_dismissals' },
   );
 

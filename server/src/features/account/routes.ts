@@ -4,10 +4,10 @@ import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { withUpload } from '../../http/upload';
 import { parseInput, Refusal } from '../../refusal';
-import { getAccount } from '../people/queries';
 import { deleteAccount } from './commands/deletion';
 import { removePhoto, setPhoto } from './commands/photo';
 import { changeAccount, registerDevice } from './commands/settings';
+import { getAccount } from './queries';
 
 const PHOTO_RULES = {
   maxBytes: MAX_PHOTO_BYTES,

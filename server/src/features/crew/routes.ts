@@ -3,7 +3,13 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { parseInput } from '../../refusal';
-import { addToCrew, dismissSuggestion, removeFromCrew } from './commands';
+import {
+  addToCrew,
+  dismissSuggestion,
+  removeFromCrew,
+  undoDismissal,
+  undoRemoval,
+} from './commands';
 import { listCrew, listSuggestions } from './queries';
 
 export function crewRoutes(context: Context): Router {
@@ -24,6 +30,11 @@ export function crewRoutes(context: Context): Router {
     response.sendStatus(204);
   });
 
+  router.post('/crew/suggestions/:id/restore', async (request, response) => {
+    await undoDismissal(request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
   router.put('/crew/:id', async (request, response) => {
     await addToCrew(context, request.userId, pathId(request));
     response.sendStatus(204);
@@ -31,6 +42,11 @@ export function crewRoutes(context: Context): Router {
 
   router.delete('/crew/:id', async (request, response) => {
     await removeFromCrew(context, request.userId, pathId(request));
+    response.sendStatus(204);
+  });
+
+  router.post('/crew/:id/restore', async (request, response) => {
+    await undoRemoval(context, request.userId, pathId(request));
     response.sendStatus(204);
   });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, type CrewMember, type Page } from '@stoopside/contract';
+import { HOUR_MS, MINUTE_MS, type CrewMember, type Page } from '@stoopside/contract';
 import { countQueries, createCommunity, createHang, createMember } from '@stoopside/dev/testing';
 import { createUser, eventsDuring, metersNorthOf, postHang } from '@stoopside/dev/testing';
 import type { HangOverrides } from '@stoopside/dev/testing';
@@ -91,6 +91,48 @@ describe('my Crew', () => {
     }
 
     expect(await countQueries(() => me.list('/crew'))).toBe(withOneRow);
+  });
+});
+
+describe('undoing a removal from my Crew', () => {
+  async function createRemoval() {
+    const { community, me, neighbour } = await createNeighbours();
+    await me.addToCrew(neighbour.id);
+    await neighbour.leaveCommunity(community.id);
+    await me.call('DELETE', `/crew/${neighbour.id}`);
+    return { me, neighbour, undo: () => me.call('POST', `/crew/${neighbour.id}/restore`) };
+  }
+
+  it('brings back someone to whom only the Crew connected me', async () => {
+    const { me, neighbour, undo } = await createRemoval();
+
+    await undo();
+
+    expect(await me.list('/crew')).toMatchObject([{ id: neighbour.id }]);
+  });
+
+  it('is refused after ten minutes', async () => {
+    const { undo } = await createRemoval();
+    server.clock.advance(10 * MINUTE_MS);
+
+    await expect(undo()).rejects.toMatchObject({ status: 409 });
+  });
+
+  it('is refused once they have blocked me', async () => {
+    const { me, neighbour, undo } = await createRemoval();
+    await neighbour.block(me.id);
+
+    await expect(undo()).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('is no way to add a stranger whom I dismissed', async () => {
+    const me = await createUser();
+    const stranger = await createUser();
+    await me.call('DELETE', `/crew/suggestions/${stranger.id}`);
+
+    await expect(me.call('POST', `/crew/${stranger.id}/restore`)).rejects.toMatchObject({
+      status: 409,
+    });
   });
 });
 

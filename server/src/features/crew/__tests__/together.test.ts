@@ -129,6 +129,15 @@ describe('"People you met"', () => {
     expect(await setup.host.list('/crew/suggestions')).toEqual([]);
   });
 
+  it('offers someone again when their dismissal is undone', async () => {
+    const { host, guests } = await createMeeting();
+    await host.call('DELETE', `/crew/suggestions/${guests[0].id}`);
+
+    await host.call('POST', `/crew/suggestions/${guests[0].id}/restore`);
+
+    expect(await host.list('/crew/suggestions')).toMatchObject([{ id: guests[0].id }]);
+  });
+
   it('still offers me to someone I dismissed', async () => {
     const { host, guests } = await createMeeting();
 

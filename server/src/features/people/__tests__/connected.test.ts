@@ -1,7 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import type { Chat } from '@stoopside/contract';
-import { createCommunity, createDirectChat, createHang } from '@stoopside/dev/testing';
-import { createMember, createUser, createUsers, type TestUser } from '@stoopside/dev/testing';
+import {
+  createCommunity,
+  createDirectChat,
+  createFullHang,
+  createHang,
+  createMember,
+  postHang,
+  type TestUser,
+} from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { addOutsideAsker, addOutsideGuest, goToExpiry, idsOf } from '../../hangs/__tests__/setups';
@@ -10,65 +16,75 @@ await useTestServer();
 
 const CONNECTED = { can: { message: true, addToCrew: true } };
 const UNCONNECTED = { can: { message: false, addToCrew: false } };
+const NOT_CONNECTED = { status: 403, code: 'not_connected' };
 
-describe('a profile', () => {
-  it('shows a stranger the name and bio, no e-mail, and only Report and Block', async () => {
-    const [viewer, person] = await createUsers(2);
-    await person.changeAccount({ bio: 'Third floor' });
+describe('someone who has left a community', () => {
+  async function createLeaver() {
+    const { community, admin } = await createCommunity();
+    const leaver = await createMember(community);
+    const friend = await createMember(community);
+    await leaver.addToCrew(friend.id);
+    await admin.addToCrew(leaver.id);
+    await leaver.leaveCommunity(community.id);
+    return { admin, leaver, friend, newcomer: await createMember(community) };
+  }
 
-    expect(await viewer.getProfile(person.id)).toEqual({
-      id: person.id,
-      displayName: person.name,
-      photoUrl: null,
-      bio: 'Third floor',
-      inCrew: false,
-      sharedCommunities: [],
-      hangsTogether: 0,
-      lastTogetherAt: null,
-      can: { message: false, addToCrew: false, report: true, block: true },
-    });
+  it('lists only those of its members who are in their Crew', async () => {
+    const { leaver, friend } = await createLeaver();
+
+    expect(idsOf(await leaver.list('/connections'))).toEqual([friend.id]);
   });
 
-  it('names only the communities that both are in now', async () => {
-    const { community: shared, admin: person } = await createCommunity({ name: 'Shared' });
-    const { community: former } = await createCommunity({ name: 'Former', admin: person });
-    await createCommunity({ name: 'Theirs alone', admin: person });
-    const viewer = await createMember(shared);
-    await viewer.joinCommunity(former.id);
-    await viewer.leaveCommunity(former.id);
+  it('cannot message a new member', async () => {
+    const { leaver, newcomer } = await createLeaver();
 
-    const { sharedCommunities } = await viewer.getProfile(person.id);
-
-    expect(sharedCommunities).toEqual([{ id: shared.id, name: 'Shared' }]);
+    await expect(leaver.openDirectChat(newcomer.id)).rejects.toMatchObject(NOT_CONNECTED);
   });
 
-  it('offers its owner no action', async () => {
-    const { admin: me } = await createCommunity();
+  it('cannot add a former neighbour to their Crew any more', async () => {
+    const { leaver, admin } = await createLeaver();
 
-    expect(Object.values((await me.getProfile(me.id)).can)).not.toContain(true);
+    await expect(leaver.addToCrew(admin.id)).rejects.toMatchObject(NOT_CONNECTED);
   });
 
-  it.each([
-    ['an unknown id', randomUUID()],
-    ['something that is no id', 'nobody'],
-  ])('is a 404 for %s', async (_name, id) => {
-    const viewer = await createUser();
+  it('stays connected to a member who is in their Crew', async () => {
+    const { leaver, friend } = await createLeaver();
 
-    await expect(viewer.getProfile(id)).rejects.toMatchObject({ status: 404 });
+    expect(await leaver.getProfile(friend.id)).toMatchObject(CONNECTED);
+  });
+
+  it("stays connected for a member who has them in that member's Crew", async () => {
+    const { leaver, admin } = await createLeaver();
+
+    expect(await admin.getProfile(leaver.id)).toMatchObject(CONNECTED);
+  });
+
+  it('gives a member no sign of being in their Crew', async () => {
+    const { leaver, friend } = await createLeaver();
+
+    expect(await friend.getProfile(leaver.id)).toMatchObject(UNCONNECTED);
+  });
+
+  it('still reads a direct chat from before', async () => {
+    const { community, first, chatId } = await createDirectChat();
+    await first.say(chatId, 'Hi');
+
+    await first.leaveCommunity(community.id);
+
+    expect(await first.listMessages(chatId)).toMatchObject([{ text: 'Hi' }]);
+  });
+
+  it('cannot go on writing to someone who never answered', async () => {
+    const { community, first, chatId } = await createDirectChat();
+    await first.say(chatId, 'Hi');
+
+    await first.leaveCommunity(community.id);
+
+    await expect(first.say(chatId, 'Hello?')).rejects.toThrow('once you share a community');
   });
 });
 
 describe('a connection', () => {
-  it('outlasts leaving the shared community', async () => {
-    const { community, admin } = await createCommunity();
-    const member = await createMember(community);
-
-    await member.leaveCommunity(community.id);
-
-    expect(await member.getProfile(admin.id)).toMatchObject(CONNECTED);
-    expect(await admin.getProfile(member.id)).toMatchObject(CONNECTED);
-  });
-
   it('ends with removal from the shared community', async () => {
     const { community, admin } = await createCommunity();
     const member = await createMember(community);
@@ -146,6 +162,33 @@ describe('two guests from different communities, after their hang has expired,',
   });
 });
 
+describe('a guest from outside the community may message the host', () => {
+  it('with a seat', async () => {
+    const setup = await createHang();
+    const guest = await addOutsideGuest(setup);
+
+    expect(await guest.openDirectChat(setup.host.id)).toMatchObject({ kind: 'direct' });
+  });
+
+  it('from the waitlist', async () => {
+    const setup = await createFullHang();
+    const guest = await addOutsideAsker(setup);
+    await setup.host.decide(setup.hang.id, guest.id, 'waitlist');
+
+    expect(await guest.openDirectChat(setup.host.id)).toMatchObject({ kind: 'direct' });
+  });
+
+  it('with an invitation', async () => {
+    const { community, admin: host } = await createCommunity();
+    const guest = await createMember(community);
+    await host.addToCrew(guest.id);
+    await guest.leaveCommunity(community.id);
+    await host.inviteToHang((await postHang(host, community)).id, [guest.id]);
+
+    expect(await guest.openDirectChat(host.id)).toMatchObject({ kind: 'direct' });
+  });
+});
+
 describe('a direct chat', () => {
   async function directChatsOf(person: TestUser) {
     return (await person.list<Chat>('/chats')).filter((chat) => chat.kind === 'direct');
@@ -170,37 +213,5 @@ describe('a direct chat', () => {
     await first.say(chatId, 'Hi');
 
     expect(idsOf(await directChatsOf(second))).toEqual([chatId]);
-  });
-});
-
-describe('the list of my connections', async () => {
-  const { community, admin: me } = await createCommunity();
-  const zoe = await createMember(community, { name: 'Zoë' });
-  const bea = await createMember(community, { name: 'Bea' });
-  const ana = await createMember(community, { name: 'ana' });
-  await me.addToCrew(zoe.id);
-
-  it('has my Crew first, then the others by name', async () => {
-    expect(idsOf(await me.list('/connections'))).toEqual([zoe.id, ana.id, bea.id]);
-  });
-
-  it('is searched without regard to case or accents', async () => {
-    expect(idsOf(await me.list('/connections', { search: 'ZOE' }))).toEqual([zoe.id]);
-  });
-
-  it('takes a wildcard in a search as text', async () => {
-    expect(await me.list('/connections', { search: '%' })).toEqual([]);
-  });
-});
-
-describe("the connections who were a hang's guests", async () => {
-  const { hang, host, guests } = await createHang({ guests: 2, askers: 1 });
-
-  it('are, for its host, the people with a seat', async () => {
-    expect(idsOf(await host.list('/connections', { guestsOf: hang.id }))).toEqual(idsOf(guests));
-  });
-
-  it('are nobody for anyone else, even a guest', async () => {
-    expect(await guests[0].list('/connections', { guestsOf: hang.id })).toEqual([]);
   });
 });

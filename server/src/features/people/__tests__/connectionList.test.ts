@@ -1,0 +1,48 @@
+import { createCommunity, createHang, createMember } from '@stoopside/dev/testing';
+import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { describe, expect, it } from 'vitest';
+import { idsOf } from '../../hangs/__tests__/setups';
+
+await useTestServer();
+
+describe('the list of my connections', async () => {
+  const { community, admin: me } = await createCommunity();
+  const zoe = await createMember(community, { name: 'Zoë' });
+  const bea = await createMember(community, { name: 'Bea' });
+  const ana = await createMember(community, { name: 'ana' });
+  await me.addToCrew(zoe.id);
+
+  it('has my Crew first, then the others by name', async () => {
+    expect(idsOf(await me.list('/connections'))).toEqual([zoe.id, ana.id, bea.id]);
+  });
+
+  it('is searched without regard to case or accents', async () => {
+    expect(idsOf(await me.list('/connections', { search: 'ZOE' }))).toEqual([zoe.id]);
+  });
+
+  it.each(['%', '_', '\\'])('takes %s in a search as text', async (search) => {
+    expect(await me.list('/connections', { search })).toEqual([]);
+  });
+
+  it.each([
+    ["O'Neil", 'o’neil'],
+    ['O’Neil', "o'neil"],
+  ])('finds %s when searching for %s', async (name, search) => {
+    const { community, admin } = await createCommunity();
+    const oneil = await createMember(community, { name });
+
+    expect(idsOf(await admin.list('/connections', { search }))).toEqual([oneil.id]);
+  });
+});
+
+describe("the connections who were a hang's guests", async () => {
+  const { hang, host, guests } = await createHang({ guests: 2, askers: 1 });
+
+  it('are, for its host, the people with a seat', async () => {
+    expect(idsOf(await host.list('/connections', { guestsOf: hang.id }))).toEqual(idsOf(guests));
+  });
+
+  it('are nobody for anyone else, even a guest', async () => {
+    expect(await guests[0].list('/connections', { guestsOf: hang.id })).toEqual([]);
+  });
+});
