@@ -2,8 +2,8 @@ import type { Account } from '@stoopside/contract';
 import { fileForm, type TestUser } from '@stoopside/dev/testing';
 import sharp from 'sharp';
 
-export function drawPicture() {
-  return sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } });
+export function drawPicture(width = 60, height = 40) {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
 
 /** Resolves to the photo's address. */

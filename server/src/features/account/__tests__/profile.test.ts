@@ -20,6 +20,11 @@ describe('the profile', () => {
   it.each([
     ['a name of 2 characters', { displayName: 'Al' }],
     ['a name of 30 emoji', { displayName: '🌻'.repeat(30) }],
+    ['an Arabic name', { displayName: 'مُحَمَّد علي' }],
+    ['a Persian name', { displayName: 'علی\u200cرضا' }],
+    ['a Hindi name', { displayName: 'लक्\u200dष्मी' }],
+    ['a Chinese name', { displayName: '李明' }],
+    ['a name with a family emoji', { displayName: 'The Lees 👨\u200d👩\u200d👧' }],
     ['a bio of 160 emoji', { bio: '🌻'.repeat(160) }],
     ['a bio that looks like code', { bio: `<b>$1</b> $name '; -- \\ "` }],
     ['the notifications switch', { notificationsEnabled: false }],
@@ -34,6 +39,7 @@ describe('the profile', () => {
     ['displayName', ' A '],
     ['displayName', 'a'.repeat(31)],
     ['displayName', null],
+    ['displayName', '\u200b\u200b'],
     ['displayName', 'Ma\0ya'],
     ['bio', 'a'.repeat(161)],
     ['notificationsEnabled', 'no'],
@@ -45,6 +51,22 @@ describe('the profile', () => {
     });
   });
 
+  it.each([
+    'Deleted user',
+    'Unavailable',
+    ' deleted  USER',
+    'Un\u200bavailable',
+    'Ｕｎａｖａｉｌａｂｌｅ',
+  ])('refuses the name %j', async (displayName) => {
+    await expect(user.changeAccount({ displayName })).rejects.toThrow('That name is reserved');
+  });
+
+  it('collapses a run of blank lines in the bio', async () => {
+    const { bio } = await user.changeAccount({ bio: `Hi${'\n'.repeat(150)}there` });
+
+    expect(bio).toBe('Hi\n\nthere');
+  });
+
   it('trims the name', async () => {
     expect(await user.changeAccount({ displayName: ' Maya\n' })).toMatchObject({
       displayName: 'Maya',
@@ -52,13 +74,13 @@ describe('the profile', () => {
   });
 
   it('leaves alone what a change does not name', async () => {
-    await user.changeAccount({ bio: 'Third floor' });
+    await user.changeAccount({ bio: 'Keeps bees' });
 
-    expect(await user.changeAccount({ displayName: 'Maya' })).toMatchObject({ bio: 'Third floor' });
+    expect(await user.changeAccount({ displayName: 'Maya' })).toMatchObject({ bio: 'Keeps bees' });
   });
 
   it.each([null, '  '])('clears the bio with %j', async (bio) => {
-    await user.changeAccount({ bio: 'Third floor' });
+    await user.changeAccount({ bio: 'Keeps bees' });
 
     expect(await user.changeAccount({ bio })).toMatchObject({ bio: null });
   });
@@ -110,6 +132,21 @@ describe('the photo', () => {
   it('cannot be one byte more', async () => {
     await expect(setPhoto(user, await jpegOfSize(MAX_PHOTO_BYTES + 1))).rejects.toMatchObject({
       status: 413,
+    });
+  });
+
+  it('can be 25 megapixels', async () => {
+    expect(await setPhoto(user, await drawPicture(5000, 5000).jpeg().toBuffer())).toContain(
+      '/photos/',
+    );
+  });
+
+  it('cannot be one row of pixels more', async () => {
+    const photo = await drawPicture(5000, 5001).jpeg().toBuffer();
+
+    await expect(setPhoto(user, photo)).rejects.toMatchObject({
+      status: 413,
+      message: 'A photo can be at most 25 megapixels',
     });
   });
 
