@@ -1,10 +1,8 @@
 import { foldForSearch } from '@stoopside/contract';
 import type { Context } from '../../server/src/context';
 import { inTransaction } from '../../server/src/db/transaction';
-import {
-  findOrCreateEmailOwner,
-  startSession,
-} from '../../server/src/features/auth/commands/sessions';
+import { startSession } from '../../server/src/features/auth/commands/sessions';
+import { findOrCreateEmailOwner } from '../../server/src/features/auth/commands/users';
 import { TestUser } from '../testing/client/user';
 
 /** Skips the e-mailed code, whose limit for one network address would soon be reached. */

@@ -34,6 +34,10 @@ export function claimsOf(provider: SocialProvider, claims: JWTPayload = {}): JWT
   };
 }
 
+export function refreshTokenFor(code: string): string {
+  return `refresh.${code}`;
+}
+
 export class ProviderStandIn {
   /** While set, every endpoint fails in this way. */
   trouble: 'hangs up' | 'answers 502' | 'answers nonsense' | null = null;
@@ -41,8 +45,7 @@ export class ProviderStandIn {
   private signingKeyId = randomUUID();
   private readonly teamKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   private readonly unusedCodes = new Set<string>();
-  private readonly codesByRefreshToken = new Map<string, string>();
-  private readonly revokedCodes = new Set<string>();
+  private readonly revokedTokens = new Set<string>();
   private readonly server = this.createApp().listen(0, '127.0.0.1');
 
   static async start(): Promise<ProviderStandIn> {
@@ -86,7 +89,7 @@ export class ProviderStandIn {
 
   /** Whether the sign-in that began with this code has been revoked. */
   isRevoked(code: string): boolean {
-    return this.revokedCodes.has(code);
+    return this.revokedTokens.has(refreshTokenFor(code));
   }
 
   private async isKnownClient({ client_id = '', client_secret = '' }: Form): Promise<boolean> {
@@ -126,19 +129,16 @@ export class ProviderStandIn {
         response.status(400).json({ error: 'invalid_grant' });
         return;
       }
-      const refreshToken = randomUUID();
-      this.codesByRefreshToken.set(refreshToken, code);
       response.json({
         token_type: 'Bearer',
         access_token: randomUUID(),
-        refresh_token: refreshToken,
+        refresh_token: refreshTokenFor(code),
       });
     });
 
     app.post('/auth/revoke', (request, response) => {
       const { token = '', token_type_hint } = request.body as Form;
-      const code = this.codesByRefreshToken.get(token);
-      if (code && token_type_hint === 'refresh_token') this.revokedCodes.add(code);
+      if (token_type_hint === 'refresh_token') this.revokedTokens.add(token);
       response.end();
     });
 

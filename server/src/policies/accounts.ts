@@ -1,14 +1,32 @@
+import { DAY_MS } from '@stoopside/contract';
+import { Op, type WhereOptions } from 'sequelize';
+import type { Context } from '../context';
 import { LOCKED } from '../db/locks';
-import { User } from '../db/models';
+import { User, type Session } from '../db/models';
 import { Refusal } from '../refusal';
+import { shiftTime } from '../services/clock';
+
+const MAX_SESSION_IDLE_MS = 90 * DAY_MS;
+
+export function sessionActiveAt(now: Date): WhereOptions<Session> {
+  return { lastUsedAt: { [Op.gt]: shiftTime(now, -MAX_SESSION_IDLE_MS) } };
+}
 
 export function notSignedIn(): Refusal {
   return new Refusal('not_signed_in', 'Sign in to continue');
 }
 
-/** Holds off a deletion of the account until the transaction ends, or finds that it came first. */
+/** Locks the user's row, so that the account cannot be deleted while the transaction runs. */
 export async function lockAccount(userId: string): Promise<User> {
   const user = await User.findByPk(userId, LOCKED);
   if (!user || user.deletedAt) throw notSignedIn();
   return user;
+}
+
+export function assertNotSuspended({ config }: Context, user: User): void {
+  if (!user.suspendedAt) return;
+  throw new Refusal(
+    'suspended',
+    `This account is suspended. If you think that is a mistake, write to ${config.supportEmail}`,
+  );
 }

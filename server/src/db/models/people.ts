@@ -13,7 +13,7 @@ export class User extends Model<InferAttributes<User>, InferCreationAttributes<U
   declare authId: string;
   declare email: string | null;
   declare displayName: string | null;
-  /** The name without case or accents, for sorting and search. */
+  /** The name as `foldForSearch` gives it, for sorting and search. */
   declare searchName: CreationOptional<string>;
   /** The last part of `photoUrl`, whose first part follows the server's public address. */
   declare photoKey: string | null;
@@ -21,6 +21,7 @@ export class User extends Model<InferAttributes<User>, InferCreationAttributes<U
   declare notificationsEnabled: CreationOptional<boolean>;
   declare timeZone: CreationOptional<string>;
   declare createdAt: Date;
+  declare suspendedAt: Date | null;
   declare deletedAt: Date | null;
 }
 
@@ -43,6 +44,7 @@ export function definePeopleModels(sequelize: Sequelize): void {
       notificationsEnabled: DataTypes.BOOLEAN,
       timeZone: DataTypes.TEXT,
       createdAt: DataTypes.DATE,
+      suspendedAt: DataTypes.DATE,
       deletedAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'users' },

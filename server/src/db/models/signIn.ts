@@ -13,6 +13,7 @@ import { User } from './people';
 export class SignInCode extends Model<InferAttributes<SignInCode>> {
   declare emailHash: string;
   declare codeHash: string;
+  /** How many wrong guesses were made at this address since the code was sent. */
   declare attempts: number;
   declare expiresAt: Date;
 }
@@ -25,6 +26,14 @@ export class SocialLogin extends Model<InferAttributes<SocialLogin>> {
   declare user: NonAttribute<User>;
 }
 
+/** Kept only so that a sign-in with Apple can be revoked. */
+export class AppleToken extends Model<InferAttributes<AppleToken>> {
+  declare refreshToken: string;
+  declare clientId: string;
+  /** Null from the account's deletion until Apple has revoked the token. */
+  declare userId: string | null;
+}
+
 export class Session extends Model<InferAttributes<Session>, InferCreationAttributes<Session>> {
   declare id: CreationOptional<string>;
   declare tokenHash: string;
@@ -32,6 +41,7 @@ export class Session extends Model<InferAttributes<Session>, InferCreationAttrib
   /** The DeviceToken that goes when this session signs out. */
   declare deviceToken: string | null;
   declare createdAt: Date;
+  declare lastUsedAt: Date;
 
   declare user: NonAttribute<User>;
 }
@@ -40,7 +50,7 @@ export function defineSignInModels(sequelize: Sequelize): void {
   SignInCode.init(
     {
       emailHash: keyPart(DataTypes.TEXT),
-      codeHash: DataTypes.TEXT,
+      codeHash: keyPart(DataTypes.TEXT),
       attempts: DataTypes.INTEGER,
       expiresAt: DataTypes.DATE,
     },
@@ -50,6 +60,10 @@ export function defineSignInModels(sequelize: Sequelize): void {
     { provider: keyPart(DataTypes.TEXT), subject: keyPart(DataTypes.TEXT), userId: DataTypes.UUID },
     { sequelize, tableName: 'social_logins' },
   );
+  AppleToken.init(
+    { refreshToken: keyPart(DataTypes.TEXT), clientId: DataTypes.TEXT, userId: DataTypes.UUID },
+    { sequelize, tableName: 'apple_tokens' },
+  );
   Session.init(
     {
       id: generatedId(),
@@ -57,6 +71,7 @@ export function defineSignInModels(sequelize: Sequelize): void {
       userId: DataTypes.UUID,
       deviceToken: DataTypes.TEXT,
       createdAt: DataTypes.DATE,
+      lastUsedAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'sessions' },
   );

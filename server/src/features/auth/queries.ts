@@ -1,12 +1,14 @@
+import { HOUR_MS } from '@stoopside/contract';
 import type { Context } from '../../context';
-import { selectRow } from '../../db/sql';
-import { notSignedIn } from '../../policies/accounts';
+import { Session } from '../../db/models';
+import { notSignedIn, sessionActiveAt } from '../../policies/accounts';
 import type { Caller } from '../../services/live';
 import { sha256 } from '../../services/secrets';
 
-const SESSION_BY_TOKEN = `
-  SELECT id AS "sessionId", user_id AS "userId" FROM sessions WHERE token_hash = $tokenHash`;
+/** Noting every use would add a write to every request. */
+const NOTE_USE_EVERY_MS = HOUR_MS;
 
+/** Finds who holds this token, and notes that their session is still in use. */
 export async function requireSession(
   context: Context,
   authorization: string | undefined,
@@ -14,9 +16,16 @@ export async function requireSession(
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
   if (!token) throw notSignedIn();
 
-  const session = await selectRow<Caller>(context.db, SESSION_BY_TOKEN, {
-    tokenHash: sha256(token),
+  const now = context.clock.now();
+  const session = await Session.findOne({
+    attributes: ['id', 'userId', 'lastUsedAt'],
+    where: { tokenHash: sha256(token), ...sessionActiveAt(now) },
+    raw: true,
   });
   if (!session) throw notSignedIn();
-  return session;
+
+  if (now.getTime() - session.lastUsedAt.getTime() >= NOTE_USE_EVERY_MS) {
+    await Session.update({ lastUsedAt: now }, { where: { id: session.id } });
+  }
+  return { sessionId: session.id, userId: session.userId };
 }

@@ -1,33 +1,26 @@
-import { Op } from 'sequelize';
+import { PLACEHOLDER_NAMES, type CodeVerifyInput } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import {
-  Block,
-  ChatRead,
-  CrewDismissal,
-  CrewLink,
-  DeviceToken,
-  HangParticipant,
-  Session,
-  SocialLogin,
-  Update,
-  type User,
-} from '../../../db/models';
+import { Block, ChatRead, HangParticipant, Update, type User } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { lockAccount } from '../../../policies/accounts';
-import { forgetEmail } from '../../auth/commands/codes';
+import { forgetEmail, redeemCode } from '../../auth/commands/codes';
+import { signOutEverywhere } from '../../auth/commands/sessions';
+import { eraseSocialLogins } from '../../auth/commands/social';
+import { findEmailOwner } from '../../auth/commands/users';
 import { reviseChats } from '../../chats/commands/revise';
 import { listChatsTouchedBy } from '../../chats/queries/chats';
 import { quitAllCommunities } from '../../communities/commands/leaving';
+import { eraseCrewLinks } from '../../crew/commands';
 import { removeUnsentFilesOf } from '../../files/commands';
 import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
 import { erasePresence } from '../../presence/commands';
 
-/** The row stays, so that the person's messages and past hangs still have someone behind them. */
-async function eraseIdentity(context: Context, user: User): Promise<void> {
+/** The user's row stays, because their messages and past hangs refer to it. */
+async function eraseProfile(context: Context, user: User): Promise<void> {
   await user.update({
     authId: `deleted:${user.id}`,
     email: null,
-    displayName: 'Deleted user',
+    displayName: PLACEHOLDER_NAMES.deleted,
     searchName: '',
     photoKey: null,
     bio: null,
@@ -35,20 +28,13 @@ async function eraseIdentity(context: Context, user: User): Promise<void> {
     timeZone: 'UTC',
     deletedAt: context.clock.now(),
   });
+  // The block itself stays, so that the blocker still does not see this user's messages.
+  await Block.update({ blockedName: null }, { where: { blockedId: user.id } });
 }
 
-async function eraseBelongings(userId: string): Promise<void> {
-  const where = { userId };
-  await Session.destroy({ where });
-  await SocialLogin.destroy({ where });
-  await DeviceToken.destroy({ where });
-  await Update.destroy({ where });
-  await ChatRead.destroy({ where });
-  await HangParticipant.update({ note: null }, { where });
-  await CrewLink.destroy({ where: { [Op.or]: { ownerId: userId, memberId: userId } } });
-  await CrewDismissal.destroy({ where: { ownerId: userId } });
-  // Blocks stay, or words that someone chose never to see would come back.
-  await Block.update({ blockedName: null }, { where: { blockedId: userId } });
+async function eraseNotesAndReadMarks(userId: string): Promise<void> {
+  await HangParticipant.update({ note: null }, { where: { userId } });
+  await ChatRead.destroy({ where: { userId } });
 }
 
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
@@ -57,17 +43,31 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     const erased = { email: user.email, photoKey: user.photoKey };
     const chatIds = await listChatsTouchedBy(context, userId);
 
-    await eraseIdentity(context, user);
+    await eraseProfile(context, user);
+    await signOutEverywhere(context, userId);
+    await eraseSocialLogins(context, userId);
     await erasePresence(context, userId);
     await quitAllCommunities(context, userId);
     await withdrawFromHangs(context, { userId, byUserId: userId });
-    await eraseBelongings(userId);
+    await eraseCrewLinks(userId);
+    await eraseNotesAndReadMarks(userId);
+    await Update.destroy({ where: { userId } });
     await reviseChats(context, chatIds);
     return erased;
   });
 
-  context.live.disconnect(userId);
   if (photoKey) await context.files.remove('photos', photoKey);
   if (email) await forgetEmail(context, email);
   await removeUnsentFilesOf(context, userId);
+}
+
+/** Resolves to false if the code is right, but its address has no account. */
+export async function deleteAccountWithCode(
+  context: Context,
+  input: CodeVerifyInput,
+): Promise<boolean> {
+  await redeemCode(context, input);
+  const user = await findEmailOwner(input.email);
+  if (user) await deleteAccount(context, user.id);
+  return user !== null;
 }

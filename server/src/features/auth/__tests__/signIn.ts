@@ -1,10 +1,10 @@
-import type { SignedIn } from '@stoopside/contract';
+import { emailSchema, type SignedIn } from '@stoopside/contract';
 import { HttpClient, testServer, TestUser } from '@stoopside/dev/testing';
 
 export async function requestCode(email: string): Promise<string> {
   const { url, mailbox } = testServer();
   await new HttpClient(url).call('POST', '/auth/code/request', { email });
-  return mailbox.latestCodeFor(email.trim().toLowerCase());
+  return mailbox.latestCodeFor(emailSchema.parse(email));
 }
 
 export function verifyCode(email: string, code: string): Promise<SignedIn> {

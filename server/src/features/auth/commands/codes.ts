@@ -2,12 +2,15 @@ import { MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@stoopside
 import type { CodeVerifyInput, SignedIn } from '@stoopside/contract';
 import { Op } from 'sequelize';
 import type { Context } from '../../../context';
+import { lockByName } from '../../../db/locks';
 import { SignInCode } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { Refusal } from '../../../refusal';
 import { shiftTime } from '../../../services/clock';
+import type { Mail } from '../../../services/mailer';
 import { randomCode, sha256 } from '../../../services/secrets';
-import { findOrCreateEmailOwner, startSession } from './sessions';
+import { startSession } from './sessions';
+import { findOrCreateEmailOwner } from './users';
 
 const MAX_ATTEMPTS = 5;
 
@@ -15,55 +18,79 @@ function hashCode(email: string, code: string): string {
   return sha256(`${email} ${code}`);
 }
 
-export async function sendCode(context: Context, email: string, address: string): Promise<void> {
+function writeMail(email: string, code: string): Mail {
+  return {
+    to: email,
+    subject: `${code} is your Stoopside code`,
+    text:
+      `Your Stoopside code is ${code}. It works for ${SIGN_IN_CODE_MINUTES} minutes.\n\n` +
+      'If you did not ask for it, you can ignore this e-mail.',
+  };
+}
+
+/** Earlier codes go on working, since their e-mail may only be late. */
+export async function sendCode(context: Context, email: string, ipAddress: string): Promise<void> {
   const emailHash = sha256(email);
-  await context.limits.spend('codesPerAddress', sha256(address));
-  await context.limits.spend('codesPerEmail', emailHash);
-  await context.limits.spend('codesPerEmailDaily', emailHash);
+  const limits = [
+    ['codesPerAddress', sha256(ipAddress)],
+    ['codesPerEmail', emailHash],
+    ['codesPerEmailDaily', emailHash],
+  ] as const;
+  for (const [name, key] of limits) await context.limits.spend(name, key);
 
   const code = randomCode('0123456789', SIGN_IN_CODE_LENGTH);
+  try {
+    await context.mailer.send(writeMail(email, code));
+  } catch (error) {
+    context.log.error({ error }, 'could not mail a sign-in code');
+    for (const [name, key] of limits) await context.limits.refund(name, key);
+    throw new Refusal(
+      'unavailable',
+      'We could not send the e-mail. Check the address and try again',
+    );
+  }
+
+  // Stored only once sent: a code that no limit counts must not be open to guesses.
   await SignInCode.upsert({
     emailHash,
     codeHash: hashCode(email, code),
     attempts: 0,
     expiresAt: shiftTime(context.clock.now(), SIGN_IN_CODE_MINUTES * MINUTE_MS),
   });
+}
 
-  try {
-    await context.mailer.send({
-      to: email,
-      subject: `${code} is your Stoopside code`,
-      text:
-        `Your Stoopside code is ${code}. It works for ${SIGN_IN_CODE_MINUTES} minutes.\n\n` +
-        'If you did not ask for it, you can ignore this e-mail.',
+/** A right code uses up all of its address's codes. A wrong one counts against each of them. */
+export async function redeemCode(
+  context: Context,
+  { email, code }: CodeVerifyInput,
+): Promise<void> {
+  const emailHash = sha256(email);
+
+  // A wrong guess is refused after the transaction, so that its count is committed.
+  const isRight = await inTransaction(context, async () => {
+    await lockByName(context.db, `codes:${emailHash}`);
+    const sent = await SignInCode.findOne({
+      where: {
+        emailHash,
+        codeHash: hashCode(email, code),
+        attempts: { [Op.lt]: MAX_ATTEMPTS },
+        expiresAt: { [Op.gt]: context.clock.now() },
+      },
     });
-  } catch (error) {
-    context.log.error({ error }, 'could not mail a sign-in code');
-    throw new Refusal(
-      'unavailable',
-      'We could not send the e-mail. Check the address and try again',
-    );
-  }
+    if (sent) await SignInCode.destroy({ where: { emailHash } });
+    else await SignInCode.increment('attempts', { where: { emailHash } });
+    return sent !== null;
+  });
+
+  if (!isRight) throw new Refusal('wrong_code', 'Wrong or expired code');
 }
 
 export async function signInWithCode(context: Context, input: CodeVerifyInput): Promise<SignedIn> {
-  // A wrong guess returns instead of throwing, so that its count is committed.
-  const signedIn = await inTransaction(context, async () => {
-    const sent = await SignInCode.findByPk(sha256(input.email), { lock: true });
-    if (!sent || sent.attempts >= MAX_ATTEMPTS || sent.expiresAt <= context.clock.now()) {
-      return null;
-    }
-    if (sent.codeHash !== hashCode(input.email, input.code)) {
-      await sent.increment('attempts');
-      return null;
-    }
-    await sent.destroy();
+  await redeemCode(context, input);
+  return inTransaction(context, async () => {
     const user = await findOrCreateEmailOwner(context, input.email);
     return startSession(context, user.id);
   });
-
-  if (!signedIn) throw new Refusal('wrong_code', 'Wrong or expired code');
-  return signedIn;
 }
 
 /** Erases what signing in keeps about an address. */

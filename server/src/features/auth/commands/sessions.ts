@@ -1,50 +1,60 @@
 import { randomBytes } from 'node:crypto';
 import type { SignedIn } from '@stoopside/contract';
+import { Op } from 'sequelize';
 import type { Context } from '../../../context';
-import { lockByName, LOCKED } from '../../../db/locks';
-import { DeviceToken, Session, User } from '../../../db/models';
-import { inTransaction } from '../../../db/transaction';
-import { lockAccount } from '../../../policies/accounts';
+import { DeviceToken, Session } from '../../../db/models';
+import { afterCommit, inTransaction } from '../../../db/transaction';
+import { assertNotSuspended, lockAccount, sessionActiveAt } from '../../../policies/accounts';
 import { presentAccount } from '../../../presenters/people';
 import type { Caller } from '../../../services/live';
 import { sha256 } from '../../../services/secrets';
 import { endPresence } from '../../presence/commands';
 
-export async function findOrCreateUser(
-  context: Context,
-  authId: string,
-  email: string | null,
-): Promise<User> {
-  await lockByName(context.db, authId);
-  const known = await User.findOne({ where: { authId }, ...LOCKED });
-  return known ?? User.create({ authId, email, createdAt: context.clock.now() });
-}
-
-export function findOrCreateEmailOwner(context: Context, email: string): Promise<User> {
-  return findOrCreateUser(context, `email:${email}`, email);
-}
-
 export async function startSession(context: Context, userId: string): Promise<SignedIn> {
   const user = await lockAccount(userId);
+  assertNotSuspended(context, user);
+
   const token = randomBytes(32).toString('base64url');
-  await Session.create({ tokenHash: sha256(token), userId, createdAt: context.clock.now() });
+  const now = context.clock.now();
+  await Session.create({ tokenHash: sha256(token), userId, createdAt: now, lastUsedAt: now });
   return { token, user: presentAccount(context, user) };
 }
 
-export async function forgetDevice({ userId, deviceToken }: Session): Promise<void> {
-  if (deviceToken) await DeviceToken.destroy({ where: { token: deviceToken, userId } });
+export async function forgetDevice({ id, userId, deviceToken }: Session): Promise<void> {
+  if (!deviceToken) return;
+
+  // After a reinstall, the same phone has a second session with the same device token.
+  const otherUses = await Session.count({ where: { userId, deviceToken, id: { [Op.ne]: id } } });
+  if (otherUses === 0) await DeviceToken.destroy({ where: { token: deviceToken, userId } });
+}
+
+async function removeSession(session: Session): Promise<void> {
+  await forgetDevice(session);
+  await session.destroy();
 }
 
 export async function signOut(context: Context, { userId, sessionId }: Caller): Promise<void> {
   await inTransaction(context, async () => {
     await lockAccount(userId);
     const session = await Session.findByPk(sessionId);
-    if (!session) return;
-    await forgetDevice(session);
-    await session.destroy();
+    if (session) await removeSession(session);
   });
   context.live.disconnect(sessionId);
   await endPresence(context, userId);
+}
+
+/** Runs in its caller's transaction. */
+export async function signOutEverywhere(context: Context, userId: string): Promise<void> {
+  await Session.destroy({ where: { userId } });
+  await DeviceToken.destroy({ where: { userId } });
+  afterCommit("close a user's sockets", () => context.live.disconnect(userId));
+}
+
+export async function removeEndedSessions(context: Context): Promise<void> {
+  const ended = await Session.findAll({
+    where: { [Op.not]: sessionActiveAt(context.clock.now()) },
+  });
+  for (const session of ended) await removeSession(session);
 }
 
 export async function closeSignedOutSockets(context: Context, sessionIds: string[]): Promise<void> {
