@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
+import { deleteAccountPageRoutes } from './features/account/pageRoutes';
 import { accountRoutes, photoRoutes } from './features/account/routes';
 import { signInRoutes, signOutRoutes } from './features/auth/routes';
 import { blockRoutes } from './features/blocks/routes';
@@ -32,7 +33,7 @@ export function createApp(context: Context): Express {
   app.use(helmet());
   app.use(setReplyHeaders(context.clock));
   app.use(checkAppVersion(context.config));
-  app.use(siteRoutes(context));
+  app.use(siteRoutes(context), deleteAccountPageRoutes(context));
   app.use(readJsonBody());
 
   app.get('/health', async (_request, response) => {

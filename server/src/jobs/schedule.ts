@@ -2,7 +2,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stoopside/contract';
 import type { Context } from '../context';
 import { removeLapsedCodes } from '../features/auth/commands/codes';
-import { closeSignedOutSockets } from '../features/auth/commands/sessions';
+import { closeSignedOutSockets, removeEndedSessions } from '../features/auth/commands/sessions';
+import { revokeAppleTokens } from '../features/auth/commands/social';
 import { removeUnsentFiles } from '../features/files/commands';
 import { markExpiredHangs } from '../features/hangs/commands/status';
 import { endLapsedPresences } from '../features/presence/commands';
@@ -26,6 +27,8 @@ const JOBS: Job[] = [
     run: (context) => closeSignedOutSockets(context, context.live.sessionsHere()),
   },
   { name: 'remove unsent files', everyMs: HOUR_MS, run: removeUnsentFiles },
+  { name: 'remove ended sessions', everyMs: HOUR_MS, run: removeEndedSessions },
+  { name: 'revoke Apple tokens', everyMs: HOUR_MS, run: revokeAppleTokens },
   { name: 'remove lapsed limits', everyMs: HOUR_MS, run: ({ limits }) => limits.removeLapsed() },
 ];
 
