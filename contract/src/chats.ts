@@ -19,6 +19,8 @@ export interface Message {
   sender: Person;
   text: string | null;
   attachment: Attachment | null;
+  /** A deleted message keeps its place, with no text or attachment. */
+  deleted: boolean;
   createdAt: string;
 }
 
@@ -46,6 +48,15 @@ export interface Chat {
   /** The other person in a direct chat. Named "Unavailable" while a block hides them. */
   person: Person | null;
   unavailable: boolean;
+  muted: boolean;
+  /** True in a home's chat that had messages before the viewer joined. */
+  earlierMessagesHidden: boolean;
+  can: { send: boolean; pin: boolean; deleteAny: boolean };
+}
+
+export interface ChatPage extends Page<Chat> {
+  /** The total over all the viewer's chats. */
+  unreadCount: number;
 }
 
 const seqSchema = wholeNumber({ min: 0, max: 2 ** 31 - 1 });

@@ -2,7 +2,7 @@ import { MAX_BODY_BYTES } from '@stoopside/contract';
 import busboy, { type Busboy } from 'busboy';
 import type { Request } from 'express';
 import { invalidField, type Refusal } from '../refusal';
-import type { FileStore, Incoming, Upload } from '../services/fileStore';
+import type { FileStore, IncomingFile, Upload } from '../services/fileStore';
 
 interface UploadRules {
   maxBytes: number;
@@ -19,7 +19,7 @@ function createParser(request: Request, maxBytes: number): Busboy {
       headers: request.headers,
       defParamCharset: 'utf8',
       preservePath: true,
-      // Busboy objects on reaching its limit, and ours includes its last byte.
+      // Busboy refuses a file of exactly its limit, which we allow.
       limits: { files: 1, fields: 10, fieldSize: MAX_BODY_BYTES, fileSize: maxBytes + 1 },
     });
   } catch {
@@ -28,7 +28,7 @@ function createParser(request: Request, maxBytes: number): Busboy {
 }
 
 /** Rejects at the first fault. Multer would first wait for the rest of a refused upload. */
-function receive(request: Request, incoming: Incoming, rules: UploadRules): Promise<Upload> {
+function receive(request: Request, incoming: IncomingFile, rules: UploadRules): Promise<Upload> {
   const parser = createParser(request, rules.maxBytes);
 
   return new Promise((resolve, reject) => {

@@ -1,6 +1,7 @@
 import type {
   Attachment,
   Chat,
+  ChatFile,
   ChatKind,
   HangStatus,
   HangType,
@@ -8,7 +9,9 @@ import type {
   PlaceType,
 } from '@stoopside/contract';
 import type { Context } from '../context';
+import { mayPin } from '../policies/chats';
 import { statusAt } from '../policies/hangStates';
+import { presentAttachment } from './files';
 import { presentPerson, unavailablePerson, type PersonRow } from './people';
 
 export interface MessageRow {
@@ -17,10 +20,11 @@ export interface MessageRow {
   seq: number;
   clientId: string;
   text: string | null;
-  /** Text where the row came inside a JSON value. */
+  /** Times are text when the row came inside a JSON value. */
   createdAt: Date | string;
+  deletedAt: Date | string | null;
   sender: PersonRow;
-  attachment: Attachment | null;
+  file: Attachment | null;
 }
 
 export interface ChatRow {
@@ -29,7 +33,9 @@ export interface ChatRow {
   createdAt: Date;
   revision: number;
   unavailable: boolean;
-  unreadCount: number;
+  muted: boolean;
+  readsAfterSeq: number;
+  moderates: boolean;
   lastMessage: MessageRow | null;
   person: PersonRow | null;
   community: { id: string; name: string; placeType: PlaceType } | null;
@@ -51,8 +57,22 @@ export function presentMessage(context: Context, row: MessageRow): Message {
     clientId: row.clientId,
     sender: presentPerson(context, row.sender),
     text: row.text,
-    attachment: row.attachment,
+    attachment: row.file && presentAttachment(row.file),
+    deleted: row.deletedAt !== null,
     createdAt: new Date(row.createdAt).toISOString(),
+  };
+}
+
+export interface ChatFileRow extends MessageRow {
+  chatTitle: string;
+  hangStartsAt: Date | null;
+}
+
+export function presentChatFile(context: Context, row: ChatFileRow): ChatFile {
+  return {
+    ...presentMessage(context, row),
+    chatTitle: row.chatTitle,
+    hangStartsAt: row.hangStartsAt?.toISOString() ?? null,
   };
 }
 
@@ -73,7 +93,11 @@ function presentChatPerson(context: Context, { person, unavailable }: ChatRow): 
   return unavailable ? unavailablePerson(person.id) : presentPerson(context, person);
 }
 
-export function presentChat(context: Context, row: ChatRow): Chat {
+export function presentChat(
+  context: Context,
+  row: ChatRow,
+  { unreadCount, canSend }: { unreadCount: number; canSend: boolean },
+): Chat {
   const person = presentChatPerson(context, row);
   return {
     id: row.id,
@@ -81,11 +105,14 @@ export function presentChat(context: Context, row: ChatRow): Chat {
     title: person?.displayName ?? row.hang?.title ?? row.community?.name ?? '',
     createdAt: row.createdAt.toISOString(),
     lastMessage: row.lastMessage && presentMessage(context, row.lastMessage),
-    unreadCount: row.unreadCount,
+    unreadCount,
     revision: row.revision,
     community: row.community && { id: row.community.id, placeType: row.community.placeType },
     hang: presentChatHang(context, row),
     person,
     unavailable: row.unavailable,
+    muted: row.muted,
+    earlierMessagesHidden: row.readsAfterSeq > 0,
+    can: { send: canSend, pin: mayPin(row), deleteAny: row.moderates },
   };
 }

@@ -1,35 +1,49 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { access, constants, mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  readdir,
+  rename,
+  rm,
+  stat,
+  statfs,
+  writeFile,
+} from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { MAX_FILE_BYTES } from '@stoopside/contract';
 import { StartFailure } from '../startFailure';
 
-export type Shelf = 'documents' | 'photos';
+export type FileFolder = 'documents' | 'photos';
 
-/** A file on its way in. It is on no shelf until it has passed its checks and is kept. */
-export interface Incoming {
+/** A file being uploaded. It moves to its folder once it has passed its checks. */
+export interface IncomingFile {
   path: string;
   /** Resolves to the number of bytes written. */
   write: (content: Readable) => Promise<number>;
-  keep: (shelf: Shelf, key: string) => Promise<void>;
+  keep: (folder: FileFolder, key: string) => Promise<void>;
   discard: () => Promise<void>;
 }
 
-export interface Upload extends Incoming {
+export interface Upload extends IncomingFile {
   name: string;
   sizeBytes: number;
 }
 
 /** Files are found by keys that the server makes. No name from a user is ever part of a path. */
 export interface FileStore {
-  createIncoming: () => Incoming;
-  save: (shelf: Shelf, key: string, content: Buffer) => Promise<void>;
-  pathOf: (shelf: Shelf, key: string) => string;
-  remove: (shelf: Shelf, key: string) => Promise<void>;
+  createIncoming: () => IncomingFile;
+  save: (folder: FileFolder, key: string, content: Buffer) => Promise<void>;
+  pathOf: (folder: FileFolder, key: string) => string;
+  has: (folder: FileFolder, key: string) => Promise<boolean>;
+  remove: (folder: FileFolder, key: string) => Promise<void>;
   /** Clears what a killed process left half received. */
   removeIncomingBefore: (time: Date) => Promise<void>;
+  /** True when the disk has no room for a file of the largest size. */
+  isFull: () => Promise<boolean>;
 }
 
 export async function openDiskFileStore(root: string): Promise<FileStore> {
@@ -43,11 +57,11 @@ export async function openDiskFileStore(root: string): Promise<FileStore> {
     throw new StartFailure(`FILES_DIR must be a folder that can be written to. ${String(error)}`);
   }
 
-  function pathOf(shelf: Shelf, key: string): string {
-    return resolve(root, shelf, key);
+  function pathOf(folder: FileFolder, key: string): string {
+    return resolve(root, folder, key);
   }
 
-  function createIncoming(): Incoming {
+  function createIncoming(): IncomingFile {
     const path = resolve(incomingDir, randomUUID());
     const file = createWriteStream(path, { flush: true });
     const closed = Promise.allSettled([finished(file)]);
@@ -57,7 +71,7 @@ export async function openDiskFileStore(root: string): Promise<FileStore> {
         await finished(content.pipe(file));
         return file.bytesWritten;
       },
-      keep: (shelf, key) => rename(path, pathOf(shelf, key)),
+      keep: (folder, key) => rename(path, pathOf(folder, key)),
       async discard() {
         file.destroy();
         await closed;
@@ -75,11 +89,22 @@ export async function openDiskFileStore(root: string): Promise<FileStore> {
     }
   }
 
+  async function isFull(): Promise<boolean> {
+    const { bavail, bsize } = await statfs(root);
+    return bavail * bsize < MAX_FILE_BYTES;
+  }
+
   return {
     createIncoming,
     pathOf,
-    save: (shelf, key, content) => writeFile(pathOf(shelf, key), content, { flush: true }),
-    remove: (shelf, key) => rm(pathOf(shelf, key), { force: true }),
+    save: (folder, key, content) => writeFile(pathOf(folder, key), content, { flush: true }),
+    has: (folder, key) =>
+      access(pathOf(folder, key)).then(
+        () => true,
+        () => false,
+      ),
+    remove: (folder, key) => rm(pathOf(folder, key), { force: true }),
     removeIncomingBefore,
+    isFull,
   };
 }

@@ -29,6 +29,11 @@ export class Chat extends Model<InferAttributes<Chat>, InferCreationAttributes<C
   declare hang: NonAttribute<Hang | null>;
 }
 
+export interface MessageCopy {
+  text: string | null;
+  fileName: string | null;
+}
+
 export class Message extends Model<InferAttributes<Message>, InferCreationAttributes<Message>> {
   declare id: CreationOptional<string>;
   declare chatId: string;
@@ -38,6 +43,10 @@ export class Message extends Model<InferAttributes<Message>, InferCreationAttrib
   declare text: string | null;
   declare fileKey: string | null;
   declare hidden: CreationOptional<boolean>;
+  declare pinnedAt: Date | null;
+  declare deletedAt: Date | null;
+  /** What a deleted message said, for as long as a report may still copy it. */
+  declare copyForReports: MessageCopy | null;
   declare createdAt: Date;
 
   declare chat: NonAttribute<Chat>;
@@ -45,11 +54,12 @@ export class Message extends Model<InferAttributes<Message>, InferCreationAttrib
   declare file: NonAttribute<StoredFile | null>;
 }
 
-/** How far a person has read a chat. */
+/** How far a person has read a chat, and whether they have muted it. */
 export class ChatRead extends Model<InferAttributes<ChatRead>> {
   declare chatId: string;
   declare userId: string;
   declare seq: number;
+  declare muted: boolean;
 }
 
 export function defineChatModels(sequelize: Sequelize): void {
@@ -76,12 +86,15 @@ export function defineChatModels(sequelize: Sequelize): void {
       text: DataTypes.TEXT,
       fileKey: DataTypes.UUID,
       hidden: DataTypes.BOOLEAN,
+      pinnedAt: DataTypes.DATE,
+      deletedAt: DataTypes.DATE,
+      copyForReports: DataTypes.JSONB,
       createdAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'messages' },
   );
   ChatRead.init(
-    { chatId: keyPart(), userId: keyPart(), seq: DataTypes.INTEGER },
+    { chatId: keyPart(), userId: keyPart(), seq: DataTypes.INTEGER, muted: DataTypes.BOOLEAN },
     { sequelize, tableName: 'chat_reads' },
   );
 
@@ -90,4 +103,16 @@ export function defineChatModels(sequelize: Sequelize): void {
   Message.belongsTo(Chat, { as: 'chat', foreignKey: 'chatId' });
   Message.belongsTo(User, { as: 'sender', foreignKey: 'senderId' });
   Message.belongsTo(StoredFile, { as: 'file', foreignKey: 'fileKey' });
+  StoredFile.hasOne(Message, { as: 'message', foreignKey: 'fileKey' });
+
+  Message.addScope('withSenderAndFile', {
+    include: [
+      { association: 'sender', attributes: ['id', 'displayName', 'photoKey'] },
+      { association: 'file', attributes: ['key', 'name', 'mime', 'sizeBytes'] },
+    ],
+  });
+  StoredFile.addScope('unused', {
+    include: { association: 'message', attributes: [] },
+    where: { hangId: null, '$message.id$': null },
+  });
 }

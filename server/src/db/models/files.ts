@@ -7,13 +7,19 @@ import type {
 } from 'sequelize';
 import { generatedId } from './columns';
 
+/** One use of an upload. A copy is a row of its own, which shares the bytes. */
 export class StoredFile extends Model<
   InferAttributes<StoredFile>,
   InferCreationAttributes<StoredFile>
 > {
   declare key: CreationOptional<string>;
+  /** Names the bytes in the file store: the `key` of the upload that brought them. */
+  declare contentKey: string;
   declare uploaderId: string;
+  /** Set while the file is one of a hang's documents. */
+  declare hangId: string | null;
   declare name: string;
+  declare searchName: string;
   declare mime: string;
   declare sizeBytes: number;
   declare createdAt: Date;
@@ -23,8 +29,11 @@ export function defineFileModels(sequelize: Sequelize): void {
   StoredFile.init(
     {
       key: generatedId(),
+      contentKey: DataTypes.UUID,
       uploaderId: DataTypes.UUID,
+      hangId: DataTypes.UUID,
       name: DataTypes.TEXT,
+      searchName: DataTypes.TEXT,
       mime: DataTypes.TEXT,
       sizeBytes: DataTypes.INTEGER,
       createdAt: DataTypes.DATE,

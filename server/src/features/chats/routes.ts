@@ -8,9 +8,11 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { parseInput } from '../../refusal';
-import { markRead, openDirectChat } from './commands/reading';
+import { deleteMessage } from './commands/deletion';
+import { pinMessage, unpinMessage } from './commands/pins';
+import { markRead, openDirectChat, setMuted } from './commands/reading';
 import { getChat, listChats } from './queries/chats';
-import { listFiles, listMessages } from './queries/messages';
+import { listFiles, listMessages, listPins } from './queries/messages';
 
 export function chatRoutes(context: Context): Router {
   const router = Router();
@@ -43,6 +45,30 @@ export function chatRoutes(context: Context): Router {
     const { seq } = parseInput(chatReadSchema, request.body);
     await markRead(context, request.userId, pathId(request), seq);
     response.sendStatus(204);
+  });
+
+  router.put('/chats/:id/mute', async (request, response) => {
+    response.json(await setMuted(context, request.userId, pathId(request), true));
+  });
+
+  router.delete('/chats/:id/mute', async (request, response) => {
+    response.json(await setMuted(context, request.userId, pathId(request), false));
+  });
+
+  router.get('/chats/:id/pins', async (request, response) => {
+    response.json(await listPins(context, request.userId, pathId(request)));
+  });
+
+  router.put('/messages/:id/pin', async (request, response) => {
+    response.json(await pinMessage(context, request.userId, pathId(request)));
+  });
+
+  router.delete('/messages/:id/pin', async (request, response) => {
+    response.json(await unpinMessage(context, request.userId, pathId(request)));
+  });
+
+  router.delete('/messages/:id', async (request, response) => {
+    response.json(await deleteMessage(context, request.userId, pathId(request)));
   });
 
   return router;

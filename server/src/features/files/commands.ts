@@ -1,30 +1,61 @@
+/** Storing an upload, and copying a stored file. */
+import { randomUUID } from 'node:crypto';
 import {
   allowedExtension,
-  DAY_MS,
   describeFileFault,
   FILE_TYPES,
   fileNameSchema,
+  foldForSearch,
+  MAX_FILE_BYTES,
   sizeFault,
 } from '@stoopside/contract';
 import type { Attachment, FileFault } from '@stoopside/contract';
 import type { Context } from '../../context';
+import { lockByName } from '../../db/locks';
 import { StoredFile } from '../../db/models';
-import { selectIds } from '../../db/sql';
+import { inTransaction } from '../../db/transaction';
+import { fileNotFound, requireOwnFile } from '../../policies/files';
+import { presentAttachment } from '../../presenters/files';
 import { parseInput, Refusal } from '../../refusal';
-import { shiftTime } from '../../services/clock';
 import type { Upload } from '../../services/fileStore';
-import { contentMatches } from './content';
+import { findTrueExtension } from './content';
 
-const IS_UNSENT = 'NOT EXISTS (SELECT FROM messages WHERE file_key = stored_files.key)';
-
-const DELETE_OLD_UNSENT = `
-  DELETE FROM stored_files WHERE created_at <= $dayAgo AND ${IS_UNSENT} RETURNING key AS id`;
-
-const DELETE_OWN_UNSENT = `
-  DELETE FROM stored_files WHERE uploader_id = $userId AND ${IS_UNSENT} RETURNING key AS id`;
+/** More than a form's boundaries, headers and name add to its file. */
+const FORM_OVERHEAD_BYTES = 8 * 1024;
 
 export function refuseFile(name: string, fault: FileFault): Refusal {
   return Refusal.from(describeFileFault(name, fault));
+}
+
+function toKilobytes(bytes: number): number {
+  return Math.max(1, Math.ceil(bytes / 1024));
+}
+
+/** Refuses an upload that is past the user's limits before its bytes are received. */
+export async function admitUpload(
+  context: Context,
+  userId: string,
+  formBytes: number,
+): Promise<void> {
+  await context.limits.spend('uploads', userId);
+  const fileBytes = Math.min(formBytes - FORM_OVERHEAD_BYTES, MAX_FILE_BYTES);
+  await context.limits.assertRoom('uploadedKilobytes', userId, toKilobytes(fileBytes));
+}
+
+/** Returns the name and type under which the file is stored. */
+async function checkUpload(upload: Upload): Promise<Pick<Attachment, 'name' | 'mime'>> {
+  const { name } = parseInput(fileNameSchema, upload);
+  const claimed = allowedExtension(name);
+  if (!claimed) throw refuseFile(name, 'type');
+  const fault = sizeFault(upload.sizeBytes);
+  if (fault) throw refuseFile(name, fault);
+
+  const extension = await findTrueExtension(upload.path, claimed);
+  if (!extension) throw refuseFile(name, 'content');
+  return {
+    name: extension === claimed ? name : name.slice(0, -claimed.length) + extension,
+    mime: FILE_TYPES[extension].mime,
+  };
 }
 
 export async function storeDocument(
@@ -32,38 +63,46 @@ export async function storeDocument(
   uploaderId: string,
   upload: Upload,
 ): Promise<Attachment> {
-  const { name } = parseInput(fileNameSchema, upload);
-  const { sizeBytes } = upload;
-
-  const extension = allowedExtension(name);
-  if (!extension) throw refuseFile(name, 'type');
-  const fault = sizeFault(sizeBytes);
-  if (fault) throw refuseFile(name, fault);
-  if (!(await contentMatches(upload.path, extension))) throw refuseFile(name, 'content');
+  const { name, mime } = await checkUpload(upload);
+  await context.limits.spend('uploadedKilobytes', uploaderId, toKilobytes(upload.sizeBytes));
 
   // The row comes first: a row without bytes is swept after a day, but bytes without one never are.
-  const { mime } = FILE_TYPES[extension];
-  const { key } = await StoredFile.create({
+  const key = randomUUID();
+  const file = await StoredFile.create({
+    key,
+    contentKey: key,
     uploaderId,
     name,
+    searchName: foldForSearch(name),
     mime,
-    sizeBytes,
+    sizeBytes: upload.sizeBytes,
     createdAt: context.clock.now(),
   });
   await upload.keep('documents', key);
-  return { key, name, mime, sizeBytes };
+  return presentAttachment(file);
 }
 
-export async function removeUnsentFiles(context: Context): Promise<void> {
-  const dayAgo = shiftTime(context.clock.now(), -DAY_MS);
-  for (const key of await selectIds(context.db, DELETE_OLD_UNSENT, { dayAgo })) {
-    await context.files.remove('documents', key);
-  }
-  await context.files.removeIncomingBefore(dayAgo);
+/** Call it inside a transaction. The lock stops a deletion from erasing the bytes meanwhile. */
+export async function createCopy(
+  context: Context,
+  file: StoredFile,
+  hangId: string | null,
+): Promise<StoredFile> {
+  await lockByName(context.db, file.contentKey);
+  if (!(await StoredFile.findByPk(file.key))) throw fileNotFound();
+  return StoredFile.create({
+    ...file.get(),
+    key: randomUUID(),
+    hangId,
+    createdAt: context.clock.now(),
+  });
 }
 
-export async function removeUnsentFilesOf(context: Context, userId: string): Promise<void> {
-  for (const key of await selectIds(context.db, DELETE_OWN_UNSENT, { userId })) {
-    await context.files.remove('documents', key);
-  }
+export function copyFile(context: Context, userId: string, key: string): Promise<Attachment> {
+  return inTransaction(context, async () => {
+    const file = await requireOwnFile(context, userId, key);
+    return presentAttachment(await createCopy(context, file, null));
+  });
 }
+
+export { removeUnsentFiles, removeUnsentFilesOf } from './removal';

@@ -1,10 +1,11 @@
-/** Opening a direct chat, and keeping each person's place in a chat. */
+/** Opening a direct chat, and keeping each person's read mark and mute in a chat. */
 import type { Chat as ChatReply } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { Chat } from '../../../db/models';
+import { Chat, ChatRead } from '../../../db/models';
 import { requireReadableChat } from '../../../policies/chats';
 import { assertMayMessage } from '../../../policies/people';
 import { getChat } from '../queries/chats';
+import { countUnread } from '../queries/unread';
 
 const ADVANCE_READ_MARK = `
   INSERT INTO chat_reads (chat_id, user_id, seq) VALUES ($chatId, $userId, $seq)
@@ -23,10 +24,25 @@ export async function markRead(
   context: Context,
   userId: string,
   chatId: string,
-  seq: number,
+  upToSeq: number,
 ): Promise<void> {
   const { lastSeq } = await requireReadableChat(context, userId, chatId);
-  await advanceReadMark(context, userId, chatId, Math.min(seq, lastSeq));
+  const seq = Math.min(upToSeq, lastSeq);
+  await advanceReadMark(context, userId, chatId, seq);
+
+  const counts = seq < lastSeq ? await countUnread(context, userId, [chatId]) : null;
+  context.live.emit([userId], 'chat:read', { chatId, seq, unreadCount: counts?.get(chatId) ?? 0 });
+}
+
+export async function setMuted(
+  context: Context,
+  userId: string,
+  chatId: string,
+  muted: boolean,
+): Promise<ChatReply> {
+  await requireReadableChat(context, userId, chatId);
+  await ChatRead.upsert({ chatId, userId, seq: 0, muted }, { fields: ['muted'] });
+  return getChat(context, userId, chatId);
 }
 
 export async function openDirectChat(

@@ -1,34 +1,67 @@
+/** A chat's revision rises when its earlier messages change, so that phones read them again. */
 import type { Context } from '../../../context';
 import { LOCKED } from '../../../db/locks';
 import { Chat } from '../../../db/models';
-import { selectRows } from '../../../db/sql';
+import { selectIds, selectRows } from '../../../db/sql';
 import { afterCommit } from '../../../db/transaction';
-import { CHAT_PEOPLE } from '../../../policies/chats';
+import { chatReaders } from '../../../policies/chats';
 
-const PEOPLE_BY_CHAT = `
+const READERS_BY_CHAT = `
   SELECT chat_id AS "chatId", json_agg(user_id) AS "userIds"
-  FROM ${CHAT_PEOPLE}
-  WHERE chat_id = ANY($chatIds) AND ($onlyUserIds::uuid[] IS NULL OR user_id = ANY($onlyUserIds))
+  FROM ${chatReaders('reader')}
+  WHERE chat_id = ANY($chatIds)
   GROUP BY chat_id`;
 
-/**
- * Marks cached copies of these chats as out of date. Connected phones hear of it now; the others
- * find a new revision when they next look.
- */
+const CHATS_SHOWING_USER = `
+  SELECT chat_id AS id FROM messages WHERE sender_id = $userId
+  UNION
+  SELECT chat_id FROM ${chatReaders('reader', 'direct')} WHERE user_id = $userId`;
+
+/** The chats that both people are in or have written in. */
+const SHARED_CHATS = `
+  SELECT chat_id AS id FROM (
+    SELECT chat_id, user_id FROM ${chatReaders('reader')} WHERE user_id = ANY($pair)
+    UNION
+    SELECT chat_id, sender_id FROM messages WHERE sender_id = ANY($pair)
+  ) person
+  GROUP BY chat_id HAVING count(*) = 2`;
+
+export function announceToReaders(
+  context: Context,
+  event: 'chat:changed' | 'pins:changed',
+  chatIds: string[],
+): void {
+  afterCommit('announce a change to chats', async () => {
+    const chats = await selectRows<{ chatId: string; userIds: string[] }>(
+      context.db,
+      READERS_BY_CHAT,
+      { chatIds },
+    );
+    for (const { chatId, userIds } of chats) context.live.emit(userIds, event, { chatId });
+  });
+}
+
+async function raiseRevisions(chatIds: string[]): Promise<void> {
+  await Chat.findAll({ attributes: ['id'], where: { id: chatIds }, ...LOCKED });
+  await Chat.increment('revision', { where: { id: chatIds } });
+}
+
+/** Connected phones hear of it after the commit. The others find the new revision when they look. */
 export async function reviseChats(
   context: Context,
   chatIds: string[],
-  onlyUserIds: string[] | null = null,
+  onlyUserIds?: string[],
 ): Promise<void> {
-  await Chat.findAll({ attributes: ['id'], where: { id: chatIds }, ...LOCKED });
-  await Chat.increment('revision', { where: { id: chatIds } });
+  await raiseRevisions(chatIds);
+  if (!onlyUserIds) announceToReaders(context, 'chat:changed', chatIds);
+}
 
-  afterCommit('announce revised chats', async () => {
-    const chats = await selectRows<{ chatId: string; userIds: string[] }>(
-      context.db,
-      PEOPLE_BY_CHAT,
-      { chatIds, onlyUserIds },
-    );
-    for (const { chatId, userIds } of chats) context.live.emit(userIds, 'chat:changed', { chatId });
-  });
+/** For a person whose name or photo has changed. */
+export async function reviseChatsShowing(context: Context, userId: string): Promise<void> {
+  await reviseChats(context, await selectIds(context.db, CHATS_SHOWING_USER, { userId }));
+}
+
+/** For a block or its end. It sends no event, as the caller tells each of the two once. */
+export async function reviseSharedChats(context: Context, pair: [string, string]): Promise<void> {
+  await raiseRevisions(await selectIds(context.db, SHARED_CHATS, { pair }));
 }

@@ -1,32 +1,75 @@
 import { randomUUID } from 'node:crypto';
-import type { Message, NewMessage } from '@stoopside/contract';
+import type { ChatKind, Message, NewMessage } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { isDuplicate, selectRow } from '../../../db/sql';
 import {
   chatNotFound,
-  listReaderIds,
-  READER_IDS,
+  chatReaders,
+  listRecipientIds,
+  readerReceives,
   requireWritableChat,
+  type ChatAccess,
 } from '../../../policies/chats';
-import { assertOwnUpload } from '../../../policies/files';
-import { presentMessage } from '../../../presenters/chats';
+import { fileAlreadySent, requireSendableFile } from '../../../policies/files';
+import { presentMessage, type MessageRow } from '../../../presenters/chats';
 import { Refusal } from '../../../refusal';
-import { findOwnMessage, MESSAGE_COLUMNS } from '../queries/messages';
-import { deliver, type AddressedMessageRow } from './deliver';
+import { findMessage } from '../queries/messages';
+import { deliver } from './deliver';
+
+interface InsertedRow extends Omit<MessageRow, 'file'> {
+  revision: number;
+  recipientIds: string[];
+}
+
+interface Delivery {
+  message: Message;
+  recipientIds: string[];
+}
 
 /** The chat's counter stays locked until the insert commits, so `seq` order is commit order. */
-const STORE_MESSAGE = `
-  WITH counter AS (
-    UPDATE chats SET last_seq = last_seq + 1 WHERE id = $chatId RETURNING last_seq, revision
-  ), m AS (
+function insertStatement(kind: ChatKind): string {
+  return `
+    WITH counter AS (
+      UPDATE chats SET last_seq = last_seq + 1 WHERE id = $chatId RETURNING last_seq, revision
+    )
     INSERT INTO messages (id, chat_id, seq, sender_id, client_id, text, file_key, created_at)
     SELECT $id, $chatId, last_seq, $senderId::uuid, $clientId, $text, $fileKey, $now FROM counter
-    RETURNING *
-  )
-  SELECT ${MESSAGE_COLUMNS}, ${READER_IDS} AS "readerIds", counter.revision FROM m, counter`;
+    RETURNING id, chat_id AS "chatId", seq, client_id AS "clientId", text,
+      created_at AS "createdAt", deleted_at AS "deletedAt",
+      (SELECT revision FROM counter),
+      (
+        SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key)
+        FROM users WHERE id = $senderId
+      ) AS sender,
+      (
+        SELECT coalesce(json_agg(reader.user_id), '[]') FROM ${chatReaders('reader', kind)}
+        WHERE reader.chat_id = $chatId AND ${readerReceives('reader', '$senderId', 'messages.seq')}
+      ) AS "recipientIds"`;
+}
 
-interface StoredMessageRow extends AddressedMessageRow {
-  revision: number;
+async function store(
+  context: Context,
+  senderId: string,
+  chat: ChatAccess,
+  { clientId, text, attachment }: NewMessage,
+): Promise<Delivery> {
+  const file = attachment ? await requireSendableFile(senderId, attachment.key) : null;
+  const row = await selectRow<InsertedRow>(context.db, insertStatement(chat.kind), {
+    id: randomUUID(),
+    chatId: chat.id,
+    senderId,
+    clientId,
+    text: text ?? null,
+    fileKey: file?.key ?? null,
+    now: context.clock.now(),
+  });
+  if (!row) throw chatNotFound();
+
+  const message = presentMessage(context, { ...row, file });
+  // If the insert had to wait for a block to commit, it listed the recipients from before the block.
+  const wasRevised = row.revision !== chat.revision;
+  const recipientIds = wasRevised ? await listRecipientIds(context, message) : row.recipientIds;
+  return { message, recipientIds };
 }
 
 async function storeAndDeliver(
@@ -36,25 +79,9 @@ async function storeAndDeliver(
 ): Promise<Message> {
   await context.limits.spend('messages', senderId);
   const chat = await requireWritableChat(context, senderId, input.chatId);
-  if (input.attachment) await assertOwnUpload(senderId, input.attachment.key);
 
-  const row = await selectRow<StoredMessageRow>(context.db, STORE_MESSAGE, {
-    id: randomUUID(),
-    chatId: chat.id,
-    senderId,
-    clientId: input.clientId,
-    text: input.text ?? null,
-    fileKey: input.attachment?.key ?? null,
-    now: context.clock.now(),
-  });
-  if (!row) throw chatNotFound();
-
-  // A statement that waited for the counter behind a block has read its readers from before it.
-  const wasRevised = row.revision !== chat.revision;
-  const readerIds = wasRevised ? await listReaderIds(context, chat.id, senderId) : row.readerIds;
-
-  const message = presentMessage(context, row);
-  deliver(context, chat, message, readerIds);
+  const { message, recipientIds } = await store(context, senderId, chat, input);
+  deliver(context, chat, message, recipientIds);
   return message;
 }
 
@@ -69,9 +96,8 @@ export async function sendMessage(
   } catch (error) {
     if (!(error instanceof Refusal) && !isDuplicate(error)) throw error;
 
-    const first = await findOwnMessage(context, senderId, input.clientId);
+    const first = await findMessage(context, { senderId, clientId: input.clientId });
     if (first) return first;
-    if (error instanceof Refusal) throw error;
-    throw new Refusal('wrong_state', 'This file has been sent already. Attach it again');
+    throw error instanceof Refusal ? error : fileAlreadySent();
   }
 }

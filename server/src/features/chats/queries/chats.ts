@@ -1,106 +1,131 @@
-import type { Chat, Page, PageQuery } from '@stoopside/contract';
+import type { Chat, ChatPage, PageQuery } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { pageBy, toPage, type SortedRow } from '../../../db/paging';
-import { selectIds, selectRow, selectRows } from '../../../db/sql';
+import { pageBy, toPage, type Sort, type SortedRow } from '../../../db/paging';
+import { selectIds, selectRows } from '../../../db/sql';
 import {
-  chatUnavailableTo,
-  CHAT_PEOPLE,
   chatNotFound,
-  messageVisibleTo,
+  chatReaders,
+  chatUnavailableTo,
+  messageInHistoryOf,
+  messageUnreadBy,
   otherPersonId,
 } from '../../../policies/chats';
+import { findRelations, mayMessage } from '../../../policies/people';
 import { presentChat, type ChatRow } from '../../../presenters/chats';
-import { MESSAGE_COLUMNS } from './messages';
+import { countUnread } from './unread';
 
-/** Counting stops here, so that a long-ignored chat costs no more than a busy one. */
-const MAX_UNREAD_COUNT = 1000;
+const LATEST_FIRST: Sort = {
+  by: 'coalesce(latest.created_at, chat.created_at)',
+  id: 'chat.id',
+  type: 'timestamptz',
+  descending: true,
+};
 
-/** How many messages in the `chats` row `chat` are new to `$viewerId`. */
-export const UNREAD_COUNT = `(
-  SELECT count(*)::int FROM (
-    SELECT FROM messages m
-    WHERE m.chat_id = chat.id AND m.sender_id <> $viewerId AND ${messageVisibleTo('m', '$viewerId')}
-      AND m.seq > coalesce((SELECT seq FROM chat_reads WHERE chat_id = chat.id AND user_id = $viewerId), 0)
-    ORDER BY m.seq LIMIT ${MAX_UNREAD_COUNT}
-  ) unread
-)`;
+/** Without a `chatId`, it lists an empty direct chat only for the person who opened it. */
+function selectChats(
+  context: Context,
+  viewerId: string,
+  query: PageQuery,
+  chatId: string | null,
+): Promise<(ChatRow & SortedRow)[]> {
+  const paging = pageBy(LATEST_FIRST, query);
+  return selectRows(
+    context.db,
+    `SELECT chat.id, chat.kind, chat.revision, chat.created_at AS "createdAt", ${paging.column},
+      reader.reads_after_seq AS "readsAfterSeq", reader.moderates, mark.muted IS TRUE AS muted,
+      ${chatUnavailableTo('chat', '$viewerId')} AS unavailable,
+      (
+        SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key)
+        FROM users WHERE id = ${otherPersonId('chat', '$viewerId')}
+      ) AS person,
+      (
+        SELECT json_build_object('id', id, 'name', name, 'placeType', place_type)
+        FROM communities WHERE id = chat.community_id AND chat.kind = 'community'
+      ) AS community,
+      (
+        SELECT json_build_object(
+          'id', id, 'title', title, 'type', type, 'status', status, 'startsAt', starts_at,
+          'joinedCount', (SELECT count(*) FROM hang_participants WHERE hang_id = hangs.id AND state = 'joined')
+        )
+        FROM hangs WHERE id = chat.hang_id
+      ) AS hang,
+      (
+        SELECT json_build_object(
+          'id', latest.id, 'chatId', chat.id, 'seq', latest.seq, 'clientId', latest.client_id,
+          'text', latest.text, 'createdAt', latest.created_at, 'deletedAt', latest.deleted_at,
+          'sender', json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key),
+          'file', (
+            SELECT json_build_object('key', key, 'name', name, 'mime', mime, 'sizeBytes', size_bytes)
+            FROM stored_files WHERE key = latest.file_key
+          )
+        )
+        FROM users WHERE id = latest.sender_id
+      ) AS "lastMessage"
+    FROM ${chatReaders('reader')}
+    JOIN chats chat ON chat.id = reader.chat_id
+    LEFT JOIN chat_reads mark ON mark.chat_id = chat.id AND mark.user_id = $viewerId
+    LEFT JOIN LATERAL (
+      SELECT * FROM messages message
+      WHERE message.chat_id = chat.id AND NOT ${chatUnavailableTo('chat', '$viewerId')}
+        AND ${messageInHistoryOf('message', '$viewerId', 'reader.reads_after_seq')}
+      ORDER BY message.seq DESC LIMIT 1
+    ) latest ON true
+    WHERE reader.user_id = $viewerId AND CASE
+      WHEN $chatId::uuid IS NOT NULL THEN reader.chat_id = $chatId
+      ELSE chat.kind <> 'direct' OR chat.last_seq > 0 OR mark.user_id IS NOT NULL
+    END
+    ${paging.tail}`,
+    { viewerId, chatId, ...paging.bind },
+  );
+}
 
-const CHAT_COLUMNS = `
-  chat.id, chat.kind, chat.revision, chat.created_at AS "createdAt",
-  ${chatUnavailableTo('chat', '$viewerId')} AS unavailable,
-  ${UNREAD_COUNT} AS "unreadCount",
-  (SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key) FROM users WHERE id = ${otherPersonId('chat', '$viewerId')}) AS person,
-  (SELECT to_json(message) FROM (SELECT ${MESSAGE_COLUMNS} FROM messages m WHERE m.id = latest.id) message) AS "lastMessage",
-  (
-    SELECT json_build_object('id', id, 'name', name, 'placeType', place_type)
-    FROM communities WHERE id = chat.community_id AND chat.kind = 'community'
-  ) AS community,
-  (
-    SELECT json_build_object(
-      'id', id, 'title', title, 'type', type, 'status', status, 'startsAt', starts_at,
-      'joinedCount', (SELECT count(*) FROM hang_participants WHERE hang_id = hangs.id AND state = 'joined')
-    )
-    FROM hangs WHERE id = chat.hang_id
-  ) AS hang`;
-
-const FROM_MY_CHATS = `
-  FROM ${CHAT_PEOPLE}
-  JOIN chats chat ON chat.id = chat_people.chat_id
-  LEFT JOIN LATERAL (
-    SELECT m.id, m.created_at FROM messages m
-    WHERE m.chat_id = chat.id AND ${messageVisibleTo('m', '$viewerId')} AND NOT ${chatUnavailableTo('chat', '$viewerId')}
-    ORDER BY m.seq DESC LIMIT 1
-  ) latest ON true
-  WHERE chat_people.user_id = $viewerId`;
-
-/** An empty direct chat is listed only for the person who opened it. */
-const IS_LISTED = `(
-  chat.kind <> 'direct' OR chat.last_seq > 0
-  OR EXISTS (SELECT FROM chat_reads WHERE chat_id = chat.id AND user_id = $viewerId)
-)`;
-
+/** A page of the viewer's chats or, given its id, only one of them. */
 export async function listChats(
   context: Context,
   viewerId: string,
   query: PageQuery,
-): Promise<Page<Chat>> {
-  const latestActivity = 'coalesce(latest.created_at, chat.created_at)';
-  const paging = pageBy(
-    { by: latestActivity, id: 'chat.id', type: 'timestamptz', descending: true },
-    query,
+  chatId: string | null = null,
+): Promise<ChatPage> {
+  const [rows, unreadCounts] = await Promise.all([
+    selectChats(context, viewerId, query, chatId),
+    countUnread(context, viewerId, chatId ? [chatId] : null),
+  ]);
+  const personIds = rows.flatMap(({ person }) => person?.id ?? []);
+  const relations = await findRelations(context, viewerId, personIds);
+  const reachableIds = new Set(relations.filter(mayMessage).map(({ id }) => id));
+
+  const page = toPage(rows, query, (row) =>
+    presentChat(context, row, {
+      unreadCount: unreadCounts.get(row.id) ?? 0,
+      canSend: row.person === null || reachableIds.has(row.person.id),
+    }),
   );
-  const rows = await selectRows<ChatRow & SortedRow>(
-    context.db,
-    `SELECT ${CHAT_COLUMNS}, ${paging.column} ${FROM_MY_CHATS} AND ${IS_LISTED} ${paging.tail}`,
-    { viewerId, ...paging.bind },
-  );
-  return toPage(rows, query, (row) => presentChat(context, row));
+  const unreadCount = [...unreadCounts.values()].reduce((total, count) => total + count, 0);
+  return { ...page, unreadCount };
 }
 
 export async function getChat(context: Context, viewerId: string, chatId: string): Promise<Chat> {
-  const row = await selectRow<ChatRow>(
-    context.db,
-    `SELECT ${CHAT_COLUMNS} ${FROM_MY_CHATS} AND chat_people.chat_id = $chatId`,
-    { viewerId, chatId },
-  );
-  if (!row) throw chatNotFound();
-  return presentChat(context, row);
+  const [chat] = (await listChats(context, viewerId, { limit: 1 }, chatId)).items;
+  if (!chat) throw chatNotFound();
+  return chat;
 }
 
-function chatsTouchedBy(userId: string): string {
-  return `SELECT chat_id AS id FROM ${CHAT_PEOPLE} WHERE user_id = ${userId}
-    UNION SELECT chat_id FROM messages WHERE sender_id = ${userId}`;
-}
+// Kept until their callers have moved to countUnread, reviseChatsShowing and reviseSharedChats.
+export const UNREAD_COUNT = `(
+  SELECT count(*)::int FROM messages m, (SELECT chat.id AS chat_id, 0 AS reads_after_seq) reader
+  WHERE ${messageUnreadBy('m', '$viewerId', 'reader')}
+)`;
 
-/** The chats that a person is in, or has written in. */
 export function listChatsTouchedBy(context: Context, userId: string): Promise<string[]> {
-  return selectIds(context.db, chatsTouchedBy('$userId'), { userId });
+  const sql = `SELECT chat_id AS id FROM ${chatReaders('reader')} WHERE user_id = $userId
+    UNION SELECT chat_id FROM messages WHERE sender_id = $userId`;
+  return selectIds(context.db, sql, { userId });
 }
 
-export function listChatsTouchedByBoth(
+export async function listChatsTouchedByBoth(
   context: Context,
-  [firstId, secondId]: [string, string],
+  pair: [string, string],
 ): Promise<string[]> {
-  const sql = `(${chatsTouchedBy('$firstId')}) INTERSECT (${chatsTouchedBy('$secondId')})`;
-  return selectIds(context.db, sql, { firstId, secondId });
+  const first = await listChatsTouchedBy(context, pair[0]);
+  return (await listChatsTouchedBy(context, pair[1])).filter((id) => first.includes(id));
 }

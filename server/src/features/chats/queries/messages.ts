@@ -1,46 +1,52 @@
-import type { Message, MessagePage, MessagesQuery } from '@stoopside/contract';
+import { MAX_PINS } from '@stoopside/contract';
+import type {
+  Message as MessageReply,
+  MessagePage,
+  MessagesQuery,
+  Page,
+} from '@stoopside/contract';
+import { literal, Op, type Order, type WhereOptions } from 'sequelize';
 import type { Context } from '../../../context';
-import { selectCount, selectRow, selectRows } from '../../../db/sql';
-import { messageVisibleTo, requireReadableChat } from '../../../policies/chats';
-import { presentMessage, type MessageRow } from '../../../presenters/chats';
+import { Message } from '../../../db/models';
+import { selectRow } from '../../../db/sql';
+import {
+  chatReaders,
+  messageInHistoryOf,
+  messageVisibleTo,
+  requireReadableChat,
+} from '../../../policies/chats';
+import { presentMessage } from '../../../presenters/chats';
 
-/** Selects a MessageRow from the `messages` row `m`. */
-export const MESSAGE_COLUMNS = `
-  m.id, m.chat_id AS "chatId", m.seq, m.client_id AS "clientId", m.text, m.created_at AS "createdAt",
-  (SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key) FROM users WHERE id = m.sender_id) AS sender,
-  (
-    SELECT json_build_object('key', key, 'name', name, 'mime', mime, 'sizeBytes', size_bytes)
-    FROM stored_files WHERE key = m.file_key
-  ) AS attachment`;
+const IN_HISTORY = literal(messageInHistoryOf('"Message"', '$viewerId', '$readsAfterSeq'));
+const VISIBLE = literal(messageVisibleTo('"Message"', '$viewerId', '$readsAfterSeq'));
 
-const FROM_VISIBLE_MESSAGES = `FROM messages m WHERE m.chat_id = $chatId AND ${messageVisibleTo('m', '$viewerId')}`;
-const WITH_FILES = 'AND m.file_key IS NOT NULL';
-const ONWARD = 'AND m.seq > $seq ORDER BY m.seq';
-const BACKWARD = 'AND m.seq < $seq ORDER BY m.seq DESC';
-
-interface Stretch {
-  chatId: string;
-  selection: string;
-  /** Where to start, itself left out. Without it, the end of the chat. */
-  seq: number | undefined;
+interface MessageSelection {
+  conditions: WhereOptions<Message>[];
+  order: Order;
   limit: number;
 }
 
-async function readStretch(
+async function readPage(
   context: Context,
   viewerId: string,
-  { chatId, selection, seq, limit }: Stretch,
+  chatId: string,
+  { conditions, order, limit }: MessageSelection,
 ): Promise<MessagePage> {
-  const { lastSeq, revision } = await requireReadableChat(context, viewerId, chatId);
-  const rows = await selectRows<MessageRow>(
-    context.db,
-    `SELECT ${MESSAGE_COLUMNS} ${FROM_VISIBLE_MESSAGES} ${selection} LIMIT $rowLimit`,
-    { viewerId, chatId, seq: seq ?? lastSeq + 1, rowLimit: limit + 1 },
-  );
+  const { readsAfterSeq, revision } = await requireReadableChat(context, viewerId, chatId);
+  const messages = await Message.scope('withSenderAndFile').findAll({
+    where: { chatId, [Op.and]: conditions },
+    order,
+    limit: limit + 1,
+    bind: { viewerId, readsAfterSeq },
+  });
 
-  const items = rows.slice(0, limit).map((row) => presentMessage(context, row));
-  const nextCursor = rows.length > limit ? String(items.at(-1)?.seq) : null;
+  const items = messages.slice(0, limit).map((message) => presentMessage(context, message));
+  const nextCursor = messages.length > limit ? String(items.at(-1)?.seq) : null;
   return { items, nextCursor, revision };
+}
+
+function earlierThan(seq: number | undefined): WhereOptions<Message> {
+  return seq === undefined ? {} : { seq: { [Op.lt]: seq } };
 }
 
 /** Oldest first, whichever way the reader is paging. */
@@ -48,21 +54,18 @@ export async function listMessages(
   context: Context,
   viewerId: string,
   chatId: string,
-  query: MessagesQuery,
+  { since, before, cursor, limit }: MessagesQuery,
 ): Promise<MessagePage> {
-  const { since, before, cursor, limit } = query;
   if (since !== undefined) {
-    return readStretch(context, viewerId, {
-      chatId,
-      selection: ONWARD,
-      seq: cursor ?? since,
+    return readPage(context, viewerId, chatId, {
+      conditions: [IN_HISTORY, { seq: { [Op.gt]: cursor ?? since } }],
+      order: [['seq', 'ASC']],
       limit,
     });
   }
-  const page = await readStretch(context, viewerId, {
-    chatId,
-    selection: BACKWARD,
-    seq: cursor ?? before,
+  const page = await readPage(context, viewerId, chatId, {
+    conditions: [IN_HISTORY, earlierThan(cursor ?? before)],
+    order: [['seq', 'DESC']],
     limit,
   });
   return { ...page, items: page.items.reverse() };
@@ -74,27 +77,50 @@ export function listFiles(
   chatId: string,
   { cursor, limit }: MessagesQuery,
 ): Promise<MessagePage> {
-  return readStretch(context, viewerId, {
-    chatId,
-    selection: `${WITH_FILES} ${BACKWARD}`,
-    seq: cursor,
+  return readPage(context, viewerId, chatId, {
+    conditions: [VISIBLE, { fileKey: { [Op.ne]: null } }, earlierThan(cursor)],
+    order: [['seq', 'DESC']],
     limit,
   });
 }
 
-export function countFiles(context: Context, viewerId: string, chatId: string): Promise<number> {
-  return selectCount(context.db, `${FROM_VISIBLE_MESSAGES} ${WITH_FILES}`, { viewerId, chatId });
+export async function listPins(
+  context: Context,
+  viewerId: string,
+  chatId: string,
+): Promise<Page<MessageReply>> {
+  const { items } = await readPage(context, viewerId, chatId, {
+    conditions: [VISIBLE, { pinnedAt: { [Op.ne]: null } }],
+    order: [
+      ['pinnedAt', 'DESC'],
+      ['seq', 'DESC'],
+    ],
+    limit: MAX_PINS,
+  });
+  return { items, nextCursor: null };
 }
 
-export async function findOwnMessage(
+export async function countFiles(
   context: Context,
-  senderId: string,
-  clientId: string,
-): Promise<Message | undefined> {
-  const row = await selectRow<MessageRow>(
+  viewerId: string,
+  chatId: string,
+): Promise<number> {
+  const row = await selectRow<{ count: number }>(
     context.db,
-    `SELECT ${MESSAGE_COLUMNS} FROM messages m WHERE m.sender_id = $senderId AND m.client_id = $clientId`,
-    { senderId, clientId },
+    `SELECT count(*)::int
+     FROM ${chatReaders('reader')} JOIN messages message USING (chat_id)
+     WHERE reader.chat_id = $chatId AND reader.user_id = $viewerId AND message.file_key IS NOT NULL
+       AND ${messageVisibleTo('message', '$viewerId', 'reader.reads_after_seq')}`,
+    { viewerId, chatId },
   );
-  return row && presentMessage(context, row);
+  return row?.count ?? 0;
+}
+
+/** Checks nobody's access. */
+export async function findMessage(
+  context: Context,
+  where: WhereOptions<Message>,
+): Promise<MessageReply | null> {
+  const message = await Message.scope('withSenderAndFile').findOne({ where });
+  return message && presentMessage(context, message);
 }

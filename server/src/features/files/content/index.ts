@@ -20,14 +20,28 @@ const ROOT_STREAMS: Record<FileExtension, string[]> = {
   txt: [],
 };
 
+const NEWER_EXTENSIONS: Partial<Record<FileExtension, FileExtension>> = {
+  doc: 'docx',
+  xls: 'xlsx',
+  ppt: 'pptx',
+};
+
 /**
- * Whether a file is what its extension claims. Checking the claim accepts the many real documents
- * that guessing a type from the first bytes gets wrong. Only a failure to read the file throws.
+ * The claimed extension if the file is of that type, the newer one if it is a docx, xlsx or pptx
+ * under its older name, and otherwise null. Checking the claim accepts the many real documents that
+ * guessing a type from the first bytes gets wrong. Only a failure to read the file throws.
  */
-export async function contentMatches(path: string, extension: FileExtension): Promise<boolean> {
+export async function findTrueExtension(
+  path: string,
+  claimed: FileExtension,
+): Promise<FileExtension | null> {
   const handle = await open(path);
   try {
-    return await matches(await readHead(handle), extension);
+    const file = await readHead(handle);
+    if (await matches(file, claimed)) return claimed;
+
+    const newer = NEWER_EXTENSIONS[claimed];
+    return newer && (await matches(file, newer)) ? newer : null;
   } finally {
     await handle.close();
   }

@@ -7,13 +7,19 @@ const CHUNK_BYTES = 32 * 1024;
 // ISO 2022 encodings; and the Ctrl-Z that ends a DOS file.
 const CONTROLS_IN_TEXT = '\t\n\v\f\r\x07\b\x0e\x0f\x1b\x1a';
 const OTHER_CONTROL = new RegExp(`[^${CONTROLS_IN_TEXT} -\uffff]`);
+// Old editors and exports leave such a character here and there. In a program or a picture they
+// come in clusters, even if only in its header.
+const THREE_CONTROLS_CLOSE_TOGETHER = new RegExp(
+  `${OTHER_CONTROL.source}(.{0,50}${OTHER_CONTROL.source}){2}`,
+  's',
+);
 
 // A PDF without compression can consist of nothing but text characters.
 const PDF_FIRST_LINE = /^%PDF-\d\.\d *[\r\n]/;
 
 export async function isText(file: OpenFile): Promise<boolean> {
   if (PDF_FIRST_LINE.test(legacyHookDecode(file.head))) return false;
-  return !(await textContains(file, OTHER_CONTROL));
+  return !(await textContains(file, THREE_CONTROLS_CLOSE_TOGETHER));
 }
 
 export function areTextBytes(bytes: Buffer): boolean {

@@ -65,10 +65,13 @@ it('accepts a zip with a comment', async () => {
 
 it.each([
   ['docm', 'docx', WORD_MACROS],
+  ['docm', 'doc', WORD_MACROS],
   ['dotx', 'docx', `${OFFICE}.wordprocessingml.template.main+xml`],
   ['xlsm', 'xlsx', 'application/vnd.ms-excel.sheet.macroEnabled.main+xml'],
+  ['xlsm', 'xls', 'application/vnd.ms-excel.sheet.macroEnabled.main+xml'],
   ['xlsb', 'xlsx', 'application/vnd.ms-excel.sheet.binary.macroEnabled.main'],
   ['pptm', 'pptx', 'application/vnd.ms-powerpoint.presentation.macroEnabled.main+xml'],
+  ['pptm', 'ppt', 'application/vnd.ms-powerpoint.presentation.macroEnabled.main+xml'],
   ['ppsx', 'pptx', `${OFFICE}.presentationml.slideshow.main+xml`],
 ] as const)('refuses a .%s renamed .%s', async (_real, extension, mainType) => {
   const zip = zipWithTypes(buildContentTypes({ '/main': mainType }));

@@ -34,6 +34,24 @@ it('accepts the control characters of a terminal log', async () => {
   expect(await accepts('txt', '\x1b[31mLift\tbroken\x07\x1b[0m\b\f\v\x1a')).toBe(true);
 });
 
+it.each([
+  ['a NUL at its end', 'Bins on Monday\r\n\0'],
+  ['one stray control character', 'Bins\x01 on Monday'],
+  ['one on each of many pages', `${'Bins on Monday\n'.repeat(50)}\x1c`.repeat(200)],
+])('accepts text with %s', async (_what, text) => {
+  expect(await accepts('txt', text)).toBe(true);
+});
+
+it('refuses text with a control character on every line', async () => {
+  expect(await accepts('txt', 'Bins on Monday\x01\n'.repeat(50))).toBe(false);
+});
+
+it('refuses a white picture, whose only control characters are in its header', async () => {
+  const header = Buffer.from('424d36c40e000000000036000000', 'hex');
+
+  expect(await accepts('txt', joined(header, Buffer.alloc(1_000_000, 0xff)))).toBe(false);
+});
+
 it.each(['BM is out', 'GIF night', 'MZ is in', 'PK is late', '%PDF-1.4 is the version to use'])(
   'accepts "%s", which starts like another type of file',
   async (words) => {
