@@ -1,16 +1,13 @@
 import type { PushPayload } from '@stoopside/contract';
-import {
-  createLivePushSender,
-  type PushChannels,
-  type PushSender,
-} from '../../server/src/services/push';
+import type { Live } from '../../server/src/services/live';
+import { createLivePushSender, type PushSender } from '../../server/src/services/push';
 
-/** Records every push, then passes it on so that sockets and the mailbox get what they would. */
+/** Records every push, then passes it on so that sockets get what they would. */
 export class PushRecorder {
   readonly sent: { userId: string; payload: PushPayload }[] = [];
 
-  readonly createSender = (channels: PushChannels): PushSender => {
-    const real = createLivePushSender(channels);
+  readonly createSender = (live: Live): PushSender => {
+    const real = createLivePushSender(live);
     return {
       register: real.register,
       send: (userId, payload) => {

@@ -1,29 +1,27 @@
 /** The sentence for each update. The list, the live notification and the e-mail all use it. */
-import type { PlanChange, Update, UpdateKind } from '@stoopside/contract';
+import { isolate } from '@stoopside/contract';
+import type { ParticipantState, PlanChange, UpdateKind } from '@stoopside/contract';
 
-const SENTENCES: Record<UpdateKind, (name: string) => string> = {
-  asked: (name) => `${name} asked to join`,
-  approved: (name) => `You're in! ${name} approved your request`,
-  declined: () => "The host couldn't fit you in this time",
-  waitlisted: (name) => `${name} put you on the waitlist`,
-  seat_freed: () => "A seat opened up, and it's yours",
-  guest_left: (name) => `${name} can no longer come`,
-  removed: () => "You no longer have a seat. The host couldn't fit you in this time",
-  request_ended: (name) => `${name} closed this hang to new guests`,
-  changed: (name) => `${name} changed the plan`,
-  cancelled: () => 'This hang was cancelled',
-  chat_opened: (name) => `${name} opened the group chat`,
-  invited: (name) => `${name} invited you`,
-  invitation_accepted: (name) => `${name} accepted your invitation`,
-  invitation_declined: (name) => `${name} can't make it`,
-  invitation_withdrawn: (name) => `${name} withdrew the invitation`,
-};
+/** Only what the reader may know. */
+interface Facts {
+  /** Of the user who caused the update. */
+  name: string;
+  /** The hang's start, written out. Null while it is finding a time. */
+  start: string | null;
+  /** The host's own words. */
+  quote: string | null;
+  state?: ParticipantState;
+  isReturn?: boolean;
+  change: PlanChange | null;
+  hasPlaceChanged: boolean;
+  timeZone: string;
+}
 
 // Building a format costs far more than using one.
 const formatsByZone = new Map<string, Intl.DateTimeFormat>();
 
-export function writeTime(time: Date | string, timeZone: string): string {
-  // A zone's name is valid in any case, and each spelling would otherwise stay in memory.
+export function writeTime(time: string, timeZone: string): string {
+  // Zone names ignore case, and each spelling would otherwise add an entry.
   const zone = timeZone.toLowerCase();
   const format =
     formatsByZone.get(zone) ??
@@ -39,23 +37,74 @@ export function writeTime(time: Date | string, timeZone: string): string {
   return format.format(new Date(time));
 }
 
-function writePlace(place: string | null): string {
-  return place === null ? 'none' : `“${place}”`;
+function quoted(text: string | null): string {
+  return text === null ? 'none' : `“${isolate(text)}”`;
 }
 
-function describeChange({ startsAt, placeText }: PlanChange, timeZone: string): string {
-  const sentences = [
-    startsAt &&
-      `Time changed from ${writeTime(startsAt.from, timeZone)} to ${writeTime(startsAt.to, timeZone)}`,
-    placeText && `Place changed from ${writePlace(placeText.from)} to ${writePlace(placeText.to)}`,
-  ];
-  return sentences.filter(Boolean).join('. ');
+function describeChange({ change, hasPlaceChanged, timeZone }: Facts): string {
+  const { startsAt, placeText, note } = change ?? {};
+  const sentences: string[] = [];
+  if (startsAt) {
+    const from = writeTime(startsAt.from, timeZone);
+    sentences.push(`Time changed from ${from} to ${writeTime(startsAt.to, timeZone)}`);
+  }
+  if (placeText) {
+    sentences.push(`Place changed from ${quoted(placeText.from)} to ${quoted(placeText.to)}`);
+  } else if (hasPlaceChanged) {
+    sentences.push('The place changed');
+  }
+  if (note) sentences.push(note.to ? `Note changed to ${quoted(note.to)}` : 'The note was removed');
+  return sentences.join('. ');
 }
 
-export function describeUpdate(
-  { kind, actor, change }: Pick<Update, 'kind' | 'actor' | 'change'>,
-  timeZone: string,
-): string {
-  const details = change && describeChange(change, timeZone);
-  return details || SENTENCES[kind](actor?.displayName ?? 'The host');
+function describePick({ name, start, state }: Facts): string {
+  const pick = `${name} picked ${start ?? 'a time'}`;
+  if (state === 'joined') return `${pick}. You're in!`;
+  if (state === 'waitlisted') return `${pick}. It's full, so you're on the waitlist`;
+  return state === 'invited' ? `${pick}. Can you come?` : pick;
+}
+
+const SENTENCES: Record<UpdateKind, (facts: Facts) => string> = {
+  posted: ({ name }) => `${name} posted a new hang`,
+  asked: ({ name }) => `${name} asked to join`,
+  request_withdrawn: ({ name }) => `${name} withdrew their request`,
+  approved: ({ name }) => `You're in! ${name} approved your request`,
+  declined: () => "The host couldn't fit you in this time",
+  waitlisted: ({ name }) => `${name} put you on the waitlist`,
+  waitlist_left: ({ name }) => `${name} left the waitlist`,
+  seat_freed: () => "A seat opened up, and it's yours",
+  guest_left: ({ name }) => `${name} can no longer come`,
+  removed: () => "You no longer have a seat. The host couldn't fit you in this time",
+  request_ended: ({ name }) => `${name} closed this hang to new guests`,
+  request_lapsed: () => 'This hang passed before you got a seat',
+  changed: describeChange,
+  announced: ({ name, quote }) =>
+    quote ? `${name} says: ${quoted(quote)}` : `${name} wrote to the guests`,
+  still_coming: ({ start }) => `Still coming? It starts ${start ?? 'soon'}`,
+  running_late: ({ name }) => `${name} is running late`,
+  cancelled: ({ quote }) =>
+    quote ? `This hang was cancelled: ${quoted(quote)}` : 'This hang was cancelled',
+  chat_opened: ({ name }) => `${name} opened the group chat`,
+  invited: ({ name, start }) =>
+    start ? `${name} invited you` : `${name} invited you. Finding a time: which can you make?`,
+  invitation_accepted: ({ name, state }) =>
+    state === 'waitlisted'
+      ? `${name} wants to come, and is on the waitlist`
+      : `${name} accepted your invitation`,
+  invitation_declined: ({ name }) => `${name} can't make it`,
+  invitation_withdrawn: ({ name }) => `${name} withdrew the invitation`,
+  times_answered: () => 'Everyone has answered. Pick a time',
+  time_picked: describePick,
+  weekly_stopped_empty: () => 'This hang stopped repeating after three weeks with no guests',
+  weekly_stopped_left: () => 'This hang stopped repeating, since you left its community',
+
+  reported: () => 'There is a new report to review',
+  member_joined: ({ name, isReturn }) =>
+    isReturn ? `${name}, who was removed, has joined again` : `${name} joined`,
+  made_admin: () => 'You are now an admin',
+  removed_from_community: () => 'An admin removed you from this community',
+};
+
+export function describeUpdate(kind: UpdateKind, facts: Facts): string {
+  return SENTENCES[kind]({ ...facts, name: isolate(facts.name) });
 }

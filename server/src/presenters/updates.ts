@@ -1,52 +1,87 @@
-import type { HangType, PlanChange, Update, UpdateKind, UpdatePush } from '@stoopside/contract';
+import { linkPath } from '@stoopside/contract';
+import type { PlanChange, ScreenLink, Update, UpdatePush } from '@stoopside/contract';
 import type { Context } from '../context';
-import { presentPerson, type PersonRow } from './people';
+import type { UpdateRow } from '../policies/updates';
+import { presentPerson } from './people';
 import { describeUpdate, writeTime } from './updateWording';
 
-export interface UpdateRow {
-  id: string;
-  userId: string;
-  kind: UpdateKind;
-  change: PlanChange | null;
-  read: boolean;
-  createdAt: Date;
-  hangId: string;
-  hangTitle: string;
-  hangType: HangType;
-  startsAt: Date;
-  timeZone: string;
-  seesPlace: boolean;
-  actor: PersonRow | null;
+function visibleTitle({ hang, community, details }: UpdateRow): string {
+  if (community) return community.name;
+  return hang?.isVisible ? hang.title : (details.hangTitle ?? 'A hang');
 }
 
-/** Someone who has since lost their seat no longer learns the place from an old update. */
-function visibleChange({ change, seesPlace }: UpdateRow): PlanChange | null {
-  return change && !seesPlace ? { startsAt: change.startsAt } : change;
+function visibleChange({ change, hang }: UpdateRow): PlanChange | null {
+  return change && !hang?.isPlaceVisible ? { ...change, placeText: undefined } : change;
+}
+
+function visibleQuote({ kind, hang, details }: UpdateRow): string | null {
+  if (kind === 'announced' && !hang?.areAnnouncementsVisible) return null;
+  return details.text ?? null;
+}
+
+function visibleStart({ hang, timeZone }: UpdateRow): string | null {
+  return hang?.isVisible && !hang.isFindingTime ? writeTime(hang.startsAt, timeZone) : null;
+}
+
+/** Never a screen that would refuse the reader. */
+function linkFor({ kind, hang, community }: UpdateRow): ScreenLink {
+  if (community && kind !== 'removed_from_community') {
+    return { screen: kind === 'reported' ? 'reports' : 'community', id: community.id };
+  }
+  if (kind === 'chat_opened' && hang?.chatId && hang.readerState === 'joined') {
+    return { screen: 'chat', id: hang.chatId };
+  }
+  return hang?.isVisible ? { screen: 'hang', id: hang.id } : { screen: 'updates' };
 }
 
 export function presentUpdate(context: Context, row: UpdateRow): Update {
   const actor = row.actor && presentPerson(context, row.actor);
   const change = visibleChange(row);
+  const text = describeUpdate(row.kind, {
+    name: actor?.displayName ?? 'The host',
+    start: visibleStart(row),
+    quote: visibleQuote(row),
+    state: row.details.state,
+    isReturn: row.details.isReturn,
+    change,
+    hasPlaceChanged: row.change?.placeText !== undefined,
+    timeZone: row.timeZone,
+  });
+
   return {
     id: row.id,
     kind: row.kind,
-    hangId: row.hangId,
-    hangTitle: row.hangTitle,
-    hangType: row.hangType,
+    hangId: row.hang?.id ?? null,
+    hangTitle: row.hang && visibleTitle(row),
+    hangType: row.hang?.type ?? null,
+    communityId: row.community?.id ?? null,
+    title: visibleTitle(row),
     actor,
     change,
-    text: describeUpdate({ kind: row.kind, actor, change }, row.timeZone),
+    text,
+    url: context.config.publicUrl + linkPath(linkFor(row)),
     createdAt: row.createdAt.toISOString(),
     read: row.read,
   };
 }
 
+function writeWhen(row: UpdateRow): string | null {
+  if (!row.hang?.isVisible) return null;
+  const start = visibleStart(row);
+  return start ? `${start} (${row.timeZone})` : 'Finding a time';
+}
+
 export function presentUpdatePush(context: Context, row: UpdateRow): UpdatePush {
+  const update = presentUpdate(context, row);
   return {
-    kind: row.kind,
-    hangId: row.hangId,
-    title: row.hangTitle,
-    body: presentUpdate(context, row).text,
-    when: `${writeTime(row.startsAt, row.timeZone)} (${row.timeZone})`,
+    kind: update.kind,
+    updateId: update.id,
+    hangId: update.hangId,
+    communityId: update.communityId,
+    title: update.title,
+    body: update.text,
+    when: writeWhen(row),
+    url: update.url,
+    createdAt: update.createdAt,
   };
 }

@@ -3,6 +3,7 @@ export const updates = `
     ALTER hang_id DROP NOT NULL,
     ADD community_id uuid REFERENCES communities,
     ADD details jsonb NOT NULL DEFAULT '{}',
+    ADD replaced boolean NOT NULL DEFAULT false,
     ADD CHECK (num_nonnulls(hang_id, community_id) = 1);
   DROP INDEX updates_unread;
   CREATE INDEX updates_counted ON updates (user_id) WHERE NOT read AND kind <> 'posted';

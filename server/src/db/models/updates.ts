@@ -1,30 +1,47 @@
-import type { PlanChange, UpdateKind } from '@stoopside/contract';
+import type { ParticipantState, PlanChange, UpdateKind } from '@stoopside/contract';
 import { DataTypes, Model } from 'sequelize';
 import type {
   CreationOptional,
   InferAttributes,
   InferCreationAttributes,
-  NonAttribute,
   Sequelize,
 } from 'sequelize';
-import { generatedId } from './columns';
-import { Hang } from './hangs';
-import { User } from './people';
+import { generatedId, keyPart } from './columns';
+
+export interface UpdateDetails {
+  /** The host's own words: an announcement, or the reason for a cancellation. */
+  text?: string | null;
+  /** The guest's state after an invitation was accepted, or a time picked. */
+  state?: ParticipantState;
+  /** The hang's title at the time, for a reader who can no longer see the hang. */
+  hangTitle?: string;
+  /** The member who joined had been removed before. */
+  isReturn?: boolean;
+}
 
 export class Update extends Model<InferAttributes<Update>, InferCreationAttributes<Update>> {
   declare id: CreationOptional<string>;
   /** The order in which updates were made. */
   declare serial: CreationOptional<string>;
   declare userId: string;
-  declare hangId: string;
+  declare hangId: string | null;
+  declare communityId: string | null;
   declare actorId: string | null;
   declare kind: UpdateKind;
   declare change: PlanChange | null;
-  declare read: boolean;
+  declare details: CreationOptional<UpdateDetails>;
+  declare read: CreationOptional<boolean>;
+  /** A later update shows in its place. The row stays, since a phone's read mark may name it. */
+  declare replaced: CreationOptional<boolean>;
   declare createdAt: Date;
+}
 
-  declare hang: NonAttribute<Hang>;
-  declare actor: NonAttribute<User | null>;
+/** A hang that its community has been told of, or is about to be. */
+export class NewHangNotice extends Model<InferAttributes<NewHangNotice>> {
+  declare hangId: string;
+  declare hostId: string;
+  declare membersTold: boolean;
+  declare createdAt: Date;
 }
 
 export function defineUpdateModels(sequelize: Sequelize): void {
@@ -34,15 +51,24 @@ export function defineUpdateModels(sequelize: Sequelize): void {
       serial: { type: DataTypes.BIGINT, autoIncrement: true },
       userId: DataTypes.UUID,
       hangId: DataTypes.UUID,
+      communityId: DataTypes.UUID,
       actorId: DataTypes.UUID,
       kind: DataTypes.TEXT,
       change: DataTypes.JSONB,
-      read: DataTypes.BOOLEAN,
+      details: { type: DataTypes.JSONB, defaultValue: {} },
+      read: { type: DataTypes.BOOLEAN, defaultValue: false },
+      replaced: { type: DataTypes.BOOLEAN, defaultValue: false },
       createdAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'updates' },
   );
-
-  Update.belongsTo(Hang, { as: 'hang', foreignKey: 'hangId' });
-  Update.belongsTo(User, { as: 'actor', foreignKey: 'actorId' });
+  NewHangNotice.init(
+    {
+      hangId: keyPart(),
+      hostId: DataTypes.UUID,
+      membersTold: DataTypes.BOOLEAN,
+      createdAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'new_hang_notices' },
+  );
 }

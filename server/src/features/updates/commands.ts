@@ -1,60 +1,113 @@
-import type { PlanChange, UpdateKind } from '@stoopside/contract';
+import { DAY_MS, MAX_DAILY_ANNOUNCED_HANGS } from '@stoopside/contract';
+import type { CommunityUpdateKind, PlanChange, UpdateKind } from '@stoopside/contract';
 import { Op } from 'sequelize';
 import type { Context } from '../../context';
-import { Update, type Hang } from '../../db/models';
-import { afterCommit } from '../../db/transaction';
-import { presentUpdatePush } from '../../presenters/updates';
+import { NewHangNotice, Update, type Hang, type UpdateDetails } from '../../db/models';
+import { afterCommit, inTransaction } from '../../db/transaction';
+import { listNewHangAudience } from '../../policies/updates';
 import { Refusal } from '../../refusal';
-import { findUpdatesToPush } from './queries';
+import { shiftTime } from '../../services/clock';
+import { eraseMailOf } from '../mail/cleanUp';
+import { deliverUpdate } from './deliver';
 
 interface News {
-  kind: UpdateKind;
   to: string[];
-  /** Named in the update, and never sent it. */
+  /** The user who caused the update. They are not notified. */
   actorId?: string;
+}
+
+interface HangNews extends News, Pick<UpdateDetails, 'text' | 'state'> {
+  kind: UpdateKind;
   change?: PlanChange;
 }
 
-/** Adds an entry to each person's Updates in the current transaction, and pushes it afterwards. */
+interface CommunityNews extends News, Pick<UpdateDetails, 'isReturn'> {
+  kind: CommunityUpdateKind;
+}
+
+/** The earlier updates, by the same person about the same hang, that a new one takes the place of. */
+const REPLACED_KINDS: Partial<Record<UpdateKind, UpdateKind[]>> = {
+  asked: ['asked', 'request_withdrawn', 'waitlist_left'],
+  request_withdrawn: ['asked', 'request_withdrawn'],
+  running_late: ['running_late'],
+};
+
+/** Tells people of something that happened to a hang. Runs in its caller's transaction. */
 export async function recordUpdates(
   context: Context,
   hang: Hang,
-  { kind, to, actorId, change }: News,
+  { kind, to, actorId, change, text, state }: HangNews,
 ): Promise<void> {
-  const userIds = to.filter((userId) => userId !== actorId);
-  if (userIds.length === 0) return;
+  const replacedKinds = REPLACED_KINDS[kind];
+  if (replacedKinds && actorId) {
+    const where = { userId: to, hangId: hang.id, actorId, kind: replacedKinds };
+    await Update.update({ replaced: true, read: true }, { where });
+  }
+  const details = { text, state, hangTitle: hang.title };
+  await deliverUpdate(context, to, { kind, hangId: hang.id, actorId, change, details });
+}
 
-  const entry = {
-    hangId: hang.id,
-    kind,
-    actorId,
-    change,
-    read: false,
-    createdAt: context.clock.now(),
-  };
-  const updates = await Update.bulkCreate(userIds.map((userId) => ({ ...entry, userId })));
+/** Tells people of something that happened in a community. Runs in its caller's transaction. */
+export function recordCommunityUpdates(
+  context: Context,
+  communityId: string,
+  { kind, to, actorId, isReturn }: CommunityNews,
+): Promise<void> {
+  return deliverUpdate(context, to, { kind, communityId, actorId, details: { isReturn } });
+}
 
-  afterCommit('push updates', async () => {
-    context.live.emit(userIds, 'updates:changed');
-    for (const row of await findUpdatesToPush(
-      context,
-      updates.map((update) => update.id),
-    )) {
-      context.background.run('push an update', () =>
-        context.push.send(row.userId, presentUpdatePush(context, row)),
-      );
-    }
+/**
+ * Returns false, and tells nobody, past the host's daily limit. The caller has locked the host's
+ * account. Members are told after the commit, so that posting takes no longer in a large community.
+ */
+export async function announceNewHang(context: Context, { id, hostId }: Hang): Promise<boolean> {
+  const now = context.clock.now();
+  const announcedToday = await NewHangNotice.count({
+    where: { hostId, createdAt: { [Op.gt]: shiftTime(now, -DAY_MS) } },
+  });
+  if (announcedToday >= MAX_DAILY_ANNOUNCED_HANGS) return false;
+
+  await NewHangNotice.create({ hangId: id, hostId, membersTold: false, createdAt: now });
+  afterCommit('tell members of new hangs', () => tellMembersOfNewHangs(context));
+  return true;
+}
+
+/** Also a job, for a process that died right after a hang was posted. */
+export function tellMembersOfNewHangs(context: Context): Promise<void> {
+  return inTransaction(context, async () => {
+    const notice = await NewHangNotice.findOne({
+      where: { membersTold: false },
+      order: ['createdAt'],
+      lock: true,
+      skipLocked: true,
+    });
+    if (!notice) return;
+
+    const { hangId, hostId } = notice;
+    const memberIds = await listNewHangAudience(context, hangId);
+    await deliverUpdate(context, memberIds, { kind: 'posted', hangId, actorId: hostId });
+    await notice.update({ membersTold: true });
+    afterCommit('tell members of new hangs', () => tellMembersOfNewHangs(context));
   });
 }
 
-export async function markUpdatesRead(userId: string, upToId: string | undefined): Promise<void> {
-  const unread = { userId, read: false };
-  if (!upToId) {
-    await Update.update({ read: true }, { where: unread });
-    return;
-  }
+async function requireSerial(userId: string, id: string): Promise<string> {
+  const update = await Update.findOne({ where: { id, userId } });
+  if (!update) throw new Refusal('not_found', 'This update is not available');
+  return update.serial;
+}
 
-  const last = await Update.findOne({ where: { id: upToId, userId } });
-  if (!last) throw new Refusal('not_found', 'This update is not available');
-  await Update.update({ read: true }, { where: { ...unread, serial: { [Op.lte]: last.serial } } });
+export async function markUpdatesRead(
+  context: Context,
+  userId: string,
+  upToId: string | undefined,
+): Promise<void> {
+  const upTo = upToId ? { serial: { [Op.lte]: await requireSerial(userId, upToId) } } : {};
+  const [count] = await Update.update({ read: true }, { where: { userId, read: false, ...upTo } });
+  if (count > 0) context.live.emit([userId], 'updates:changed');
+}
+
+export async function eraseUpdatesAndMail(userId: string): Promise<void> {
+  await Update.destroy({ where: { userId } });
+  await eraseMailOf(userId);
 }

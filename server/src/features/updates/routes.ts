@@ -15,7 +15,7 @@ export function updateRoutes(context: Context): Router {
 
   router.put('/updates/read', async (request, response) => {
     const { upTo } = parseInput(updatesReadSchema, request.body);
-    await markUpdatesRead(request.userId, upTo);
+    await markUpdatesRead(context, request.userId, upTo);
     response.sendStatus(204);
   });
 

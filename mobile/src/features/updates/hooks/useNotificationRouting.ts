@@ -6,7 +6,7 @@ import { t } from '../../../i18n';
 import { useServices } from '../../../services';
 
 type Stack = ScreenProps<'Home'>['navigation'];
-type Subject = { chatId: string } | { hangId: string };
+type Subject = { chatId: string } | { hangId: string | null };
 
 function isOnScreen(stack: Stack, subject: Subject): boolean {
   const { name, params = {} } = stack.getState().routes.at(-1) ?? {};
@@ -19,7 +19,7 @@ function isOnScreen(stack: Stack, subject: Subject): boolean {
 function open(stack: Stack, subject: Subject): void {
   if (isOnScreen(stack, subject)) return;
   if ('chatId' in subject) stack.push('Chat', { chatId: subject.chatId });
-  else stack.push('Hang', { hangId: subject.hangId });
+  else if (subject.hangId) stack.push('Hang', { hangId: subject.hangId });
 }
 
 function announce(stack: Stack, push: PushPayload): void {
@@ -37,7 +37,10 @@ export function useNotificationRouting(stack: Stack): void {
   const { live, device } = useServices();
 
   useEffect(() => {
-    const listener = (push: PushPayload): void => announce(stack, push);
+    const listener = (push: PushPayload, confirm: () => void): void => {
+      confirm();
+      announce(stack, push);
+    };
     live.socket.on('notification', listener);
     return () => void live.socket.off('notification', listener);
   }, [live, stack]);

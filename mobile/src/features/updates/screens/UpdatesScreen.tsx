@@ -35,16 +35,16 @@ export function UpdatesScreen({ navigation }: ScreenProps<'Updates'>): ReactElem
           <Row
             title={update.text}
             titleColor={update.read ? colors.textSecondary : colors.text}
-            detail={dotted(update.hangTitle, rowStamp(update.createdAt, now))}
+            detail={dotted(update.title, rowStamp(update.createdAt, now))}
             leading={
               update.actor ? (
                 <Avatar person={update.actor} />
               ) : (
-                <IconTile {...hangIcon(update.hangType)} />
+                <IconTile {...hangIcon(update.hangType ?? 'other')} />
               )
             }
             trailing={!update.read && <Badge label={t('updates.new')} />}
-            onPress={() => navigation.navigate('Hang', { hangId: update.hangId })}
+            onPress={() => update.hangId && navigation.navigate('Hang', { hangId: update.hangId })}
           />
         )}
       />

@@ -1,0 +1,20 @@
+import { DAY_MS } from '@stoopside/contract';
+import { Op } from 'sequelize';
+import type { Context } from '../../context';
+import { destroyInBatches } from '../../db/destroyInBatches';
+import { NewHangNotice, Update } from '../../db/models';
+import { shiftTime } from '../../services/clock';
+
+const READ_UPDATES_KEPT_MS = 90 * DAY_MS;
+
+export async function removeOldUpdates(context: Context): Promise<void> {
+  const now = context.clock.now();
+  await destroyInBatches(Update, {
+    read: true,
+    createdAt: { [Op.lt]: shiftTime(now, -READ_UPDATES_KEPT_MS) },
+  });
+  await destroyInBatches(NewHangNotice, {
+    membersTold: true,
+    createdAt: { [Op.lt]: shiftTime(now, -DAY_MS) },
+  });
+}
