@@ -20,7 +20,7 @@ const SERVER_LAYERS = [
 ];
 
 const SERVER_FEATURE_LAYERS = [
-  ['account', 'invites', 'operator', 'site'],
+  ['account', 'invites', 'links', 'operator', 'site'],
   ['blocks', 'communities'],
   ['auth', 'crew', 'reports'],
   ['hangs'],

@@ -11,6 +11,8 @@ import { crewRoutes } from './features/crew/routes';
 import { fileRoutes } from './features/files/routes';
 import { hangRoutes } from './features/hangs/routes';
 import { invitePageRoutes, inviteRoutes } from './features/invites/routes';
+import { linkPageRoutes } from './features/links/routes';
+import { emailSettingsRoutes, unsubscribeRoutes } from './features/mail/routes';
 import { peopleRoutes } from './features/people/routes';
 import { presenceRoutes } from './features/presence/routes';
 import { reportRoutes } from './features/reports/routes';
@@ -33,7 +35,12 @@ export function createApp(context: Context): Express {
   app.use(helmet());
   app.use(setReplyHeaders(context.clock));
   app.use(checkAppVersion(context.config));
-  app.use(siteRoutes(context), deleteAccountPageRoutes(context));
+  app.use(
+    siteRoutes(context),
+    linkPageRoutes(context),
+    unsubscribeRoutes(context),
+    deleteAccountPageRoutes(context),
+  );
   app.use(readJsonBody());
 
   app.get('/health', async (_request, response) => {
@@ -48,6 +55,7 @@ export function createApp(context: Context): Express {
     hangRoutes(context),
     chatRoutes(context),
     updateRoutes(context),
+    emailSettingsRoutes(context),
     communityRoutes(context),
     inviteRoutes(context),
     crewRoutes(context),

@@ -7,7 +7,7 @@ import type { FileStore } from './services/fileStore';
 import type { IdentityProviders } from './services/identity';
 import type { Live } from './services/live';
 import type { Mailer } from './services/mailer';
-import type { PushChannels, PushSender } from './services/push';
+import type { PushSender } from './services/push';
 import type { RateLimits } from './services/rateLimits';
 
 /** What an entry point hands in. */
@@ -17,7 +17,7 @@ export interface Services {
   mailer: Mailer;
   files: FileStore;
   identity: IdentityProviders;
-  createPushSender: (channels: PushChannels) => PushSender;
+  createPushSender: (live: Live) => PushSender;
 }
 
 /** What every command and query is given. */

@@ -18,7 +18,7 @@ export interface OpenContext {
 /** Migrates and connects. The server and the operator's commands both start here. */
 export async function openContext(config: ServerConfig, services: Services): Promise<OpenContext> {
   const { createPushSender, ...givenServices } = services;
-  const { log, mailer } = services;
+  const { log } = services;
 
   await migrate(config.databaseUrl);
   const db = openDatabase(config.databaseUrl);
@@ -34,7 +34,7 @@ export async function openContext(config: ServerConfig, services: Services): Pro
     db,
     live,
     limits,
-    push: createPushSender({ live, mailer, limits }),
+    push: createPushSender(live),
     background: createBackground(log),
     stopSignal: stopping.signal,
   };

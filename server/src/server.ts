@@ -2,6 +2,7 @@ import type { Server } from 'node:http';
 import { createApp } from './app';
 import type { ServerConfig } from './config';
 import type { Context, Services } from './context';
+import { confirmNotification } from './features/updates/deliver';
 import { createHttpService, listen } from './http/lifecycle';
 import { startJobs } from './jobs/schedule';
 import { openContext } from './openContext';
@@ -21,6 +22,7 @@ export async function startServer(
   const { context, cluster, close } = await openContext(config, services);
   const { httpServer, drain } = createHttpService(createApp(context));
   serveSockets(context, cluster, httpServer);
+  context.live.onConfirmed((payload) => confirmNotification(context, payload));
   const port = await listen(httpServer, config);
   const stopJobs = startJobs(context);
   context.log.info({ port }, 'listening');

@@ -6,8 +6,12 @@ import { closeSignedOutSockets, removeEndedSessions } from '../features/auth/com
 import { revokeAppleTokens } from '../features/auth/commands/social';
 import { removeUnsentFiles } from '../features/files/commands';
 import { markExpiredHangs } from '../features/hangs/commands/status';
+import { removeOldMail } from '../features/mail/cleanUp';
+import { sendDueMail } from '../features/mail/send';
 import { endLapsedPresences } from '../features/presence/commands';
 import { mailUnreadReports } from '../features/reports/operatorMail';
+import { removeOldUpdates } from '../features/updates/cleanUp';
+import { tellMembersOfNewHangs } from '../features/updates/commands';
 
 interface Job {
   name: string;
@@ -16,6 +20,8 @@ interface Job {
 }
 
 const JOBS: Job[] = [
+  { name: 'send mail', everyMs: SECOND_MS, run: sendDueMail },
+  { name: 'tell members of new hangs', everyMs: 10 * SECOND_MS, run: tellMembersOfNewHangs },
   { name: 'end lapsed presences', everyMs: 10 * SECOND_MS, run: endLapsedPresences },
   { name: 'mark expired hangs', everyMs: MINUTE_MS, run: markExpiredHangs },
   { name: 'mail unread reports', everyMs: MINUTE_MS, run: mailUnreadReports },
@@ -29,6 +35,8 @@ const JOBS: Job[] = [
   { name: 'remove unsent files', everyMs: HOUR_MS, run: removeUnsentFiles },
   { name: 'remove ended sessions', everyMs: HOUR_MS, run: removeEndedSessions },
   { name: 'revoke Apple tokens', everyMs: HOUR_MS, run: revokeAppleTokens },
+  { name: 'remove old mail', everyMs: HOUR_MS, run: removeOldMail },
+  { name: 'remove old updates', everyMs: HOUR_MS, run: removeOldUpdates },
   { name: 'remove lapsed limits', everyMs: HOUR_MS, run: ({ limits }) => limits.removeLapsed() },
 ];
 

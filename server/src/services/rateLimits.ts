@@ -22,7 +22,6 @@ const LIMITS = {
   communities: { points: 20, duration: HOUR, what: 'new communities' },
   reports: { points: 30, duration: HOUR, what: 'reports' },
   writes: { points: 120, duration: MINUTE, what: 'changes' },
-  updateEmails: { points: 1, duration: 10 * MINUTE, what: 'e-mails' },
 };
 
 type LimitName = keyof typeof LIMITS;

@@ -41,7 +41,7 @@ async function keepOnlyNewHangs(items: MailItem[], { newHangs }: News): Promise<
 
 export async function mailUser(context: Context, userId: string, items: MailItem[]): Promise<void> {
   const user = await User.findByPk(userId);
-  if (!user?.email || !user.notificationsEnabled) return removeItems(items);
+  if (!user?.email || !user.notificationsEnabled || user.suspendedAt) return removeItems(items);
 
   const news = await findMailableNews(context, userId, items);
   if (!(await isWorthAnEmail(context, userId, news))) return keepOnlyNewHangs(items, news);

@@ -37,8 +37,8 @@ export function useNotificationRouting(stack: Stack): void {
   const { live, device } = useServices();
 
   useEffect(() => {
-    const listener = (push: PushPayload, confirm: () => void): void => {
-      confirm();
+    const listener = (push: PushPayload, confirm?: () => void): void => {
+      confirm?.();
       announce(stack, push);
     };
     live.socket.on('notification', listener);
