@@ -21,6 +21,7 @@ import { updateRoutes } from './features/updates/routes';
 import { checkAppVersion } from './http/appVersion';
 import { authenticate } from './http/authenticate';
 import { answerErrors, refuseUnknownRoute } from './http/errors';
+import { reportHealth } from './http/health';
 import { readJsonBody } from './http/jsonBody';
 import { limitWrites } from './http/limitWrites';
 import { logRequests } from './http/logRequests';
@@ -43,10 +44,7 @@ export function createApp(context: Context): Express {
   );
   app.use(readJsonBody());
 
-  app.get('/health', async (_request, response) => {
-    await context.db.authenticate();
-    response.json({ status: 'ok' });
-  });
+  app.get('/health', reportHealth(context));
   app.use(signInRoutes(context), invitePageRoutes(context), photoRoutes(context));
 
   app.use(authenticate(context));

@@ -4,7 +4,8 @@ import type { Context } from '../context';
 import { removeLapsedCodes } from '../features/auth/commands/codes';
 import { closeSignedOutSockets, removeEndedSessions } from '../features/auth/commands/sessions';
 import { revokeAppleTokens } from '../features/auth/commands/social';
-import { removeUnsentFiles } from '../features/files/commands';
+import { forgetDeletedMessages } from '../features/chats/commands/deletion';
+import { removeUnsentFiles } from '../features/files/removal';
 import { markExpiredHangs } from '../features/hangs/commands/status';
 import { removeOldMail } from '../features/mail/cleanUp';
 import { sendDueMail } from '../features/mail/send';
@@ -37,6 +38,7 @@ const JOBS: Job[] = [
   { name: 'revoke Apple tokens', everyMs: HOUR_MS, run: revokeAppleTokens },
   { name: 'remove old mail', everyMs: HOUR_MS, run: removeOldMail },
   { name: 'remove old updates', everyMs: HOUR_MS, run: removeOldUpdates },
+  { name: 'forget deleted messages', everyMs: MINUTE_MS, run: forgetDeletedMessages },
   { name: 'remove lapsed limits', everyMs: HOUR_MS, run: ({ limits }) => limits.removeLapsed() },
 ];
 
