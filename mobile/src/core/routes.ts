@@ -55,6 +55,7 @@ export type StackRoutes = {
   EditCommunity: { communityId: string };
   CommunitySettings: { communityId: string };
   InviteLinks: { communityId: string };
+  NewInvite: { communityId: string };
   ManageMembers: { communityId: string };
   ReviewReports: { communityId: string };
   EnterInvite: undefined;

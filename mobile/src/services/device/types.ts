@@ -124,6 +124,8 @@ export interface MapCanvasProps {
   /** A community's spot and radius while they are being chosen. */
   spot?: Position & { radiusM: number };
   showsOwnPosition?: boolean;
+  /** False while another screen or tab covers the map. */
+  isInView?: boolean;
   /** Called when the map is first ready, and after each move. */
   onAreaChange?: (area: Area) => void;
   onCommunityPress?: (communityId: string) => void;
