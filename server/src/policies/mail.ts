@@ -3,7 +3,7 @@ import type { EmailSettings, UpdateKind } from '@stoopside/contract';
 import type { Context } from '../context';
 import { EmailPreference, Membership, type MailItem } from '../db/models';
 import { selectRows } from '../db/sql';
-import { CHAT_PEOPLE, messageVisibleTo } from './chats';
+import { chatReaders, messageUnreadBy } from './chats';
 import { expiryCutoff } from './hangStates';
 import { findVisibleUpdates, type UpdateHang, type UpdateRow } from './updates';
 
@@ -40,18 +40,16 @@ const UNREAD_CHATS = `
     max(m.seq) AS seq, min(m.created_at) AS "createdAt",
     array_agg(DISTINCT sender.display_name) AS "senderNames",
     (array_agg(coalesce(m.text, file.name) ORDER BY m.seq DESC))[1] AS "latestText"
-  FROM messages m
+  FROM ${chatReaders('reader')}
+  JOIN messages m ON ${messageUnreadBy('m', '$userId', 'reader')}
   JOIN users sender ON sender.id = m.sender_id
   LEFT JOIN stored_files file ON file.key = m.file_key
   LEFT JOIN hangs h ON h.chat_id = m.chat_id
   LEFT JOIN chat_reads mark ON mark.chat_id = m.chat_id AND mark.user_id = $userId
   LEFT JOIN emailed_chats emailed ON emailed.chat_id = m.chat_id AND emailed.user_id = $userId
-  WHERE m.chat_id IN (SELECT chat_id FROM messages WHERE id = ANY($messageIds))
-    AND m.chat_id IN (SELECT chat_id FROM ${CHAT_PEOPLE} WHERE user_id = $userId)
-    AND coalesce(emailed.seq, 0) <= coalesce(mark.seq, 0)
-    AND mark.muted IS NOT TRUE
-    AND m.seq > coalesce(mark.seq, 0) AND m.sender_id <> $userId AND m.deleted_at IS NULL
-    AND ${messageVisibleTo('m', '$userId')}
+  WHERE reader.user_id = $userId
+    AND reader.chat_id IN (SELECT chat_id FROM messages WHERE id = ANY($messageIds))
+    AND mark.muted IS NOT TRUE AND coalesce(emailed.seq, 0) <= coalesce(mark.seq, 0)
   GROUP BY m.chat_id, h.title
   HAVING bool_or(m.id = ANY($messageIds))`;
 

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Hang, Update, User } from '../db/models';
 import { selectIds, selectRows } from '../db/sql';
 import { hiddenFrom } from './blocks';
-import { hangVisibleTo, placeVisibleTo, userAdmissibleTo } from './hangVisibility';
+import { hangVisibleTo, placeVisibleTo, seatedOrInvited, userAdmissibleTo } from './hangVisibility';
 
 /** An update's hang as it is now, and how much of it the update's reader may see. */
 export interface UpdateHang extends Pick<
@@ -67,11 +67,11 @@ const VISIBLE_UPDATES = `
     CASE WHEN h.id IS NOT NULL THEN json_build_object(
       'id', h.id, 'communityId', h.community_id, 'title', h.title, 'type', h.type,
       'status', h.status, 'startsAt', h.starts_at, 'chatId', h.chat_id,
-      'isFindingTime', false,
+      'isFindingTime', h.time_options IS NOT NULL,
       'readerState', part.state,
       'isVisible', ${hangVisibleTo('h', 'reader.id')},
       'isPlaceVisible', ${placeVisibleTo('h', 'reader.id')},
-      'areAnnouncementsVisible', part.state IN ('joined', 'invited')
+      'areAnnouncementsVisible', ${seatedOrInvited('h', 'reader.id')}
     ) END AS hang
   FROM updates up
   JOIN users reader ON reader.id = up.user_id
