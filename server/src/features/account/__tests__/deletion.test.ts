@@ -10,12 +10,14 @@ import {
   emptyPlace,
   eventsDuring,
   postHang,
+  type TestUser,
 } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { dumpDatabase, listStoredFiles } from '../../../__tests__/storage';
 import { sha256 } from '../../../services/secrets';
 import { requestCode, signIn } from '../../auth/__tests__/signIn';
+import { deleteOnTheWeb } from './deletionPage';
 import { setPhoto } from './photos';
 
 const server = await useTestServer();
@@ -60,7 +62,10 @@ describe('deleting an account', () => {
     expect(events).toContainEqual({ event: 'chat:changed', payload: { chatId } });
   });
 
-  it('leaves nothing in the database that says who it was', async () => {
+  it.each([
+    ['in the app', (user: TestUser) => user.deleteAccount()],
+    ['on the web', (user: TestUser) => deleteOnTheWeb(user.email)],
+  ])('%s leaves nothing in the database that says who it was', async (_where, deleteAccount) => {
     const { community, admin, host, guests, hang, chatId } = await createHangWithChat();
     const user = await signIn('zephyrine@elsewhere.test');
     await user.changeAccount({
@@ -89,7 +94,7 @@ describe('deleting an account', () => {
     ];
     const before = await dumpDatabase();
 
-    await user.deleteAccount();
+    await deleteAccount(user);
 
     const after = await dumpDatabase();
     expect(traces.filter((trace) => before.includes(trace))).toEqual(traces);

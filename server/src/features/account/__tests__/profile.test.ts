@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_BYTES } from '@stoopside/contract';
-import { createUser, createUsers, type TestUser } from '@stoopside/dev/testing';
+import {
+  createDirectChat,
+  createUser,
+  createUsers,
+  eventsDuring,
+  type TestUser,
+} from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -187,6 +193,31 @@ describe('the photo', () => {
     await Promise.all([setPhoto(user), setPhoto(user), setPhoto(user)]);
 
     expect(await listStoredFiles()).toHaveLength(before.length + 1);
+  });
+});
+
+describe("other people's chats", () => {
+  it.each([
+    ['name', (writer: TestUser) => writer.changeAccount({ displayName: 'Maya' })],
+    ['photo', (writer: TestUser) => setPhoto(writer)],
+  ])('are loaded again after a writer changes their %s', async (_what, change) => {
+    const { community, admin, first } = await createDirectChat();
+    await first.say(community.chatId, 'Hello');
+
+    const events = await eventsDuring(admin, () => change(first));
+
+    expect(events).toEqual([{ event: 'chat:changed', payload: { chatId: community.chatId } }]);
+  });
+
+  it('are left alone when neither has changed', async () => {
+    const { first, second, chatId } = await createDirectChat();
+    await first.say(chatId, 'Hello');
+
+    const events = await eventsDuring(second, () =>
+      first.changeAccount({ displayName: first.name, bio: 'Keeps bees' }),
+    );
+
+    expect(events).toEqual([]);
   });
 });
 

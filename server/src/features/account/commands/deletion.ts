@@ -1,19 +1,19 @@
 import { PLACEHOLDER_NAMES, type CodeVerifyInput } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { Block, ChatRead, HangParticipant, Update, type User } from '../../../db/models';
+import { Block, ChatRead, HangParticipant, type User } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { lockAccount } from '../../../policies/accounts';
 import { forgetEmail, redeemCode } from '../../auth/commands/codes';
 import { signOutEverywhere } from '../../auth/commands/sessions';
 import { eraseSocialLogins } from '../../auth/commands/social';
 import { findEmailOwner } from '../../auth/commands/users';
-import { reviseChats } from '../../chats/commands/revise';
-import { listChatsTouchedBy } from '../../chats/queries/chats';
+import { reviseChatsShowing } from '../../chats/commands/revise';
 import { quitAllCommunities } from '../../communities/commands/leaving';
 import { eraseCrewLinks } from '../../crew/commands';
-import { removeUnsentFilesOf } from '../../files/commands';
+import { removeUnsentFilesOf } from '../../files/removal';
 import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
 import { erasePresence } from '../../presence/commands';
+import { eraseUpdatesAndMail } from '../../updates/commands';
 
 /** The user's row stays, because their messages and past hangs refer to it. */
 async function eraseProfile(context: Context, user: User): Promise<void> {
@@ -41,7 +41,6 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   const { email, photoKey } = await inTransaction(context, async () => {
     const user = await lockAccount(userId);
     const erased = { email: user.email, photoKey: user.photoKey };
-    const chatIds = await listChatsTouchedBy(context, userId);
 
     await eraseProfile(context, user);
     await signOutEverywhere(context, userId);
@@ -51,8 +50,8 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await withdrawFromHangs(context, { userId, byUserId: userId });
     await eraseCrewLinks(userId);
     await eraseNotesAndReadMarks(userId);
-    await Update.destroy({ where: { userId } });
-    await reviseChats(context, chatIds);
+    await eraseUpdatesAndMail(userId);
+    await reviseChatsShowing(context, userId);
     return erased;
   });
 

@@ -5,6 +5,7 @@ import { inTransaction } from '../../../db/transaction';
 import { lockAccount } from '../../../policies/accounts';
 import { presentAccount } from '../../../presenters/people';
 import type { Upload } from '../../../services/fileStore';
+import { reviseChatsShowing } from '../../chats/commands/revise';
 import { reencodePhoto } from '../reencodePhoto';
 
 async function swapPhoto(
@@ -16,6 +17,7 @@ async function swapPhoto(
     const user = await lockAccount(userId);
     const oldKey = user.photoKey;
     await user.update({ photoKey });
+    if (photoKey !== oldKey) await reviseChatsShowing(context, userId);
     return { user, oldKey };
   });
   if (oldKey) await context.files.remove('photos', oldKey);

@@ -7,6 +7,7 @@ import { lockAccount, notSignedIn } from '../../../policies/accounts';
 import { presentAccount } from '../../../presenters/people';
 import type { Caller } from '../../../services/live';
 import { forgetDevice } from '../../auth/commands/sessions';
+import { reviseChatsShowing } from '../../chats/commands/revise';
 
 export function changeAccount(
   context: Context,
@@ -16,7 +17,10 @@ export function changeAccount(
   return inTransaction(context, async () => {
     const user = await lockAccount(userId);
     user.set(changes);
-    user.searchName = foldForSearch(user.displayName ?? '');
+    if (user.changed('displayName')) {
+      user.searchName = foldForSearch(user.displayName ?? '');
+      await reviseChatsShowing(context, userId);
+    }
     return presentAccount(context, await user.save());
   });
 }

@@ -1,7 +1,17 @@
-import { createUser, HttpClient, SocketClient } from '@stoopside/dev/testing';
+import { DAY_MS } from '@stoopside/contract';
+import {
+  createUser,
+  HttpClient,
+  OPERATOR_EMAIL,
+  SocketClient,
+  type TestUser,
+} from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { dumpDatabase } from '../../../__tests__/storage';
+import { inTransaction } from '../../../db/transaction';
+import { sha256 } from '../../../services/secrets';
+import { liftSuspension, suspendSignIn } from '../commands/suspension';
 import { signIn } from './signIn';
 
 const server = await useTestServer();
@@ -53,5 +63,92 @@ describe('a session', () => {
     await server.runJobs();
     await socket.roundTrip();
     expect(socket.socket.connected).toBe(true);
+  });
+});
+
+describe('a session that is not used', () => {
+  it('ends after 90 days', async () => {
+    const user = await createUser();
+
+    server.clock.advance(90 * DAY_MS);
+
+    await expect(user.get('/me')).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('has its 90 days counted from its last use', async () => {
+    const user = await createUser();
+    server.clock.advance(89 * DAY_MS);
+    await user.get('/me');
+
+    server.clock.advance(89 * DAY_MS);
+    await server.runJobs();
+
+    expect(await user.get('/me')).toMatchObject({ id: user.id });
+  });
+
+  it('is removed once it has ended, with its device token', async () => {
+    const user = await createUser();
+    await user.call('PUT', '/me/device-token', { token: 'lost-phone', platform: 'ios' });
+    server.clock.advance(90 * DAY_MS);
+
+    await server.runJobs();
+
+    expect(await dumpDatabase()).not.toMatch(new RegExp(`${sha256(user.token)}|lost-phone`));
+  });
+
+  it('leaves its device token to a later session on the same phone', async () => {
+    const device = { token: 'reinstalled-phone', platform: 'ios' };
+    const user = await createUser();
+    await user.call('PUT', '/me/device-token', device);
+    server.clock.advance(60 * DAY_MS);
+    await (await signIn(user.email)).call('PUT', '/me/device-token', device);
+    server.clock.advance(30 * DAY_MS);
+
+    await server.runJobs();
+
+    expect(await dumpDatabase()).toContain('"token":"reinstalled-phone"');
+  });
+});
+
+describe('a suspended person', () => {
+  function suspend(user: TestUser) {
+    return inTransaction(server.context, () => suspendSignIn(server.context, user.id));
+  }
+
+  it('is signed out', async () => {
+    const user = await createUser();
+
+    await suspend(user);
+
+    await expect(user.get('/me')).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('has their sockets closed', async () => {
+    const user = await createUser();
+    const socket = await user.connect();
+
+    await suspend(user);
+
+    expect(await socket.closed).toBe('io server disconnect');
+  });
+
+  it('cannot sign in, and is told whom to write to', async () => {
+    const user = await createUser();
+    await suspend(user);
+
+    await expect(signIn(user.email)).rejects.toMatchObject({
+      status: 403,
+      code: 'suspended',
+      message: expect.stringContaining(OPERATOR_EMAIL),
+    });
+  });
+
+  it('signs in to the same account once that is lifted', async () => {
+    const user = await createUser();
+    await suspend(user);
+
+    await inTransaction(server.context, () => liftSuspension(user.id));
+
+    expect(await signIn(user.email)).toMatchObject({ id: user.id });
   });
 });
