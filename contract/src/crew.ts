@@ -17,7 +17,7 @@ export interface HangMention {
 export interface CrewMember extends Person {
   hangsTogether: number;
   lastTogetherAt: string | null;
-  /** Their next hang that the viewer may see. */
+  /** Their next hang that has a time, is not closed, and that the viewer may see. */
   hosting: HangMention | null;
 }
 

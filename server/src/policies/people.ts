@@ -40,7 +40,8 @@ export function userConnectedTo(user: string, viewerId: string): string {
     SELECT theirs.user_id
     FROM hang_participants mine JOIN hang_participants theirs USING (hang_id)
     WHERE mine.user_id = ${viewerId}
-      AND mine.state = 'joined' AND theirs.state = 'joined'
+      AND (mine.state = 'joined' OR mine.left_after_start)
+      AND (theirs.state = 'joined' OR theirs.left_after_start)
     UNION ALL
     -- The user has written to the viewer in a direct chat.
     SELECT writer.id

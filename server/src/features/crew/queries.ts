@@ -9,7 +9,7 @@ import type { Context } from '../../context';
 import { distanceTo, positionBindings } from '../../db/geography';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { selectRows } from '../../db/sql';
-import { expiryCutoff } from '../../policies/hangStates';
+import { hangUpcoming } from '../../policies/hangStates';
 import { hangVisibleTo } from '../../policies/hangVisibility';
 import { hadTogether, userInCrewOf, userVisibleTo } from '../../policies/people';
 import {
@@ -24,7 +24,6 @@ export async function listCrew(
   viewerId: string,
   query: CrewQuery,
 ): Promise<Page<CrewMember>> {
-  const now = context.clock.now();
   const paging = pageBy({ by: 'u.search_name', id: 'u.id', type: 'text' }, query);
   const rows = await selectRows<CrewRow & SortedRow>(
     context.db,
@@ -40,7 +39,8 @@ export async function listCrew(
        (
          SELECT json_build_object('id', h.id, 'type', h.type, 'title', h.title, 'startsAt', h.starts_at)
          FROM hangs h JOIN communities c ON c.id = h.community_id
-         WHERE h.host_id = u.id AND h.status IN ('open', 'full') AND h.starts_at > $cutoff
+         WHERE h.host_id = u.id AND ${hangUpcoming('h', '$now')}
+           AND h.status <> 'closed' AND h.time_options IS NULL
            AND ${hangVisibleTo('h', '$viewerId', distanceTo('c'))}
          ORDER BY h.starts_at LIMIT 1
        ) AS hosting
@@ -48,7 +48,7 @@ export async function listCrew(
      LEFT JOIN together ON together.user_id = u.id
      WHERE ${userInCrewOf('u', '$viewerId')} AND ${userVisibleTo('u', '$viewerId')}
      ${paging.tail}`,
-    { viewerId, now, cutoff: expiryCutoff(now), ...positionBindings(query), ...paging.bind },
+    { viewerId, now: context.clock.now(), ...positionBindings(query), ...paging.bind },
   );
   return toPage(rows, query, (row) => presentCrewMember(context, row));
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { searchPattern } from '../../db/search';
 import { selectRows } from '../../db/sql';
-import { participantBarsInvitation } from '../../policies/hangStates';
+import { userInvitableIn, userInvitableTo } from '../../policies/hangInvitations';
 import { userAdmissibleTo } from '../../policies/hangVisibility';
 import {
   hadTogether,
@@ -74,7 +74,7 @@ export async function getProfile(
   return { ...person, can };
 }
 
-/** A hang that the viewer does not host filters nobody out by `hangId`, and has no `guestsOf`. */
+/** The filters reveal nothing about a hang or a community that is not the viewer's own. */
 export async function listConnections(
   context: Context,
   viewerId: string,
@@ -91,10 +91,12 @@ export async function listConnections(
      LEFT JOIN hangs h ON h.id = $hangId AND h.host_id = $viewerId
      WHERE ${userConnectedTo('u', '$viewerId')} AND ${userVisibleTo('u', '$viewerId')}
        AND u.search_name LIKE $search
-       AND (h.id IS NULL OR (${userAdmissibleTo('u', 'h')} AND NOT EXISTS (
-         SELECT FROM hang_participants p
-         WHERE p.hang_id = h.id AND p.user_id = u.id AND ${participantBarsInvitation('p')}
-       )))
+       AND (h.id IS NULL OR ${userInvitableTo('u', 'h')})
+       AND ($communityId::uuid IS NULL OR EXISTS (
+         SELECT FROM memberships own
+         WHERE own.community_id = $communityId AND own.user_id = $viewerId AND own.status = 'active'
+           AND ${userInvitableIn('u', '$communityId', '$viewerId')}
+       ))
        AND ($guestsOf::uuid IS NULL OR EXISTS (
          SELECT FROM hangs earlier JOIN hang_participants seat ON seat.hang_id = earlier.id
          WHERE earlier.id = $guestsOf AND earlier.host_id = $viewerId
@@ -103,6 +105,8 @@ export async function listConnections(
      ${paging.tail}`,
     {
       viewerId,
+      now: context.clock.now(),
+      communityId: query.communityId ?? null,
       hangId: query.hangId ?? null,
       guestsOf: query.guestsOf ?? null,
       search: searchPattern(query.search),

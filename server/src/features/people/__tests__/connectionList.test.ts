@@ -46,3 +46,23 @@ describe("the connections who were a hang's guests", async () => {
     expect(await guests[0].list('/connections', { guestsOf: hang.id })).toEqual([]);
   });
 });
+
+describe('the connections who can be invited to a new hang in a community', async () => {
+  const { community, admin: host } = await createCommunity();
+  const { community: gym } = await createCommunity({ admin: host });
+  const member = await createMember(community);
+  const fromTheGym = await createMember(gym);
+  const removed = await createMember(gym);
+  await removed.joinCommunity(community.id);
+  await host.removeMember(community.id, removed.id);
+
+  it('are all but those whom it has removed', async () => {
+    const offered = await host.list('/connections', { communityId: community.id });
+
+    expect(idsOf(offered)).toEqual([member.id, fromTheGym.id]);
+  });
+
+  it('are nobody for someone who cannot post there', async () => {
+    expect(await fromTheGym.list('/connections', { communityId: community.id })).toEqual([]);
+  });
+});
