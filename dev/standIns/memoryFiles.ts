@@ -1,6 +1,10 @@
 import type { Attachment } from '@stoopside/contract';
 import { t } from '../../mobile/src/i18n';
-import type { Download, FileService } from '../../mobile/src/services/device/types';
+import type {
+  Download,
+  FileService,
+  IncomingDocument,
+} from '../../mobile/src/services/device/files/types';
 
 export interface HandedFile {
   to: 'viewer' | 'shareSheet';
@@ -8,15 +12,22 @@ export interface HandedFile {
   content: Blob;
 }
 
+const SAVED = 'saved/';
+
 /** Files in memory, where there is no phone: in the browser preview and in tests. */
 export class MemoryFiles implements FileService {
-  /** Kept files by their id, and saved copies by their key. */
+  /** Kept files by their id, and saved copies by `saved/` and their key. */
   readonly held = new Map<string, Blob>();
+
+  /** Set while the app listens for documents from other apps. */
+  handIn?: (document: IncomingDocument) => void;
 
   constructor(private readonly onHandOver: (file: HandedFile) => void) {}
 
-  private async read(uri: string): Promise<Blob> {
-    return this.held.get(uri) ?? (await fetch(uri)).blob();
+  /** A picked file has an address. A kept or saved one that has gone is empty. */
+  protected async read(uri: string): Promise<Blob> {
+    if (/^(blob|data):/.test(uri)) return (await fetch(uri)).blob();
+    return this.held.get(uri) ?? new Blob([]);
   }
 
   async sizeOf(uri: string): Promise<number> {
@@ -33,7 +44,7 @@ export class MemoryFiles implements FileService {
 
   discard(id: string): Promise<void> {
     this.held.delete(id);
-    return Promise.resolve();
+    return this.removeSaved(id);
   }
 
   async appendTo(form: FormData, uri: string): Promise<void> {
@@ -41,7 +52,22 @@ export class MemoryFiles implements FileService {
   }
 
   findSaved({ key }: Attachment): Promise<string | null> {
-    return Promise.resolve(this.held.has(key) ? key : null);
+    return Promise.resolve(this.held.has(SAVED + key) ? SAVED + key : null);
+  }
+
+  async saveKept(id: string, { key }: Attachment): Promise<string> {
+    this.held.set(SAVED + key, await this.read(id));
+    return SAVED + key;
+  }
+
+  listSaved(): Promise<string[]> {
+    const uris = [...this.held.keys()].filter((uri) => uri.startsWith(SAVED));
+    return Promise.resolve(uris.map((uri) => uri.slice(SAVED.length)));
+  }
+
+  removeSaved(key: string): Promise<void> {
+    this.held.delete(SAVED + key);
+    return Promise.resolve();
   }
 
   async download({ key }: Attachment, { url, headers, signal }: Download): Promise<string> {
@@ -49,8 +75,8 @@ export class MemoryFiles implements FileService {
     if (!response?.ok) {
       throw new Error(response ? t('device.files.gone') : t('device.files.interrupted'));
     }
-    this.held.set(key, await response.blob());
-    return key;
+    this.held.set(SAVED + key, await response.blob());
+    return SAVED + key;
   }
 
   async open(uri: string, { name }: Attachment): Promise<void> {
@@ -59,6 +85,11 @@ export class MemoryFiles implements FileService {
 
   async share(uri: string, { name }: Attachment): Promise<void> {
     this.onHandOver({ to: 'shareSheet', name, content: await this.read(uri) });
+  }
+
+  watchIncoming(listener: (document: IncomingDocument) => void): () => void {
+    this.handIn = listener;
+    return () => delete this.handIn;
   }
 
   clear(): Promise<void> {

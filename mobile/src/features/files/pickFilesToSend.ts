@@ -4,19 +4,15 @@ import {
   FILE_TYPES,
   fileNameSchema,
   sizeFault,
+  tidyLine,
 } from '@stoopside/contract';
 import { randomUUID } from 'expo-crypto';
+import type { KeptFile } from '../../core/outgoingFile';
 import { t } from '../../i18n';
-import { pickDocuments, type PickedDocument } from '../../services/device/documentPicker';
-import type { FileService } from '../../services/device/types';
+import { pickDocuments } from '../../services/device/documentPicker';
+import type { FileService, PickedDocument } from '../../services/device/files/types';
 
-/** A picked file that passed the phone's checks, and is kept under its id until it is sent. */
-export interface KeptFile {
-  id: string;
-  name: string;
-  mime: string;
-  sizeBytes: number;
-}
+export type { KeptFile };
 
 interface PickOutcome {
   kept: KeptFile[];
@@ -24,30 +20,33 @@ interface PickOutcome {
 }
 
 /** Returns the kept file, or why it cannot be sent. */
-async function checkAndKeep(
+export async function checkAndKeep(
   files: FileService,
-  { uri, name }: PickedDocument,
+  document: PickedDocument,
 ): Promise<KeptFile | string> {
+  const name = tidyLine(document.name);
   const extension = allowedExtension(name);
   if (!extension) return describeFileFault(name, 'type').message;
   if (!fileNameSchema.safeParse({ name }).success) return t('files.badName', { name });
 
-  const sizeBytes = await files.sizeOf(uri);
-  const fault = sizeFault(sizeBytes);
-  if (fault) return describeFileFault(name, fault).message;
+  try {
+    const sizeBytes = await files.sizeOf(document.uri);
+    const fault = sizeFault(sizeBytes);
+    if (fault) return describeFileFault(name, fault).message;
 
-  const id = randomUUID();
-  await files.keep(uri, id);
-  return { id, name, mime: FILE_TYPES[extension].mime, sizeBytes };
+    const id = randomUUID();
+    await files.keep(document.uri, id);
+    return { id, name, mime: FILE_TYPES[extension].mime, sizeBytes };
+  } catch {
+    return t('files.unreadable', { name });
+  }
 }
 
 /** Checks each picked file before any upload. One refusal does not stop the rest. */
 export async function pickFilesToSend(files: FileService): Promise<PickOutcome> {
   const outcome: PickOutcome = { kept: [], refusals: [] };
   for (const document of await pickDocuments()) {
-    const result = await checkAndKeep(files, document).catch(() =>
-      t('files.unreadable', { name: document.name }),
-    );
+    const result = await checkAndKeep(files, document);
     if (typeof result === 'string') outcome.refusals.push(result);
     else outcome.kept.push(result);
   }

@@ -15,8 +15,8 @@ export async function uploadForm<Reply>(
   http: Http,
   { method, url, form, onProgress, signal }: Upload,
 ): Promise<Reply> {
-  const stopper = new AbortController();
-  const stop = (): void => stopper.abort();
+  const controller = new AbortController();
+  const stop = (): void => controller.abort();
   let stallTimer = setTimeout(stop, STALL_TIMEOUT_MS);
   if (signal?.aborted) stop();
   signal?.addEventListener('abort', stop);
@@ -27,9 +27,9 @@ export async function uploadForm<Reply>(
       url,
       data: form,
       timeout: 0,
-      signal: stopper.signal,
+      signal: controller.signal,
       onUploadProgress({ progress = 0 }) {
-        if (stopper.signal.aborted) return;
+        if (controller.signal.aborted) return;
         clearTimeout(stallTimer);
         stallTimer = setTimeout(stop, STALL_TIMEOUT_MS);
         onProgress?.(progress);

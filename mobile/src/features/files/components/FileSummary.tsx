@@ -11,17 +11,18 @@ import { colors, radius, tones, type Tone } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { dotted, fileSize } from '../../../utils/words';
 
-const FAMILY_TONES: Record<FileFamily, Tone> = {
+const FAMILY_TONES: Record<FileFamily | 'unknown', Tone> = {
   pdf: 'danger',
   word: 'blue',
   excel: 'green',
   powerpoint: 'orange',
   text: 'neutral',
+  unknown: 'neutral',
 };
 
 interface FileSummaryProps {
   file: Pick<Attachment, 'name' | 'sizeBytes'>;
-  /** Follows the size, in place of the type that leads it. */
+  /** Shown after the size. Without it, the type is shown too. */
   detail?: string;
   direction?: 'uploading' | 'downloading';
   progress?: number;
@@ -33,7 +34,9 @@ export function FileSummary({
   direction = 'downloading',
   progress,
 }: FileSummaryProps): ReactElement {
-  const { family } = FILE_TYPES[allowedExtension(file.name) ?? 'txt'];
+  const extension = allowedExtension(file.name);
+  // A newer server may allow types that this app does not know.
+  const family = extension ? FILE_TYPES[extension].family : 'unknown';
   const size = fileSize(file.sizeBytes);
   const facts = detail ? dotted(size, detail) : dotted(t(`files.families.${family}`), size);
   const percent = Math.round((progress ?? 0) * 100);

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@stoopside/contract';
 import { File, Paths } from 'expo-file-system';
 import { t } from '../../../i18n';
-import type { Download } from '../types';
+import type { Download } from './types';
 
 const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 

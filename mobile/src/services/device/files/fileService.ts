@@ -1,5 +1,6 @@
+import type { Attachment } from '@stoopside/contract';
 import { File } from 'expo-file-system';
-import type { FileService } from '../types';
+import { downloadWhole } from './downloadWhole';
 import {
   createIfMissing,
   deleteIfPresent,
@@ -7,7 +8,15 @@ import {
   pickerFolders,
   savedFolder,
 } from './folders';
-import { saveCopy, savedCopyOf, trimSavedCopies } from './savedCopies';
+import { watchIncoming } from './incoming';
+import {
+  listSavedKeys,
+  removeSavedCopy,
+  saveCopy,
+  savedCopyOf,
+  trimSavedCopies,
+} from './savedCopies';
+import type { FileService } from './types';
 import { openFile, shareFile } from './viewer';
 
 declare global {
@@ -18,6 +27,15 @@ declare global {
 }
 
 export function createFileService({ maxSavedBytes }: { maxSavedBytes: number }): FileService {
+  async function save(
+    attachment: Attachment,
+    write: (target: File) => Promise<void>,
+  ): Promise<string> {
+    const copy = await saveCopy(attachment, write);
+    trimSavedCopies(maxSavedBytes);
+    return copy.uri;
+  }
+
   return {
     sizeOf: (uri) => Promise.resolve(new File(uri).info().size ?? 0),
 
@@ -30,6 +48,8 @@ export function createFileService({ maxSavedBytes }: { maxSavedBytes: number }):
 
     discard(id) {
       deleteIfPresent(keptFile(id));
+      // Opening a file before it is sent saves a copy under its id.
+      removeSavedCopy(id);
       return Promise.resolve();
     },
 
@@ -44,14 +64,21 @@ export function createFileService({ maxSavedBytes }: { maxSavedBytes: number }):
       return Promise.resolve(copy.exists ? copy.uri : null);
     },
 
-    async download(attachment, download) {
-      const copy = await saveCopy(attachment, download);
-      trimSavedCopies(maxSavedBytes);
-      return copy.uri;
+    saveKept: (id, attachment) => save(attachment, (target) => keptFile(id).copy(target)),
+
+    download: (attachment, download) =>
+      save(attachment, (target) => downloadWhole(target, attachment.sizeBytes, download)),
+
+    listSaved: () => Promise.resolve(listSavedKeys()),
+
+    removeSaved(key) {
+      removeSavedCopy(key);
+      return Promise.resolve();
     },
 
     open: openFile,
     share: shareFile,
+    watchIncoming,
 
     clear() {
       [outboxFolder(), savedFolder(), ...pickerFolders()].forEach(deleteIfPresent);

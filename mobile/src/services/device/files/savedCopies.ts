@@ -1,25 +1,29 @@
-/** Each downloaded attachment has a folder of its own, so that two can share a name. */
+/** Each saved attachment has a folder of its own, so that two can share a name. */
 import type { Attachment } from '@stoopside/contract';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File } from 'expo-file-system';
-import type { Download } from '../types';
 import { toDiskName } from './diskName';
-import { downloadWhole } from './downloadWhole';
 import { createIfMissing, deleteIfPresent, savedFolder } from './folders';
 
-export function savedCopyOf({ key, name }: Attachment): File {
-  const folder = new Directory(savedFolder(), toDiskName(key));
-  // Encoded here because the library leaves [ ] | and ^ as they are, and Android then throws.
-  return new File(`${folder.uri}/${encodeURIComponent(toDiskName(name))}`);
+function folderOf(key: string): Directory {
+  return new Directory(savedFolder(), toDiskName(key));
 }
 
-export async function saveCopy(attachment: Attachment, download: Download): Promise<File> {
+export function savedCopyOf({ key, name }: Attachment): File {
+  // Encoded here because the library leaves [ ] | and ^ as they are, and Android then throws.
+  return new File(`${folderOf(key).uri}/${encodeURIComponent(toDiskName(name))}`);
+}
+
+export async function saveCopy(
+  attachment: Attachment,
+  write: (target: File) => Promise<void>,
+): Promise<File> {
   createIfMissing(savedFolder());
   // Android writes straight to its target, and leaves part of a file there when it fails.
   const partial = new File(savedFolder(), `${randomUUID()}.part`);
   const copy = savedCopyOf(attachment);
   try {
-    await downloadWhole(partial, attachment.sizeBytes, download);
+    await write(partial);
     createIfMissing(copy.parentDirectory);
     await partial.move(copy, { overwrite: true });
   } catch (error) {
@@ -29,7 +33,16 @@ export async function saveCopy(attachment: Attachment, download: Download): Prom
   return copy;
 }
 
-/** Deletes the oldest downloads until the rest fit. */
+export function listSavedKeys(): string[] {
+  const entries = savedFolder().exists ? savedFolder().list() : [];
+  return entries.filter((entry) => entry instanceof Directory).map(({ name }) => name);
+}
+
+export function removeSavedCopy(key: string): void {
+  deleteIfPresent(folderOf(key));
+}
+
+/** Deletes the oldest copies until the rest fit. */
 export function trimSavedCopies(maxBytes: number): void {
   const newestFirst = savedFolder()
     .list()
