@@ -4,7 +4,7 @@ import { StoredFile } from '../db/models';
 import { selectIds } from '../db/sql';
 import { Refusal } from '../refusal';
 import { chatReaders, chatUnavailableTo, messageVisibleTo } from './chats';
-import { hangVisibleTo } from './hangVisibility';
+import { hangVisibleTo, seatedOrInvited } from './hangVisibility';
 
 const FETCHABLE_KEYS = `
   SELECT file.key AS id
@@ -19,7 +19,7 @@ const FETCHABLE_KEYS = `
       reader.user_id IS NOT NULL AND NOT ${chatUnavailableTo('chat', '$viewerId')}
       AND ${messageVisibleTo('message', '$viewerId', 'reader.reads_after_seq')}
     )
-    OR (hang.host_id = $viewerId AND ${hangVisibleTo('hang', '$viewerId')})
+    OR (${seatedOrInvited('hang', '$viewerId')} AND ${hangVisibleTo('hang', '$viewerId')})
   )`;
 
 export function fileNotFound(): Refusal {

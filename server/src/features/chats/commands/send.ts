@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ChatKind, Message, NewMessage } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { isDuplicate, selectRow } from '../../../db/sql';
+import { inTransaction } from '../../../db/transaction';
 import {
   chatNotFound,
   chatReaders,
@@ -13,6 +14,7 @@ import {
 import { fileAlreadySent, requireSendableFile } from '../../../policies/files';
 import { presentMessage, type MessageRow } from '../../../presenters/chats';
 import { Refusal } from '../../../refusal';
+import { queueMessageMail } from '../../mail/queue';
 import { findMessage } from '../queries/messages';
 import { deliver } from './deliver';
 
@@ -72,6 +74,20 @@ async function store(
   return { message, recipientIds };
 }
 
+function storeAndQueueMail(
+  context: Context,
+  senderId: string,
+  chat: ChatAccess,
+  input: NewMessage,
+): Promise<Delivery> {
+  return inTransaction(context, async () => {
+    const { message, recipientIds } = await store(context, senderId, chat, input);
+    const otherIds = recipientIds.filter((id) => id !== senderId);
+    await queueMessageMail(context, message.id, otherIds);
+    return { message, recipientIds };
+  });
+}
+
 async function storeAndDeliver(
   context: Context,
   senderId: string,
@@ -80,7 +96,10 @@ async function storeAndDeliver(
   await context.limits.spend('messages', senderId);
   const chat = await requireWritableChat(context, senderId, input.chatId);
 
-  const { message, recipientIds } = await store(context, senderId, chat, input);
+  const { message, recipientIds } =
+    chat.kind === 'community'
+      ? await store(context, senderId, chat, input)
+      : await storeAndQueueMail(context, senderId, chat, input);
   deliver(context, chat, message, recipientIds);
   return message;
 }
