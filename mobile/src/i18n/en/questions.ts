@@ -1,6 +1,7 @@
 import { accountQuestions } from './account';
 import { chatQuestions } from './chat';
 import { communityQuestions } from './communities';
+import { fileQuestions } from './files';
 import { hangQuestions } from './hangQuestions';
 import { safetyQuestions } from './safety';
 
@@ -9,6 +10,7 @@ export const questions = {
   ...accountQuestions,
   ...chatQuestions,
   ...communityQuestions,
+  ...fileQuestions,
   ...hangQuestions,
   ...safetyQuestions,
   discard: {
