@@ -3,8 +3,8 @@ import { latSchema, lngSchema, positionQuerySchema, type Position } from './geo'
 import { COMMUNITY_RADIUS_M, DEFAULT_COMMUNITY_RADIUS_M, TEXT_LIMITS } from './limits';
 import { pageQuerySchema } from './paging';
 import type { Person } from './people';
-import { requiredLine } from './text';
-import { fromQuery, wholeNumber } from './values';
+import { optionalLine, requiredLine } from './text';
+import { fromQuery, idSchema, wholeNumber } from './values';
 
 export const PLACE_TYPES = ['apartment', 'coworking', 'office', 'gym'] as const;
 export type PlaceType = (typeof PLACE_TYPES)[number];
@@ -21,6 +21,9 @@ export const roleChangeSchema = z.object({ role: z.enum(['member', 'admin']) });
 export type Role = z.output<typeof roleChangeSchema>['role'];
 
 export type MembershipStatus = 'active' | 'removed' | 'left';
+
+/** How long admins can still find someone who has left. */
+export const FORMER_MEMBER_DAYS = 30;
 
 export type JoinedVia = 'map' | 'link' | 'place' | 'creator';
 
@@ -56,6 +59,13 @@ export interface Member extends Person {
   role: Role;
 }
 
+/** A member as an admin's tools list them. */
+export interface ManagedMember extends Member {
+  joinedVia: JoinedVia;
+  joinedAt: string;
+  leftAt: string | null;
+}
+
 const communityFields = z.object({
   name: requiredLine(TEXT_LIMITS.communityName),
   placeType: z.enum(PLACE_TYPES, 'Choose a kind of place'),
@@ -67,6 +77,7 @@ const communityFields = z.object({
 
 export const newCommunitySchema = communityFields.extend({
   radiusM: communityFields.shape.radiusM.default(DEFAULT_COMMUNITY_RADIUS_M),
+  clientId: idSchema.optional(),
 });
 export type NewCommunity = z.output<typeof newCommunitySchema>;
 
@@ -100,7 +111,11 @@ export const mapQuerySchema = pageQuerySchema
 
 export const nearbyCommunitiesQuerySchema = pageQuerySchema.extend(positionQuerySchema.shape);
 
-export const membersQuerySchema = pageQuerySchema.extend({
+export const memberSearchSchema = pageQuerySchema.extend({
+  search: optionalLine(TEXT_LIMITS.search),
+});
+export type MemberSearch = z.output<typeof memberSearchSchema>;
+
+export const membersQuerySchema = memberSearchSchema.extend({
   moderation: z.stringbool().default(false),
 });
-export type MembersQuery = z.output<typeof membersQuerySchema>;

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { tidyCode } from './auth';
-import { timeSchema, wholeNumber } from './values';
+import type { Range } from './limits';
+import { idSchema, timeSchema, wholeNumber } from './values';
 
 export const LINK_SCHEME = 'stoopside';
 export const INVITE_CODE_LENGTH = 10;
+export const DEFAULT_INVITE_DAYS = 30;
+export const INVITE_USES: Range = { min: 1, max: 100_000 };
 
 export interface Invite {
   id: string;
@@ -20,8 +23,10 @@ export interface Invite {
 }
 
 const CODE = `[a-z0-9]{${INVITE_CODE_LENGTH}}`;
-const CODE_IN_LINK = new RegExp(`/(?:i|invite)/(${CODE})(?![a-z0-9])`, 'i');
-const CODE_ALONE = new RegExp(`^(${CODE})$`, 'i');
+// A mail scanner wraps a link in one of its own, percent-encoded. Two scanners encode it twice.
+const SLASH = '(?:/|%2F|%252F)';
+const CODE_IN_LINK = new RegExp(`${SLASH}(?:i|invite)${SLASH}(${CODE})(?![a-z0-9])`, 'i');
+const CODE_ALONE = new RegExp(`^\\W*(${CODE})\\W*$`, 'i');
 
 /** Finds the code in a link, in a sentence that holds a link, or typed by itself. */
 export function findInviteCode(text: string): string | null {
@@ -37,6 +42,7 @@ export const inviteCodeSchema = z.object({
 
 export const newInviteSchema = z.object({
   expiresAt: timeSchema.nullish(),
-  maxUses: wholeNumber({ min: 1, max: 100_000 }).nullish(),
+  maxUses: wholeNumber(INVITE_USES).nullish(),
+  clientId: idSchema.optional(),
 });
 export type NewInvite = z.output<typeof newInviteSchema>;

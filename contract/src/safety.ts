@@ -20,6 +20,7 @@ export type ReportSubject = z.output<typeof reportSubjectSchema>;
 export const newReportSchema = reportSubjectSchema.extend({
   reason: z.enum(REPORT_REASONS, 'Choose a reason'),
   text: optionalText(TEXT_LIMITS.reportText),
+  clientId: idSchema.optional(),
 });
 export type NewReport = z.output<typeof newReportSchema>;
 
@@ -42,11 +43,12 @@ export interface AdminReport {
   reason: ReportReason;
   text: string | null;
   messageId: string | null;
-  /** The reported message as it was when reported. */
+  /** The reported message as it was then. Null if it is from before this admin joined a home. */
   message: { text: string | null; fileName: string | null } | null;
   /** The hang that it was made from, as that was then. */
   hang: { title: string; note: string | null } | null;
   status: ReportStatus;
   createdAt: string;
+  actionsTaken: { messageHidden: boolean; memberRemoved: boolean };
   can: { hideMessage: boolean; removeMember: boolean };
 }

@@ -43,6 +43,17 @@ describe('an invite code', () => {
     });
   });
 
+  it.each([1, 2])('is found in a link that %i mail scanners have wrapped', (scanners) => {
+    forAll(fc.tuple(anyLinkStart, anyInviteCode), ([linkStart, code]) => {
+      let link = linkStart + code;
+      for (let count = 0; count < scanners; count += 1) {
+        link = `https://scan.example/?url=${encodeURIComponent(link)}&data=05%7C`;
+      }
+
+      expect(findInviteCode(link)).toBe(code.toUpperCase());
+    });
+  });
+
   it('is not guessed from one that is too short or too long', () => {
     const anyWrongLength = fc.oneof(anyCode(ALPHABET, 9), anyCode(ALPHABET, 11));
 

@@ -8,7 +8,7 @@ export function communityNotFound(): Refusal {
   return new Refusal('not_found', 'This community is not available');
 }
 
-/** Every change to a community's people locks it first, so changes that race take turns. */
+/** Every change to a community or its members takes this lock first, so that they run one at a time. */
 export async function lockCommunity(id: string): Promise<Community> {
   const community = await Community.findOne({ where: { id, deletedAt: null }, ...LOCKED });
   if (!community) throw communityNotFound();
@@ -28,29 +28,48 @@ export async function requireMember(userId: string, communityId: string): Promis
   throw new Refusal('not_allowed', 'This is only for members of the community');
 }
 
-export async function assertAdmin(userId: string, communityId: string): Promise<void> {
-  const { role } = await requireMember(userId, communityId);
-  if (role !== 'admin') throw new Refusal('not_allowed', 'Only an admin can do that');
+export async function requireAdmin(userId: string, communityId: string): Promise<Membership> {
+  const membership = await requireMember(userId, communityId);
+  if (membership.role !== 'admin') throw new Refusal('not_allowed', 'Only an admin can do that');
+  return membership;
 }
 
 export async function lockAsAdmin(userId: string, communityId: string): Promise<Community> {
   const community = await lockCommunity(communityId);
-  await assertAdmin(userId, communityId);
+  await requireAdmin(userId, communityId);
   return community;
 }
 
-export async function hasAdminBesides(userId: string, communityId: string): Promise<boolean> {
-  const where = { communityId, role: 'admin', status: 'active', userId: { [Op.ne]: userId } };
-  return (await Membership.count({ where })) > 0;
+export function countMembers(communityId: string): Promise<number> {
+  return Membership.scope('active').count({ where: { communityId } });
 }
 
-export async function assertNotLastAdmin({ role, userId, communityId }: Membership): Promise<void> {
-  if (role !== 'admin' || (await hasAdminBesides(userId, communityId))) return;
+export async function listAdminIds(communityId: string): Promise<string[]> {
+  const admins = await Membership.scope('admins').findAll({ where: { communityId } });
+  return admins.map((admin) => admin.userId);
+}
+
+export async function assertNotLastAdmin({ role, communityId }: Membership): Promise<void> {
+  if (role !== 'admin' || (await listAdminIds(communityId)).length > 1) return;
+  if ((await countMembers(communityId)) === 1) {
+    throw new Refusal('wrong_state', 'You are its only member. Delete the community instead');
+  }
   throw new Refusal('wrong_state', 'You are the last admin. Promote another member first');
 }
 
 /** Refuses a join by map or at the place, unless the community and the reading allow it. */
-export function assertMayJoin(community: Community, input: JoinInput): void {
+export function assertMayJoin(
+  community: Community,
+  earlier: Membership | null,
+  input: JoinInput,
+): void {
+  if (earlier?.status === 'removed') {
+    throw new Refusal(
+      'not_allowed',
+      'You were removed from this community. Only a new invite link lets you back in',
+    );
+  }
+
   if (input.via === 'map') {
     if (community.joinPolicy === 'open') return;
     throw new Refusal('not_allowed', 'To join, you need an invite link or to be at the place');

@@ -11,24 +11,29 @@ export function inviteStatus(link: InviteLink, now: Date): Invite['status'] {
   return 'valid';
 }
 
-export async function findValidLink(context: Context, code: string): Promise<InviteLink | null> {
-  const link = await InviteLink.findOne({ where: { code } });
-  return link && inviteStatus(link, context.clock.now()) === 'valid' ? link : null;
+function inviteInvalid(): Refusal {
+  return new Refusal('invite_invalid', 'Invite no longer valid');
 }
 
-/** A removed member needs a link that was made after their removal. */
+/**
+ * Any link leads a member to their community. Others need a valid one, and a removed member needs
+ * one that was made after their removal.
+ */
 export async function requireLinkFor(
   context: Context,
   userId: string,
   code: string,
-): Promise<{ link: InviteLink; membership: Membership | null }> {
-  const link = await findValidLink(context, code);
-  if (!link) throw new Refusal('invite_invalid', 'Invite no longer valid');
+): Promise<{ link: InviteLink; isMember: boolean }> {
+  const link = await InviteLink.findOne({ where: { code } });
+  if (!link) throw inviteInvalid();
 
   const membership = await findMembership(userId, link.communityId);
+  if (membership?.status === 'active') return { link, isMember: true };
+  if (inviteStatus(link, context.clock.now()) !== 'valid') throw inviteInvalid();
+
   const removedAt = membership?.status === 'removed' ? membership.removedAt : null;
   if (removedAt && link.createdAt <= removedAt) {
     throw new Refusal('not_allowed', 'Invite no longer valid for you. Ask an admin for a new link');
   }
-  return { link, membership };
+  return { link, isMember: false };
 }

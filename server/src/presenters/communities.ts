@@ -1,4 +1,7 @@
-import type { Community } from '@stoopside/contract';
+import type { Community, ManagedMember, Member } from '@stoopside/contract';
+import type { Context } from '../context';
+import type { Membership } from '../db/models';
+import { presentPerson } from './people';
 
 export interface CommunityRow extends Omit<Community, 'createdAt'> {
   createdAt: Date;
@@ -22,5 +25,18 @@ export function presentCommunity(row: CommunityRow): Community {
     notifyNewHangs: isMember ? row.notifyNewHangs : null,
     myShowNearby: isMember ? row.myShowNearby : null,
     openReportCount: row.myRole === 'admin' ? row.openReportCount : null,
+  };
+}
+
+export function presentMember(context: Context, { user, role }: Membership): Member {
+  return { ...presentPerson(context, user), role };
+}
+
+export function presentManagedMember(context: Context, membership: Membership): ManagedMember {
+  return {
+    ...presentMember(context, membership),
+    joinedVia: membership.joinedVia,
+    joinedAt: membership.joinedAt.toISOString(),
+    leftAt: membership.leftAt?.toISOString() ?? null,
   };
 }

@@ -1,14 +1,19 @@
-import type { VisiblePerson } from '@stoopside/contract';
+import { MAP_VISIBILITY_MS, type VisiblePerson } from '@stoopside/contract';
 import type { Context } from '../context';
-import type { Presence } from '../db/models';
-import { presentPerson, type PersonRow } from './people';
-
-export type PresenceRow = Pick<Presence, 'lat' | 'lng' | 'visibleUntil'>;
+import type { Presence, User } from '../db/models';
+import { shiftTime } from '../services/clock';
+import { presentPerson } from './people';
 
 export function presentVisiblePerson(
   context: Context,
-  person: PersonRow,
-  { lat, lng, visibleUntil }: PresenceRow,
+  user: User,
+  { lat, lng, visibleUntil }: Presence,
 ): VisiblePerson {
-  return { ...presentPerson(context, person), lat, lng, visibleUntil: visibleUntil.toISOString() };
+  return {
+    ...presentPerson(context, user),
+    lat,
+    lng,
+    shownAt: shiftTime(visibleUntil, -MAP_VISIBILITY_MS).toISOString(),
+    visibleUntil: visibleUntil.toISOString(),
+  };
 }

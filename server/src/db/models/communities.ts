@@ -126,7 +126,11 @@ export function defineCommunityModels(sequelize: Sequelize): void {
       uses: DataTypes.INTEGER,
       revoked: DataTypes.BOOLEAN,
     },
-    { sequelize, tableName: 'invite_links' },
+    {
+      sequelize,
+      tableName: 'invite_links',
+      scopes: { unlimited: { where: { revoked: false, maxUses: null } } },
+    },
   );
 
   Community.hasMany(Membership, { as: 'memberships', foreignKey: 'communityId' });

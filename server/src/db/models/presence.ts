@@ -1,4 +1,4 @@
-import { DataTypes, Model } from 'sequelize';
+import { DataTypes, Model, Op } from 'sequelize';
 import type { InferAttributes, NonAttribute, Sequelize } from 'sequelize';
 import { keyPart } from './columns';
 import { User } from './people';
@@ -23,7 +23,11 @@ export function definePresenceModels(sequelize: Sequelize): void {
       visibleUntil: DataTypes.DATE,
       lastConnectedAt: DataTypes.DATE,
     },
-    { sequelize, tableName: 'presences' },
+    {
+      sequelize,
+      tableName: 'presences',
+      scopes: { visibleAt: (now: Date) => ({ where: { visibleUntil: { [Op.gt]: now } } }) },
+    },
   );
 
   Presence.belongsTo(User, { as: 'user', foreignKey: 'userId' });

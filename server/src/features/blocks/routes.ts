@@ -11,7 +11,7 @@ export function blockRoutes(context: Context): Router {
 
   router.get('/blocks', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
-    response.json(await listBlocked(context, request.userId, query));
+    response.json(await listBlocked(request.userId, query));
   });
 
   router.put('/blocks/:id', async (request, response) => {

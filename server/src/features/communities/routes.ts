@@ -1,7 +1,9 @@
 import {
   communityChangesSchema,
+  communityNotificationsSchema,
   joinSchema,
   mapQuerySchema,
+  memberSearchSchema,
   membersQuerySchema,
   nearbyCommunitiesQuerySchema,
   newCommunitySchema,
@@ -11,18 +13,20 @@ import {
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
+import { sendCreated } from '../../http/sendCreated';
 import { parseInput } from '../../refusal';
 import { joinCommunity } from './commands/joining';
 import { leaveCommunity, removeMember } from './commands/leaving';
 import { createCommunity, deleteCommunity, editCommunity } from './commands/lifecycle';
+import { setNotifyNewHangs } from './commands/notifications';
 import { changeRole } from './commands/roles';
 import {
   getCommunity,
   listCommunitiesIn,
-  listMembers,
   listMyCommunities,
   listNearestCommunities,
-} from './queries';
+} from './queries/communities';
+import { listFormerMembers, listMembers, listMembersForAdmin } from './queries/members';
 
 export function communityRoutes(context: Context): Router {
   const router = Router();
@@ -44,7 +48,7 @@ export function communityRoutes(context: Context): Router {
 
   router.post('/communities', async (request, response) => {
     const input = parseInput(newCommunitySchema, request.body);
-    response.status(201).json(await createCommunity(context, request.userId, input));
+    sendCreated(response, await createCommunity(context, request.userId, input));
   });
 
   router.get('/communities/:id', async (request, response) => {
@@ -71,9 +75,20 @@ export function communityRoutes(context: Context): Router {
     response.sendStatus(204);
   });
 
+  router.put('/communities/:id/notifications', async (request, response) => {
+    const { newHangs } = parseInput(communityNotificationsSchema, request.body);
+    response.json(await setNotifyNewHangs(context, request.userId, pathId(request), newHangs));
+  });
+
   router.get('/communities/:id/members', async (request, response) => {
     const query = parseInput(membersQuerySchema, request.query);
-    response.json(await listMembers(context, request.userId, pathId(request), query));
+    const list = query.moderation ? listMembersForAdmin : listMembers;
+    response.json(await list(context, request.userId, pathId(request), query));
+  });
+
+  router.get('/communities/:id/former-members', async (request, response) => {
+    const query = parseInput(memberSearchSchema, request.query);
+    response.json(await listFormerMembers(context, request.userId, pathId(request), query));
   });
 
   router.patch('/communities/:id/members/:userId', async (request, response) => {

@@ -7,10 +7,19 @@ import {
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
+import { sendCreated } from '../../http/sendCreated';
 import { invalidInvitePage, invitePage } from '../../pages/invite';
+import { posterPage } from '../../pages/poster';
+import { presentInvite } from '../../presenters/invites';
 import { parseInput } from '../../refusal';
-import { createInvite, redeemInvite, revokeInvite } from './commands';
-import { findInvitingCommunityName, listInvites, previewInvite } from './queries';
+import {
+  createInvite,
+  findOrCreatePosterLink,
+  findOrCreateShareLink,
+  redeemInvite,
+  revokeInvite,
+} from './commands';
+import { findValidLink, listInvites, previewInvite } from './queries';
 
 export function inviteRoutes(context: Context): Router {
   const router = Router();
@@ -22,7 +31,15 @@ export function inviteRoutes(context: Context): Router {
 
   router.post('/communities/:id/invites', async (request, response) => {
     const input = parseInput(newInviteSchema, request.body);
-    response.status(201).json(await createInvite(context, request.userId, pathId(request), input));
+    sendCreated(response, await createInvite(context, request.userId, pathId(request), input));
+  });
+
+  router.post('/communities/:id/invites/share', async (request, response) => {
+    response.json(await findOrCreateShareLink(context, request.userId, pathId(request)));
+  });
+
+  router.post('/communities/:id/invites/poster', async (request, response) => {
+    response.json(await findOrCreatePosterLink(context, request.userId, pathId(request)));
   });
 
   router.delete('/invites/:id', async (request, response) => {
@@ -44,10 +61,21 @@ export function inviteRoutes(context: Context): Router {
 }
 
 export function invitePageRoutes(context: Context): Router {
-  return Router().get('/i/:code', async (request, response) => {
+  const router = Router();
+
+  router.get('/i/:code', async (request, response) => {
     const code = findInviteCode(request.params.code);
-    const communityName = code && (await findInvitingCommunityName(context, code));
-    if (code && communityName) response.send(invitePage(context.config, communityName, code));
-    else response.status(404).send(invalidInvitePage());
+    const link = code && (await findValidLink(context, code));
+    if (link) response.send(invitePage(context.config, link.community.name, link.code));
+    else response.status(404).send(invalidInvitePage(code));
   });
+
+  router.get('/i/:code/poster', async (request, response) => {
+    const code = findInviteCode(request.params.code);
+    const link = code && (await findValidLink(context, code));
+    if (link) response.send(await posterPage(link.community.name, presentInvite(context, link)));
+    else response.status(404).send(invalidInvitePage(code));
+  });
+
+  return router;
 }

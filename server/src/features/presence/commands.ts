@@ -1,26 +1,47 @@
-/** The ways in which a person leaves other people's maps. */
+import { coarsen, MAP_VISIBILITY_MS, MINUTE_MS } from '@stoopside/contract';
+import type { Position, VisiblePerson } from '@stoopside/contract';
+import { Op } from 'sequelize';
 import type { Context } from '../../context';
-import { Presence } from '../../db/models';
-import { selectIds } from '../../db/sql';
-import { afterCommit } from '../../db/transaction';
-import { listCompanionIds } from '../../policies/presence';
+import { Presence, Session } from '../../db/models';
+import { afterCommit, inTransaction } from '../../db/transaction';
+import { lockAccount } from '../../policies/accounts';
+import { listMapViewerIds } from '../../policies/presence';
+import { presentVisiblePerson } from '../../presenters/presence';
+import { shiftTime } from '../../services/clock';
 
-const NOTE_CONNECTED = `
-  UPDATE presences SET last_connected_at = $now
-  WHERE user_id IN (SELECT user_id FROM sessions WHERE id = ANY($sessionIds))`;
+export async function showOnMap(
+  context: Context,
+  userId: string,
+  position: Position,
+): Promise<VisiblePerson> {
+  const lastConnectedAt = (await context.live.isConnected(userId)) ? context.clock.now() : null;
 
-/** A process that is killed ends nobody's presence. It only stops saying that they are connected. */
-const DELETE_LAPSED = `
-  DELETE FROM presences
-  WHERE visible_until <= $now OR last_connected_at + interval '1 minute' <= $now
-  RETURNING user_id AS id`;
+  return inTransaction(context, async () => {
+    // A block takes the same lock, so the list of viewers below cannot miss one.
+    const user = await lockAccount(userId);
+    const visibleUntil = shiftTime(context.clock.now(), MAP_VISIBILITY_MS);
+    const [row] = await Presence.upsert({
+      userId,
+      ...coarsen(position),
+      visibleUntil,
+      lastConnectedAt,
+    });
 
-function takeOffMaps(context: Context, userId: string, watcherIds: string[]): void {
-  context.live.emit(watcherIds, 'presence:update', { userId, presence: null });
+    const presence = presentVisiblePerson(context, user, row);
+    const viewerIds = await listMapViewerIds(context, userId);
+    afterCommit('announce a presence', () =>
+      context.live.emit([userId, ...viewerIds], 'presence:update', { userId, presence }),
+    );
+    return presence;
+  });
+}
+
+function removePin(context: Context, userId: string, viewerIds: string[]): void {
+  context.live.emit(viewerIds, 'presence:update', { userId, presence: null });
 }
 
 async function announceEnd(context: Context, userId: string): Promise<void> {
-  takeOffMaps(context, userId, [userId, ...(await listCompanionIds(context, userId))]);
+  removePin(context, userId, [userId, ...(await listMapViewerIds(context, userId))]);
 }
 
 export async function endPresence(context: Context, userId: string): Promise<void> {
@@ -28,36 +49,53 @@ export async function endPresence(context: Context, userId: string): Promise<voi
   if (ended > 0) await announceEnd(context, userId);
 }
 
-/** For the transaction that deletes an account, while the person still has their communities. */
+/** For use in a transaction, before the person loses their communities. */
 export async function erasePresence(context: Context, userId: string): Promise<void> {
   const ended = await Presence.destroy({ where: { userId } });
   if (ended === 0) return;
 
-  const watcherIds = await listCompanionIds(context, userId);
-  afterCommit('announce an erased presence', () => takeOffMaps(context, userId, watcherIds));
+  const viewerIds = await listMapViewerIds(context, userId);
+  afterCommit('announce an erased presence', () => removePin(context, userId, viewerIds));
 }
 
-export async function endLapsedPresences(context: Context): Promise<void> {
-  const now = context.clock.now();
-  await context.db.query(NOTE_CONNECTED, {
-    bind: { now, sessionIds: context.live.sessionsHere() },
+async function markConnectedPeople(context: Context): Promise<void> {
+  const sessions = await Session.findAll({
+    attributes: ['userId'],
+    where: { id: context.live.sessionsHere() },
+    raw: true,
   });
-  for (const userId of await selectIds(context.db, DELETE_LAPSED, { now })) {
-    await announceEnd(context, userId);
+  const userIds = sessions.map((session) => session.userId);
+  await Presence.update({ lastConnectedAt: context.clock.now() }, { where: { userId: userIds } });
+}
+
+/** A killed process cannot end its users' presences, so they lapse a minute after it last marked them. */
+export async function endLapsedPresences(context: Context): Promise<void> {
+  await markConnectedPeople(context);
+
+  const now = context.clock.now();
+  const lapsed = {
+    [Op.or]: {
+      visibleUntil: { [Op.lte]: now },
+      lastConnectedAt: { [Op.lte]: shiftTime(now, -MINUTE_MS) },
+    },
+  };
+  for (const { userId } of await Presence.findAll({ where: lapsed })) {
+    const ended = await Presence.destroy({ where: { userId, ...lapsed } });
+    if (ended > 0) await announceEnd(context, userId);
   }
 }
 
 /**
- * Call this before a change that may part a person from others: a block, or the end of a
- * membership. After the commit, it takes those who were parted off each other's maps.
+ * Call it before a block or the end of a membership. After the commit, people who may no longer see
+ * each other lose each other's pins.
  */
-export async function announceLostCompanions(context: Context, userId: string): Promise<void> {
-  const before = await listCompanionIds(context, userId);
-  afterCommit('announce lost companions', async () => {
-    const kept = new Set(await listCompanionIds(context, userId));
-    const lostIds = before.filter((id) => !kept.has(id));
+export async function removeLostPinsAfterCommit(context: Context, userId: string): Promise<void> {
+  const earlierViewerIds = await listMapViewerIds(context, userId);
+  afterCommit('remove lost pins', async () => {
+    const viewerIds = new Set(await listMapViewerIds(context, userId));
+    const lostIds = earlierViewerIds.filter((id) => !viewerIds.has(id));
     for (const shown of await Presence.findAll({ where: { userId: [userId, ...lostIds] } })) {
-      takeOffMaps(context, shown.userId, shown.userId === userId ? lostIds : [userId]);
+      removePin(context, shown.userId, shown.userId === userId ? lostIds : [userId]);
     }
   });
 }

@@ -1,23 +1,32 @@
-import type { Page, PageQuery, VisiblePerson } from '@stoopside/contract';
+import type { MyPresence, Page, PageQuery, VisiblePerson } from '@stoopside/contract';
+import { literal, Op } from 'sequelize';
 import type { Context } from '../../context';
-import { pageBy, toPage, type SortedRow } from '../../db/paging';
-import { selectRows } from '../../db/sql';
-import { MAP_COMPANIONS } from '../../policies/presence';
-import { type PersonRow } from '../../presenters/people';
-import { presentVisiblePerson, type PresenceRow } from '../../presenters/presence';
+import { Presence } from '../../db/models';
+import { pageModelsBy, toModelPage, type Sort } from '../../db/paging';
+import { mapViewersOf } from '../../policies/presence';
+import { presentVisiblePerson } from '../../presenters/presence';
+
+const BY_USER: Sort = { by: 'userId', id: 'userId', type: 'uuid' };
 
 export async function listVisiblePeople(
   context: Context,
-  userId: string,
+  viewerId: string,
   query: PageQuery,
 ): Promise<Page<VisiblePerson>> {
-  const paging = pageBy({ by: 'u.id', id: 'u.id', type: 'uuid' }, query);
-  const rows = await selectRows<PersonRow & PresenceRow & SortedRow>(
-    context.db,
-    `SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey", p.lat, p.lng, p.visible_until AS "visibleUntil", ${paging.column}
-     FROM presences p JOIN users u ON u.id = p.user_id
-     WHERE p.user_id IN (${MAP_COMPANIONS}) AND p.visible_until > $now ${paging.tail}`,
-    { userId, now: context.clock.now(), ...paging.bind },
+  const where = { userId: { [Op.in]: literal(`(${mapViewersOf('$viewerId')})`) } };
+  const presences = await Presence.scope({ method: ['visibleAt', context.clock.now()] }).findAll({
+    include: 'user',
+    ...pageModelsBy(BY_USER, query, where, { viewerId }),
+  });
+  return toModelPage(presences, BY_USER, query, (presence) =>
+    presentVisiblePerson(context, presence.user, presence),
   );
-  return toPage(rows, query, (row) => presentVisiblePerson(context, row, row));
+}
+
+export async function getMyPresence(context: Context, userId: string): Promise<MyPresence> {
+  const presence = await Presence.scope({ method: ['visibleAt', context.clock.now()] }).findOne({
+    where: { userId },
+    include: 'user',
+  });
+  return { presence: presence && presentVisiblePerson(context, presence.user, presence) };
 }

@@ -2,9 +2,8 @@ import { pageQuerySchema, presenceSchema } from '@stoopside/contract';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { parseInput } from '../../refusal';
-import { endPresence } from './commands';
-import { listVisiblePeople } from './queries';
-import { showOnMap } from './showOnMap';
+import { endPresence, showOnMap } from './commands';
+import { getMyPresence, listVisiblePeople } from './queries';
 
 export function presenceRoutes(context: Context): Router {
   const router = Router();
@@ -12,6 +11,10 @@ export function presenceRoutes(context: Context): Router {
   router.get('/presence', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listVisiblePeople(context, request.userId, query));
+  });
+
+  router.get('/me/presence', async (request, response) => {
+    response.json(await getMyPresence(context, request.userId));
   });
 
   router.put('/presence', async (request, response) => {

@@ -1,61 +1,83 @@
-import type { NewReport, ReportReceipt } from '@stoopside/contract';
+import type { Created, NewReport, ReportReceipt } from '@stoopside/contract';
 import type { Context } from '../../context';
-import { Message, Report, StoredFile } from '../../db/models';
-import { inTransaction } from '../../db/transaction';
-import { assertAdmin } from '../../policies/communities';
-import { routeReport } from '../../policies/reports';
-import { Refusal } from '../../refusal';
-import { reviseChats } from '../chats/commands/revise';
-import { mailUnreadReportsAfterCommit } from './operatorMail';
+import { Report } from '../../db/models';
+import { afterCommit, inTransaction } from '../../db/transaction';
+import { lockAccount } from '../../policies/accounts';
+import { requireAdmin } from '../../policies/communities';
+import { listReaderIds, reportNotFound, routeReport } from '../../policies/reports';
+import { presentReceipt } from '../../presenters/reports';
+import { copyForReport, hideMessage } from '../chats/commands/deletion';
+import { recordCommunityUpdates } from '../updates/commands';
+import { passReportsToOperator } from './operatorMail';
 
-async function copyMessage({ text, fileKey }: Message): Promise<Report['messageCopy']> {
-  const file = fileKey ? await StoredFile.findByPk(fileKey) : null;
-  return { text, fileName: file?.name ?? null };
+/** Not sent to every admin, since the report may be about one of them. */
+function announceToReaders(context: Context, communityId: string, readerIds: string[]): void {
+  afterCommit('announce a report', () =>
+    context.live.emit(readerIds, 'community:changed', { communityId }),
+  );
 }
 
-export async function fileReport(
+async function notifyReaders(context: Context, report: Report): Promise<void> {
+  const { communityId, reporterId } = report;
+  if (!communityId) return passReportsToOperator(context);
+
+  const readerIds = await listReaderIds(context, report);
+  const to = readerIds.filter((id) => id !== reporterId);
+  await recordCommunityUpdates(context, communityId, { kind: 'reported', to });
+  announceToReaders(context, communityId, readerIds);
+}
+
+export async function createReport(
   context: Context,
   reporterId: string,
   input: NewReport,
-): Promise<ReportReceipt> {
+): Promise<Created<ReportReceipt>> {
   await context.limits.spend('reports', reporterId);
 
   return inTransaction(context, async () => {
-    const { message, communityId } = await routeReport(reporterId, input);
-    const { id, status } = await Report.create({
+    await lockAccount(reporterId);
+    const { clientId } = input;
+    const earlier = clientId && (await Report.findOne({ where: { reporterId, clientId } }));
+    if (earlier) return { created: presentReceipt(earlier), isRepeat: true };
+
+    const { message, hang, communityId } = await routeReport(context, reporterId, input);
+    const report = await Report.create({
       reporterId,
+      clientId,
       targetUserId: input.targetUserId,
       reason: input.reason,
-      text: input.text ?? null,
-      messageId: message?.id ?? null,
-      messageCopy: message && (await copyMessage(message)),
+      text: input.text,
+      messageId: message?.id,
+      messageCopy: message && (await copyForReport(message)),
+      hangCopy: hang && { title: hang.title, note: hang.note },
       communityId,
       status: 'open',
       createdAt: context.clock.now(),
     });
-    if (!communityId) mailUnreadReportsAfterCommit(context);
-    return { id, status, audience: communityId ? 'admins' : 'operator' };
+    await notifyReaders(context, report);
+    return { created: presentReceipt(report), isRepeat: false };
   });
+}
+
+export async function markResolved(context: Context, report: Report): Promise<void> {
+  await report.update({ status: 'resolved' });
+  if (report.communityId) {
+    announceToReaders(context, report.communityId, await listReaderIds(context, report));
+  }
 }
 
 export function resolveReport(
   context: Context,
   adminId: string,
   reportId: string,
-  hideMessage: boolean,
+  shouldHideMessage: boolean,
 ): Promise<void> {
   return inTransaction(context, async () => {
     const report = await Report.findByPk(reportId);
-    if (!report?.communityId || report.targetUserId === adminId) {
-      throw new Refusal('not_found', 'This report is not available');
-    }
-    await assertAdmin(adminId, report.communityId);
-    await report.update({ status: 'resolved' });
+    if (!report?.communityId || report.targetUserId === adminId) throw reportNotFound();
+    await requireAdmin(adminId, report.communityId);
 
-    const message =
-      hideMessage && report.messageId ? await Message.findByPk(report.messageId) : null;
-    if (!message) return;
-    await message.update({ hidden: true });
-    await reviseChats(context, [message.chatId]);
+    await markResolved(context, report);
+    if (shouldHideMessage && report.messageId) await hideMessage(context, report.messageId);
   });
 }

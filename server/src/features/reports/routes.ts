@@ -7,8 +7,9 @@ import {
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
+import { sendCreated } from '../../http/sendCreated';
 import { parseInput } from '../../refusal';
-import { fileReport, resolveReport } from './commands';
+import { createReport, resolveReport } from './commands';
 import { getAudience, listReports } from './queries';
 
 export function reportRoutes(context: Context): Router {
@@ -16,12 +17,12 @@ export function reportRoutes(context: Context): Router {
 
   router.get('/reports/audience', async (request, response) => {
     const subject = parseInput(reportSubjectSchema, request.query);
-    response.json(await getAudience(request.userId, subject));
+    response.json(await getAudience(context, request.userId, subject));
   });
 
   router.post('/reports', async (request, response) => {
     const input = parseInput(newReportSchema, request.body);
-    response.status(201).json(await fileReport(context, request.userId, input));
+    sendCreated(response, await createReport(context, request.userId, input));
   });
 
   router.get('/communities/:id/reports', async (request, response) => {

@@ -1,10 +1,18 @@
-/** Each row is first tried without a block, which proves that it can carry the other person. */
+/** Each case is also tried without a block, which proves that it would show the other person. */
 import { buildDocument, eventsDuring, postHang } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createNeighbours, MARK, setPhoto, showOnMap, tracesOf } from './neighbours';
+import {
+  createNeighbours,
+  createPair,
+  MARK,
+  postHangWith,
+  setPhoto,
+  showOnMap,
+  tracesOf,
+} from './neighbours';
 
-await useTestServer();
+const server = await useTestServer();
 
 const ROUTES = Object.entries({
   'their profile': ({ other }) => `/users/${other.id}`,
@@ -37,83 +45,128 @@ const ROUTES = Object.entries({
   'direct messages': ({ direct }) => `/chats/${direct.id}/messages`,
 });
 
-const ACTIONS = Object.entries({
-  'write to the community': ({ socket, community }) =>
-    socket.send({ chatId: community.chatId, text: 'Hi' }),
-  'write where both are guests': ({ socket, shared }) =>
-    socket.send({ chatId: shared.chatId, text: 'Hi' }),
-  'write in the chat of their hang': ({ socket, theirs }) =>
-    socket.send({ chatId: theirs.chatId, text: 'Hi' }),
-  'write directly': ({ socket, direct }) => socket.send({ chatId: direct.id, text: 'Hi' }),
-  'send a file': async ({ socket, other, shared }) =>
-    socket.send({
-      chatId: shared.chatId,
-      attachment: await other.upload('Plan.txt', buildDocument('txt')),
-    }),
-  'appear on the map': ({ other, community }) => showOnMap(other, community),
-  'appear on the map and leave it': async ({ other, community }) => {
-    await showOnMap(other, community);
-    await other.call('DELETE', '/presence');
-  },
-  'move their hang': ({ other, theirs }) => other.editHang(theirs.id, { placeText: 'The roof' }),
-  'cancel their hang': ({ other, theirs }) => other.cancelHang(theirs.id),
-  'try to leave my hang': ({ other, mine }) => other.fetch('POST', `/hangs/${mine.id}/leave`),
-  'try to accept my invitation': ({ other, invited }) =>
-    other.fetch('POST', `/hangs/${invited.id}/accept`),
-  'try to join my new hang': async ({ viewer, other, community }) => {
-    const { id } = await postHang(viewer, community);
-    await other.fetch('POST', `/hangs/${id}/requests`, {});
-  },
-  'try to invite me': async ({ viewer, other, community }) => {
-    const { id } = await postHang(other, community);
-    await other.fetch('POST', `/hangs/${id}/invitations`, { userIds: [viewer.id] });
-  },
-});
-
-async function read({ viewer }, path, method = 'GET', body = undefined) {
+async function read(viewer, method, path, body = undefined) {
   const response = await viewer.fetch(method, path, body);
   expect([200, 404]).toContain(response.status);
   return response.text();
 }
 
-/** Every way in which the viewer can meet the other person, as the text that the viewer gets. */
-const CHANNELS = [
-  ...ROUTES.map(([name, pathIn]) => [name, (scene) => read(scene, pathIn(scene))]),
-  [
-    'the Crew',
-    async (scene) => {
-      await scene.viewer.fetch('PUT', `/crew/${scene.other.id}`);
-      return read(scene, '/crew');
-    },
-  ],
+/** These change nothing, so they can share one set-up. Each returns what the viewer gets. */
+const READS = [
+  ...ROUTES.map(([name, pathIn]) => [name, (setup) => read(setup.viewer, 'GET', pathIn(setup))]),
   [
     'the list of chats, the direct one aside',
     async ({ viewer }) =>
       JSON.stringify((await viewer.list('/chats')).filter(({ kind }) => kind !== 'direct')),
   ],
+];
+
+/** Each sets up what it needs, and returns what the other person then does. */
+const THEIR_ACTIONS = Object.entries({
+  'write to the community':
+    ({ socket, community }) =>
+    () =>
+      socket.send({ chatId: community.chatId, text: 'Hi' }),
+  'write where both are guests': async ({ socket, community, admin, viewer, other }) => {
+    const { chatId } = await postHangWith(admin, [viewer, other], community);
+    return () => socket.send({ chatId, text: 'Hi' });
+  },
+  'write in the chat of their hang': async ({ socket, community, admin, viewer, other }) => {
+    const { chatId } = await postHangWith(other, [viewer, admin], community);
+    return () => socket.send({ chatId, text: 'Hi' });
+  },
+  'write directly': async ({ socket, viewer, other }) => {
+    const { id } = await other.openDirectChat(viewer.id);
+    return () => socket.send({ chatId: id, text: 'Hi' });
+  },
+  'send a file': async ({ socket, community, other }) => {
+    const attachment = await other.upload('Plan.txt', buildDocument('txt'));
+    return () => socket.send({ chatId: community.chatId, attachment });
+  },
+  'appear on the map':
+    ({ other, community }) =>
+    () =>
+      showOnMap(other, community),
+  'leave the map': async ({ other, community }) => {
+    await showOnMap(other, community);
+    return () => other.call('DELETE', '/presence');
+  },
+  'move their hang': async ({ community, viewer, other }) => {
+    const { id } = await postHangWith(other, [viewer], community, { title: MARK });
+    return () => other.editHang(id, { placeText: 'The roof' });
+  },
+  'cancel their hang': async ({ community, viewer, other }) => {
+    const { id } = await postHangWith(other, [viewer], community, { title: MARK });
+    return () => other.cancelHang(id);
+  },
+  'try to leave my hang': async ({ community, viewer, other }) => {
+    const { id } = await postHangWith(viewer, [other], community);
+    return () => other.fetch('POST', `/hangs/${id}/leave`);
+  },
+  'try to accept my invitation': async ({ community, viewer, other }) => {
+    const { id } = await postHang(viewer, community);
+    await viewer.inviteToHang(id, [other.id]);
+    return () => other.fetch('POST', `/hangs/${id}/accept`);
+  },
+  'try to join my hang': async ({ community, viewer, other }) => {
+    const { id } = await postHang(viewer, community);
+    return () => other.fetch('POST', `/hangs/${id}/requests`, {});
+  },
+  'try to invite me': async ({ community, viewer, other }) => {
+    const { id } = await postHang(other, community);
+    return () => other.fetch('POST', `/hangs/${id}/invitations`, { userIds: [viewer.id] });
+  },
+});
+
+/** Each sets up what it needs, and returns a step that resolves to what the viewer gets. */
+const WRITES = [
+  [
+    'the Crew',
+    ({ viewer, other }) =>
+      async () => {
+        await viewer.fetch('PUT', `/crew/${other.id}`);
+        return read(viewer, 'GET', '/crew');
+      },
+  ],
   [
     'the reply to opening a direct chat',
-    (scene) => read(scene, '/chats/direct', 'POST', { userId: scene.other.id }),
+    ({ viewer, other }) =>
+      () =>
+        read(viewer, 'POST', '/chats/direct', { userId: other.id }),
   ],
   [
     'the reply to "On my way"',
-    (scene) => read(scene, `/hangs/${scene.shared.id}/arrival`, 'PUT', { arrival: 'on_my_way' }),
+    async ({ community, admin, viewer, other }) => {
+      const startsAt = server.clock.fromNow(0);
+      const { id } = await postHangWith(admin, [viewer, other], community, { startsAt });
+      return () => read(viewer, 'PUT', `/hangs/${id}/arrival`, { arrival: 'on_my_way' });
+    },
   ],
-  ...ACTIONS.map(([name, act]) => [
+  ...THEIR_ACTIONS.map(([name, prepare]) => [
     `live events when they ${name}`,
-    async (scene) => JSON.stringify(await eventsDuring(scene.viewer, () => act(scene))),
+    async (pair) => {
+      const act = await prepare(pair);
+      return async () => JSON.stringify(await eventsDuring(pair.viewer, act));
+    },
   ]),
 ];
 
 describe('with no block, a neighbour shows in', () => {
-  let scene;
+  let neighbours;
 
   beforeAll(async () => {
-    scene = await createNeighbours();
+    neighbours = await createNeighbours();
   });
 
-  it.each(CHANNELS)('%s', async (_name, look) => {
-    expect(tracesOf(scene.other, await look(scene))).not.toEqual([]);
+  it.each(READS)('%s', async (_name, look) => {
+    expect(tracesOf(neighbours.other, await look(neighbours))).not.toEqual([]);
+  });
+
+  it.each(WRITES)('%s', async (_name, prepare) => {
+    const pair = await createPair();
+    const look = await prepare(pair);
+
+    expect(tracesOf(pair.other, await look())).not.toEqual([]);
   });
 });
 
@@ -121,39 +174,49 @@ describe.each([
   ['someone I blocked', ({ viewer, other }) => viewer.block(other.id)],
   ['someone who blocked me', ({ viewer, other }) => other.block(viewer.id)],
 ])('%s', (_who, block) => {
-  let scene;
+  let neighbours;
 
   beforeAll(async () => {
-    scene = await createNeighbours();
-    await block(scene);
-    await scene.other.changeAccount({ displayName: `${MARK} Renamed` });
-    await setPhoto(scene.other);
+    neighbours = await createNeighbours();
+    await block(neighbours);
+    await neighbours.other.changeAccount({ displayName: `${MARK} Renamed` });
+    await setPhoto(neighbours.other);
   });
 
-  it.each(CHANNELS)('is absent from %s', async (_name, look) => {
-    expect(tracesOf(scene.other, await look(scene))).toEqual([]);
+  it.each(READS)('is absent from %s', async (_name, look) => {
+    expect(tracesOf(neighbours.other, await look(neighbours))).toEqual([]);
+  });
+
+  it.each(WRITES)('is absent from %s', async (_name, prepare) => {
+    const pair = await createPair();
+    const look = await prepare(pair);
+
+    await block(pair);
+
+    expect(tracesOf(pair.other, await look())).toEqual([]);
   });
 
   it.each(['/chats', '/communities'])('raises no unread count in %s', async (path) => {
-    const counts = (await scene.viewer.list(path)).map(({ unreadCount }) => unreadCount);
+    const counts = (await neighbours.viewer.list(path)).map(({ unreadCount }) => unreadCount);
 
     expect(new Set(counts)).toEqual(new Set([0]));
   });
 
   it('has a direct chat that stays listed as "Unavailable", with no content', async () => {
-    const chats = await scene.viewer.list('/chats');
+    const chats = await neighbours.viewer.list('/chats');
 
     expect(chats.find(({ kind }) => kind === 'direct')).toMatchObject({
       title: 'Unavailable',
       unavailable: true,
       lastMessage: null,
-      person: { id: scene.other.id, displayName: 'Unavailable', photoUrl: null },
+      person: { id: neighbours.other.id, displayName: 'Unavailable', photoUrl: null },
     });
   });
 
-  it('posts a hang without a sound on my socket', async () => {
-    expect(await eventsDuring(scene.viewer, () => postHang(scene.other, scene.community))).toEqual(
-      [],
-    );
+  it('causes no event on my socket by posting a hang', async () => {
+    const pair = await createPair();
+    await block(pair);
+
+    expect(await eventsDuring(pair.viewer, () => postHang(pair.other, pair.community))).toEqual([]);
   });
 });

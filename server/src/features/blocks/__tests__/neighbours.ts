@@ -1,4 +1,3 @@
-/** Two neighbours whose lives cross in every way that the product allows. */
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stoopside/contract';
 import {
   buildDocument,
@@ -11,10 +10,10 @@ import {
 } from '@stoopside/dev/testing';
 import sharp from 'sharp';
 
-/** Everything that the other person is called, writes or names holds this word. */
+/** The other person's name, which is also in everything that they write. */
 export const MARK = 'Quillon';
 
-/** What of the other person a reply or event holds. Nobody else here has a photo. */
+/** Signs of the other person in a reply or event. Nobody else here has a photo. */
 export function tracesOf(other, text: string) {
   return [other.id, MARK, '/photos/'].filter((trace) => text.includes(trace));
 }
@@ -34,7 +33,7 @@ export function unblock(blocker, blocked) {
   return blocker.call('DELETE', `/blocks/${blocked.id}`);
 }
 
-async function postHangWith(host, guests, community, fields = {}) {
+export async function postHangWith(host, guests, community, fields = {}) {
   const hang = await postHang(host, community, fields);
   for (const guest of guests) {
     await guest.askToJoin(hang.id);
@@ -67,18 +66,23 @@ async function createHangs({ community, admin, viewer, other }) {
   return { shared, theirs, mine, asked, invited };
 }
 
-export async function createNeighbours() {
+export async function createPair() {
   const { community, admin } = await createCommunity();
   const viewer = await createMember(community);
   const other = await createMember(community, { name: MARK });
+  // This connection stays open: closing one would take its owner off the map.
+  return { community, admin, viewer, other, socket: await other.connect() };
+}
+
+/** Two neighbours who meet in every way that the product allows. */
+export async function createNeighbours() {
+  const { community, admin, viewer, other, socket } = await createPair();
   await other.changeAccount({ bio: `${MARK} of 4B` });
   await setPhoto(other);
 
   const hangs = await createHangs({ community, admin, viewer, other });
   const direct = await other.openDirectChat(viewer.id);
 
-  // This connection stays open: closing one would take its owner off the map.
-  const socket = await other.connect();
   const file = await other.upload(`${MARK}.txt`, buildDocument('txt', `${MARK} wrote this`));
   await socket.send({ chatId: community.chatId, attachment: file });
   for (const { chatId } of [

@@ -97,12 +97,12 @@ describe('a removed member', () => {
     ]);
   });
 
-  it('is told that their open chat has changed', async () => {
+  it('is told that their access has changed', async () => {
     const { community, admin, member } = await createCommunityWithMember();
 
     const events = await eventsDuring(member, () => admin.removeMember(community.id, member.id));
 
-    expect(events).toContainEqual({ event: 'chat:changed', payload: { chatId: community.chatId } });
+    expect(events).toContainEqual({ event: 'access:changed' });
   });
 
   it.each(['map', 'place'])('cannot come back by %s', async (via) => {

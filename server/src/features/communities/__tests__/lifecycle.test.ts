@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   buildDocument,
   createCommunity,
@@ -58,6 +59,24 @@ describe('creating a community', () => {
       status: 400,
       fields: { [field]: expect.any(String) },
     });
+  });
+
+  it('makes one community when it is sent four times at once with one clientId', async () => {
+    const fields = { admin: await createUser(), clientId: randomUUID() };
+
+    const replies = await Promise.all([1, 2, 3, 4].map(() => createCommunity(fields)));
+
+    const ids = new Set(replies.map(({ community }) => community.id));
+    expect((await fields.admin.list('/communities')).map(({ id }) => id)).toEqual([...ids]);
+  });
+
+  it("returns nothing of another person's for their clientId", async () => {
+    const clientId = randomUUID();
+    await createCommunity({ clientId, name: 'Theirs' });
+
+    const { community } = await createCommunity({ clientId, name: 'Mine' });
+
+    expect(community.name).toBe('Mine');
   });
 
   it("refuses one person's 21st in an hour", async () => {
@@ -121,6 +140,12 @@ describe('the last admin', () => {
     await expect(admin.leaveCommunity(community.id)).rejects.toMatchObject({ status: 409 });
   });
 
+  it('is told to delete the community when nobody else is in it', async () => {
+    const { community, admin } = await createCommunity();
+
+    await expect(admin.leaveCommunity(community.id)).rejects.toThrow('Delete the community');
+  });
+
   it('cannot step down', async () => {
     const { community, admin } = await createCommunity();
 
@@ -182,14 +207,14 @@ describe('deleting a community', () => {
     await expect(admin.redeemInvite(code)).rejects.toThrow('Invite no longer valid');
   });
 
-  it("tells the admin's other phones that its chat has gone", async () => {
+  it("tells the admin's other phones", async () => {
     const { community, admin } = await createCommunity();
 
     const events = await eventsDuring(admin, () =>
       admin.call('DELETE', `/communities/${community.id}`),
     );
 
-    expect(events).toContainEqual({ event: 'chat:changed', payload: { chatId: community.chatId } });
+    expect(events).toContainEqual({ event: 'access:changed' });
   });
 
   it('cancels its upcoming hangs', async () => {

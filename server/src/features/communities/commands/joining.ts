@@ -6,13 +6,14 @@ import { lockAccount } from '../../../policies/accounts';
 import {
   assertMayJoin,
   findMembership,
+  listAdminIds,
   lockCommunity,
   readsAfterSeqOnJoining,
 } from '../../../policies/communities';
-import { Refusal } from '../../../refusal';
 import { advanceReadMark } from '../../chats/commands/reading';
-import { getCommunity, getCommunityChat } from '../queries';
-import { announceCommunity } from './announce';
+import { recordCommunityUpdates } from '../../updates/commands';
+import { getCommunity, getCommunityChat } from '../queries/communities';
+import { announceToMembers } from './announce';
 
 /** Call it with the community locked. Earlier messages do not count as unread. */
 export async function addMember(
@@ -36,7 +37,13 @@ export async function addMember(
     readsAfterSeq: readsAfterSeqOnJoining(community, chat, earlier),
   });
   await advanceReadMark(context, userId, chat.id, chat.lastSeq);
-  announceCommunity(context, communityId);
+  await recordCommunityUpdates(context, communityId, {
+    kind: 'member_joined',
+    to: await listAdminIds(communityId),
+    actorId: userId,
+    isReturn: earlier?.status === 'removed',
+  });
+  announceToMembers(context, communityId);
 }
 
 export async function joinCommunity(
@@ -50,14 +57,8 @@ export async function joinCommunity(
     const community = await lockCommunity(communityId);
     const membership = await findMembership(userId, communityId);
     if (membership?.status === 'active') return;
-    if (membership?.status === 'removed') {
-      throw new Refusal(
-        'not_allowed',
-        'You were removed from this community. Only a new invite link lets you back in',
-      );
-    }
 
-    assertMayJoin(community, input);
+    assertMayJoin(community, membership, input);
     await addMember(context, community, userId, input.via);
   });
   return getCommunity(context, userId, communityId);

@@ -6,7 +6,7 @@ import { inTransaction } from '../../../db/transaction';
 import {
   assertNotLastAdmin,
   findMembership,
-  hasAdminBesides,
+  listAdminIds,
   lockAsAdmin,
   lockCommunity,
   requireMember,
@@ -14,22 +14,29 @@ import {
 import { personNotFound } from '../../../policies/people';
 import { Refusal } from '../../../refusal';
 import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
-import { announceLostCompanions } from '../../presence/commands';
-import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
-import { announceCommunity, announceLostAccess } from './announce';
-import { dissolve } from './lifecycle';
+import { removeLostPinsAfterCommit } from '../../presence/commands';
+import { passReportsToOperator } from '../../reports/operatorMail';
+import { recordCommunityUpdates } from '../../updates/commands';
+import { announceLostAccess, announceToMembers } from './announce';
+import { deleteCommunityRecords } from './lifecycle';
+import { promote } from './roles';
+
+type Ending = { status: 'left'; leftAt: Date } | { status: 'removed'; removedAt: Date };
 
 async function endMembership(
   context: Context,
   membership: Membership,
-  status: 'left' | 'removed',
+  ending: Ending,
 ): Promise<void> {
-  await announceLostAccess(context, membership.userId);
-  await announceLostCompanions(context, membership.userId);
-  const removedAt = status === 'removed' ? context.clock.now() : null;
-  await membership.update({ status, role: 'member', removedAt });
-  announceCommunity(context, membership.communityId);
-  mailUnreadReportsAfterCommit(context);
+  await removeLostPinsAfterCommit(context, membership.userId);
+  await membership.update({ ...ending, role: 'member' });
+  await passReportsToOperator(context);
+  announceLostAccess(context, membership.userId);
+  announceToMembers(context, membership.communityId);
+}
+
+async function revokeLinks(where: { createdBy: string; communityId?: string }): Promise<void> {
+  await InviteLink.update({ revoked: true }, { where });
 }
 
 export function leaveCommunity(
@@ -41,11 +48,12 @@ export function leaveCommunity(
     await lockCommunity(communityId);
     const membership = await requireMember(userId, communityId);
     await assertNotLastAdmin(membership);
-    await endMembership(context, membership, 'left');
+
+    await endMembership(context, membership, { status: 'left', leftAt: context.clock.now() });
   });
 }
 
-/** Works on someone who has left too, so that leaving is no way around a report. */
+/** Works on someone who has left too, so that they cannot avoid a removal by leaving first. */
 export function removeMember(
   context: Context,
   adminId: string,
@@ -59,30 +67,43 @@ export function removeMember(
     if (!membership) throw personNotFound();
     if (membership.status === 'removed') return;
 
-    await endMembership(context, membership, 'removed');
+    await endMembership(context, membership, { status: 'removed', removedAt: context.clock.now() });
     await withdrawFromHangs(context, { userId, communityId, byUserId: adminId });
-    await InviteLink.update({ revoked: true }, { where: { communityId, createdBy: userId } });
+    await revokeLinks({ createdBy: userId, communityId });
+    await recordCommunityUpdates(context, communityId, {
+      kind: 'removed_from_community',
+      to: [userId],
+    });
   });
 }
 
-/** For a deleted account. The longest-standing member replaces a last admin. */
+/** The longest-standing member replaces a last admin. With no member left, the community goes. */
+async function replaceLastAdmin(
+  context: Context,
+  community: Community,
+  formerMemberId: string,
+): Promise<void> {
+  if ((await listAdminIds(community.id)).length > 0) return;
+
+  const successor = await Membership.scope('active').findOne({
+    where: { communityId: community.id },
+    order: ['joinedAt', 'userId'],
+  });
+  if (successor) await promote(context, successor);
+  else await deleteCommunityRecords(context, community, formerMemberId);
+}
+
+/** For the transaction that deletes an account. */
 export async function quitAllCommunities(context: Context, userId: string): Promise<void> {
-  const memberships = await Membership.findAll({ where: { userId, status: 'active' } });
+  const memberships = await Membership.scope('active').findAll({ where: { userId } });
   const ids = memberships.map((membership) => membership.communityId);
   const communities = await Community.findAll({ where: { id: ids, deletedAt: null }, ...LOCKED });
 
   await Membership.destroy({ where: { userId } });
-  await InviteLink.update({ revoked: true }, { where: { createdBy: userId } });
-
+  await revokeLinks({ createdBy: userId });
   for (const community of communities) {
-    const communityId = community.id;
-    const eldest = await Membership.findOne({
-      where: { communityId, status: 'active' },
-      order: ['joinedAt', 'userId'],
-    });
-    if (!eldest) await dissolve(context, community, userId);
-    else if (!(await hasAdminBesides(userId, communityId))) await eldest.update({ role: 'admin' });
-    announceCommunity(context, communityId);
+    await replaceLastAdmin(context, community, userId);
+    announceToMembers(context, community.id);
   }
-  mailUnreadReportsAfterCommit(context);
+  await passReportsToOperator(context);
 }

@@ -3,36 +3,42 @@ import { isHome } from '@stoopside/contract';
 import type {
   CommunityChanges,
   Community as CommunityReply,
+  Created,
   NewCommunity,
 } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { Chat, Community, InviteLink, Membership } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { lockAccount } from '../../../policies/accounts';
-import { lockAsAdmin } from '../../../policies/communities';
+import { countMembers, lockAsAdmin } from '../../../policies/communities';
 import { Refusal } from '../../../refusal';
 import { cancelCommunityHangs } from '../../hangs/commands/withdrawal';
-import { mailUnreadReportsAfterCommit } from '../../reports/operatorMail';
-import { getCommunity, getCommunityChat } from '../queries';
-import { announceCommunity, announceLostAccess } from './announce';
+import { passReportsToOperator } from '../../reports/operatorMail';
+import { getCommunity, getCommunityChat } from '../queries/communities';
+import { announceLostAccess, announceToMembers } from './announce';
 import { addMember } from './joining';
 
 export async function createCommunity(
   context: Context,
   userId: string,
   input: NewCommunity,
-): Promise<CommunityReply> {
+): Promise<Created<CommunityReply>> {
   await context.limits.spend('communities', userId);
 
-  const communityId = await inTransaction(context, async () => {
+  const { id, isRepeat } = await inTransaction(context, async () => {
     await lockAccount(userId);
+    const { clientId } = input;
+    const earlier =
+      clientId && (await Community.findOne({ where: { createdBy: userId, clientId } }));
+    if (earlier) return { id: earlier.id, isRepeat: true };
+
     const createdAt = context.clock.now();
     const community = await Community.create({ ...input, createdBy: userId, createdAt });
     await Chat.create({ kind: 'community', communityId: community.id, createdAt });
     await addMember(context, community, userId, 'creator');
-    return community.id;
+    return { id: community.id, isRepeat: false };
   });
-  return getCommunity(context, userId, communityId);
+  return { created: await getCommunity(context, userId, id), isRepeat };
 }
 
 export async function editCommunity(
@@ -49,13 +55,13 @@ export async function editCommunity(
       community.homeUntilSeq = (await getCommunityChat(communityId)).lastSeq;
     }
     await community.save();
-    announceCommunity(context, communityId);
+    announceToMembers(context, communityId);
   });
   return getCommunity(context, adminId, communityId);
 }
 
-/** Deletes a locked community that has at most its last member left. Hang chats outlive it. */
-export async function dissolve(
+/** Call it with the community locked. The chats of its hangs are kept. */
+export async function deleteCommunityRecords(
   context: Context,
   community: Community,
   byUserId: string,
@@ -69,7 +75,7 @@ export async function dissolve(
   );
   await InviteLink.update({ revoked: true }, { where: { communityId } });
   await Chat.destroy({ where: { kind: 'community', communityId } });
-  mailUnreadReportsAfterCommit(context);
+  await passReportsToOperator(context);
 }
 
 export function deleteCommunity(
@@ -79,14 +85,13 @@ export function deleteCommunity(
 ): Promise<void> {
   return inTransaction(context, async () => {
     const community = await lockAsAdmin(adminId, communityId);
-    const memberCount = await Membership.count({ where: { communityId, status: 'active' } });
-    if (memberCount > 1) {
+    if ((await countMembers(communityId)) > 1) {
       throw new Refusal(
         'wrong_state',
         'You can delete a community only when you are its only member',
       );
     }
-    await announceLostAccess(context, adminId);
-    await dissolve(context, community, adminId);
+    await deleteCommunityRecords(context, community, adminId);
+    announceLostAccess(context, adminId);
   });
 }

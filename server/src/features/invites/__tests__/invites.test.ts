@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@stoopside/contract';
 import { createCommunity, createMember, createUser, createUsers } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
@@ -82,6 +83,10 @@ describe('a valid link', () => {
     ['with spaces', ({ code }) => ` ${code.slice(0, 5)} ${code.slice(5)}\n`],
     ['as a link inside a sentence', ({ url }) => `Join us at ${url}. See you!`],
     ["as the app's own link", ({ code }) => `stoopside://invite/${code}`],
+    [
+      "inside a mail scanner's link",
+      ({ url }) => `https://scan.example/?url=${encodeURIComponent(url)}`,
+    ],
   ])('works when pasted %s', async (_how, paste) => {
     const { link, newcomer } = await createLink();
 
@@ -105,6 +110,20 @@ describe.each([
 
     await expect(newcomer.redeemInvite(link.code)).rejects.toThrow('Invite no longer valid');
     expect(await newcomer.list('/communities')).toEqual([]);
+  });
+
+  it.each(['preview', 'redeem'])('still leads a member to the community by %s', async (route) => {
+    const { community, admin, link } = await createSpoiledLink();
+
+    expect(await admin.call('POST', `/invites/${route}`, { code: link.code })).toMatchObject({
+      id: community.id,
+    });
+  });
+
+  it('has no poster', async () => {
+    const { link } = await createSpoiledLink();
+
+    expect((await fetch(`${link.url}/poster`)).status).toBe(404);
   });
 
   it('has no preview', async () => {
@@ -144,6 +163,26 @@ describe('managing links', () => {
     });
   });
 
+  it('makes one link when it is sent four times at once with one clientId', async () => {
+    const { community, admin } = await createCommunity();
+    const fields = { clientId: randomUUID() };
+
+    const [first] = await Promise.all(
+      [1, 2, 3, 4].map(() => admin.createInvite(community.id, fields)),
+    );
+
+    expect(await admin.list(`/communities/${community.id}/invites`)).toEqual([first]);
+  });
+
+  it("returns nothing of another person's for their clientId", async () => {
+    const clientId = randomUUID();
+    const theirs = await createLink({ clientId });
+
+    const mine = await createLink({ clientId });
+
+    expect(mine.link.code).not.toBe(theirs.link.code);
+  });
+
   it('lets no plain member revoke one', async () => {
     const { community, admin } = await createCommunity();
     const link = await admin.createInvite(community.id);
@@ -162,6 +201,12 @@ describe('the invite page', () => {
     const html = await (await fetch(link.url)).text();
 
     expect(html).toContain(`href="stoopside://invite/${link.code}"`);
+  });
+
+  it.each(['.', ')', ').', '>', '。'])('opens with %s stuck to its address', async (ending) => {
+    const { link } = await createLink();
+
+    expect(await (await fetch(link.url + ending)).text()).toContain('Join Maple Court');
   });
 
   it('links only to the stores that are set', async () => {

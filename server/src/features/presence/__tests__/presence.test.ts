@@ -41,7 +41,23 @@ describe('"Show me on map"', () => {
     expect(await watcher.list('/presence')).toMatchObject([{ id: person.id, ...ROUNDED }]);
   });
 
-  it('tells them at once', async () => {
+  it('says when the person was there', async () => {
+    server.clock.freeze();
+    const shownAt = server.clock.fromNow(0);
+    const { watcher } = await createVisiblePerson();
+
+    server.clock.advance(HOUR_MS / 2);
+
+    expect(await watcher.list('/presence')).toMatchObject([{ shownAt }]);
+  });
+
+  it("is known to the person's other phones", async () => {
+    const { person } = await createVisiblePerson();
+
+    expect(await person.get('/me/presence')).toMatchObject({ presence: ROUNDED });
+  });
+
+  it('tells fellow members at once', async () => {
     const { person, watcher } = await createNeighbours();
 
     expect(await eventsDuring(watcher, () => show(person))).toMatchObject([

@@ -134,6 +134,17 @@ describe('a hidden message', () => {
     ]);
   });
 
+  it('is noted on the report, which still offers to remove the member', async () => {
+    const { community, admin } = await createHiddenMessage();
+
+    expect(await reportsFor(admin, community)).toMatchObject([
+      {
+        actionsTaken: { messageHidden: true, memberRemoved: false },
+        can: { hideMessage: false, removeMember: true },
+      },
+    ]);
+  });
+
   it('refreshes chats that are open', async () => {
     const { community, admin, reporter, report } = await createReportedMessage();
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@stoopside/contract';
 import {
   createCommunity,
   createDirectChat,
@@ -6,9 +7,10 @@ import {
   createUser,
   createUsers,
   OPERATOR_EMAIL,
+  postHang,
 } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 const server = await useTestServer();
 
@@ -35,16 +37,25 @@ describe('a report goes to the admins alone when it is made', () => {
       "in a hang's chat",
       async ({ host, chatId }) => ({ messageId: (await host.say(chatId, 'Buy now')).id }),
     ],
-  ])('%s', async (_where, sceneIn) => {
+  ])('%s', async (_where, locationIn) => {
     const setup = await createHangWithChat();
 
     const report = await setup.guests[0].report({
       targetUserId: setup.host.id,
-      ...(await sceneIn(setup)),
+      ...(await locationIn(setup)),
     });
 
     expect(await reportsFor(setup.admin, setup.community)).toMatchObject([{ id: report.id }]);
     expect(await operatorMailAbout(report)).toEqual([]);
+  });
+
+  it('in a private hang', async () => {
+    const { community, admin, first: host, second: guest } = await createDirectChat();
+    const hang = await postHang(host, community, { inviteOnly: true, inviteeIds: [guest.id] });
+
+    const report = await guest.report({ targetUserId: host.id, hangId: hang.id });
+
+    expect(await reportsFor(admin, community)).toMatchObject([{ id: report.id }]);
   });
 
   it('by a guest whom the host blocked after writing', async () => {
@@ -124,6 +135,7 @@ describe('the operator is e-mailed a report', () => {
     await server.settled();
 
     server.mailbox.isDown = false;
+    server.clock.advance(MINUTE_MS);
     await server.runJobs();
     await server.runJobs();
 
@@ -132,10 +144,13 @@ describe('the operator is e-mailed a report', () => {
 
   it('though the mail server goes on rejecting an earlier one', async () => {
     const [reporter, target] = await createUsers(2);
-    const rejection = new Error('This looks like spam');
-    vi.spyOn(server.mailbox, 'send')
-      .mockRejectedValueOnce(rejection)
-      .mockRejectedValueOnce(rejection);
+    const send = server.mailbox.send.bind(server.mailbox);
+    const spamFilter = vi
+      .spyOn(server.mailbox, 'send')
+      .mockImplementation((mail) =>
+        mail.text.includes('cheap pills') ? Promise.reject(new Error('Spam')) : send(mail),
+      );
+    onTestFinished(() => spamFilter.mockRestore());
     await reporter.report({ targetUserId: target.id, text: 'They wrote: cheap pills' });
     await server.settled();
 
@@ -216,6 +231,25 @@ describe('a report', () => {
       ).rejects.toMatchObject({ status: 404 });
     },
   );
+
+  it('is stored once when it is sent four times at once with one clientId', async () => {
+    const { community, admin, first, second } = await createDirectChat();
+    const fields = { targetUserId: second.id, communityId: community.id, clientId: randomUUID() };
+
+    const [{ id }] = await Promise.all([1, 2, 3, 4].map(() => first.report(fields)));
+
+    expect(await reportsFor(admin, community)).toMatchObject([{ id }]);
+  });
+
+  it("returns nothing of another person's for their clientId", async () => {
+    const [first, second] = await createUsers(2);
+    const clientId = randomUUID();
+    const theirs = await first.report({ targetUserId: second.id, clientId });
+
+    const mine = await second.report({ targetUserId: first.id, clientId });
+
+    expect(mine.id).not.toBe(theirs.id);
+  });
 
   it("is refused as one person's 31st in an hour", async () => {
     const { community, first, second } = await createDirectChat();
