@@ -6,7 +6,9 @@ import { closeSignedOutSockets, removeEndedSessions } from '../features/auth/com
 import { revokeAppleTokens } from '../features/auth/commands/social';
 import { forgetDeletedMessages } from '../features/chats/commands/deletion';
 import { removeUnsentFiles } from '../features/files/removal';
+import { postDueWeeks } from '../features/hangs/commands/nextWeek';
 import { markExpiredHangs } from '../features/hangs/commands/status';
+import { askWhoIsStillComing } from '../features/hangs/commands/stillComing';
 import { removeOldMail } from '../features/mail/cleanUp';
 import { sendDueMail } from '../features/mail/send';
 import { endLapsedPresences } from '../features/presence/commands';
@@ -25,6 +27,8 @@ const JOBS: Job[] = [
   { name: 'tell members of new hangs', everyMs: 10 * SECOND_MS, run: tellMembersOfNewHangs },
   { name: 'end lapsed presences', everyMs: 10 * SECOND_MS, run: endLapsedPresences },
   { name: 'mark expired hangs', everyMs: MINUTE_MS, run: markExpiredHangs },
+  { name: 'post weekly hangs', everyMs: MINUTE_MS, run: postDueWeeks },
+  { name: 'ask who is still coming', everyMs: MINUTE_MS, run: askWhoIsStillComing },
   { name: 'mail unread reports', everyMs: MINUTE_MS, run: mailUnreadReports },
   { name: 'remove lapsed codes', everyMs: MINUTE_MS, run: removeLapsedCodes },
   {
