@@ -2,132 +2,175 @@
 import { ARRIVAL_WINDOW_MS, GROUP_CHAT_MIN_PEOPLE } from '@stoopside/contract';
 import type { ErrorBody, HangAction, HangStatus, ParticipantState } from '@stoopside/contract';
 import { Refusal } from '../refusal';
-import { INVOLVED_STATES } from './hangStates';
+import { INVOLVED_STATES, WELCOME_STATES } from './hangStates';
 
-/** A hang, and one person's part in it, at one moment. */
-export interface Standing {
+/** What the rules need to know about a hang and one person, at one moment. */
+export interface HangFacts {
   status: HangStatus;
   msUntilStart: number;
   joinedCount: number;
   hasChat: boolean;
+  isPrivate: boolean;
+  isFindingTime: boolean;
+  isWeekly: boolean;
   isHost: boolean;
+  isMember: boolean;
   myState: ParticipantState | null;
+  /** They are invited, or were and turned it down themselves, so they can change their mind. */
+  holdsInvitation: boolean;
+  isAskedToConfirm: boolean;
 }
 
-/** Why not, or null if nothing stands in the way. */
-type Objection = ErrorBody | null;
-type Check = (standing: Standing) => Objection;
-
-function forbidden(message: string): ErrorBody {
-  return { code: 'not_allowed', message };
+interface Requirement {
+  isMet: (facts: HangFacts) => boolean;
+  refusal: ErrorBody;
 }
 
-function wrongState(message: string): ErrorBody {
-  return { code: 'wrong_state', message };
+function forbiddenUnless(isMet: Requirement['isMet'], message: string): Requirement {
+  return { isMet, refusal: { code: 'not_allowed', message } };
 }
 
-function isHost(standing: Standing): Objection {
-  return standing.isHost ? null : forbidden('Only the host can do that');
+function wrongStateUnless(isMet: Requirement['isMet'], message: string): Requirement {
+  return { isMet, refusal: { code: 'wrong_state', message } };
 }
 
-function isNotOver({ status }: Standing): Objection {
-  if (status === 'cancelled') return wrongState('This hang was cancelled');
-  return status === 'expired' ? wrongState('This hang has expired') : null;
-}
+// The person
+const HOST = forbiddenUnless(({ isHost }) => isHost, 'Only the host can do that');
+const NOT_HOST = wrongStateUnless(
+  ({ isHost }) => !isHost,
+  'The host cannot leave a hang, only cancel it',
+);
+const MEMBER = forbiddenUnless(
+  ({ isMember }) => isMember,
+  'This is only for members of the community',
+);
+const SEATED = forbiddenUnless(
+  ({ myState }) => myState === 'joined',
+  'Only people with a seat can do that',
+);
+const WELCOME_GUEST = forbiddenUnless(
+  ({ isHost, myState }) => !isHost && myState !== null && WELCOME_STATES.includes(myState),
+  'Only guests can do that',
+);
+const NOT_DECLINED = forbiddenUnless(
+  ({ myState }) => myState !== 'declined',
+  "The host couldn't fit you in this time",
+);
+const INVITED = wrongStateUnless(
+  ({ holdsInvitation }) => holdsInvitation,
+  'You have no open invitation to this hang',
+);
+const NOT_INVITED = wrongStateUnless(
+  ({ myState }) => myState !== 'invited',
+  'You are invited already. Accept to join',
+);
+const INVOLVED = wrongStateUnless(
+  ({ myState }) => myState !== null && INVOLVED_STATES.includes(myState),
+  'You are not part of this hang',
+);
+const NOT_INVOLVED = wrongStateUnless(
+  (facts) => !INVOLVED.isMet(facts),
+  'You are part of this hang already',
+);
+const WAITING = wrongStateUnless(
+  ({ myState }) => myState === 'requested' || myState === 'waitlisted',
+  'You have no open request for this hang',
+);
+const ASKED_TO_CONFIRM = wrongStateUnless(
+  ({ isAskedToConfirm }) => isAskedToConfirm,
+  'There is nothing to confirm yet',
+);
 
-function isNotClosed({ status }: Standing): Objection {
-  return status === 'closed' ? wrongState('This hang is closed') : null;
-}
+// The hang
+const NOT_CANCELLED = wrongStateUnless(
+  ({ status }) => status !== 'cancelled',
+  'This hang was cancelled',
+);
+const NOT_EXPIRED = wrongStateUnless(({ status }) => status !== 'expired', 'This hang has expired');
+const CLOSED = wrongStateUnless(({ status }) => status === 'closed', 'This hang is not closed');
+const NOT_CLOSED = wrongStateUnless(({ status }) => status !== 'closed', 'This hang is closed');
+const FULL = wrongStateUnless(
+  ({ status }) => status === 'full',
+  'A seat is free now, so you can approve them',
+);
+const NOT_FULL = wrongStateUnless(({ status }) => status !== 'full', 'This hang is full');
+const PRIVATE = wrongStateUnless(({ isPrivate }) => isPrivate, 'This hang is open already');
+const NOT_PRIVATE = wrongStateUnless(
+  ({ isPrivate }) => !isPrivate,
+  'This hang is by invitation only',
+);
+const FINDING_TIME = wrongStateUnless(
+  ({ isFindingTime }) => isFindingTime,
+  'The time of this hang is set already',
+);
+const TIME_SET = wrongStateUnless(
+  ({ isFindingTime }) => !isFindingTime,
+  'The host has to pick a time first',
+);
+const WEEKLY = wrongStateUnless(({ isWeekly }) => isWeekly, 'This hang does not repeat');
+const NOT_WEEKLY = wrongStateUnless(({ isWeekly }) => !isWeekly, 'This hang repeats already');
+const NO_CHAT = wrongStateUnless(({ hasChat }) => !hasChat, 'The group chat is open already');
+const ENOUGH_FOR_CHAT = wrongStateUnless(
+  ({ joinedCount }) => joinedCount >= GROUP_CHAT_MIN_PEOPLE,
+  `A group chat needs at least ${GROUP_CHAT_MIN_PEOPLE} people`,
+);
+const STARTS_SOON = wrongStateUnless(
+  ({ msUntilStart }) => msUntilStart <= ARRIVAL_WINDOW_MS,
+  'You can say this from an hour before the start',
+);
+const STARTED_OR_CANCELLED = wrongStateUnless(
+  ({ msUntilStart, status }) => msUntilStart <= 0 || status === 'cancelled',
+  'This hang is still to come',
+);
 
-function isClosed({ status }: Standing): Objection {
-  return status === 'closed' ? null : wrongState('This hang is not closed');
-}
+const UPCOMING = [NOT_CANCELLED, NOT_EXPIRED];
+const TAKING_GUESTS = [...UPCOMING, NOT_CLOSED];
 
-function hasFreeSeat({ status }: Standing): Objection {
-  return status === 'full' ? wrongState('This hang is full') : null;
-}
-
-function isFull({ status }: Standing): Objection {
-  return status === 'full' ? null : wrongState('A seat is free now, so you can approve them');
-}
-
-function mayAsk({ myState }: Standing): Objection {
-  if (myState === 'declined') return forbidden("The host couldn't fit you in this time");
-  if (myState === 'invited') return wrongState('You are invited already. Accept to join');
-  if (myState === null || myState === 'left') return null;
-  return wrongState('You are part of this hang already');
-}
-
-function hasAsked({ myState }: Standing): Objection {
-  const isWaiting = myState === 'requested' || myState === 'waitlisted';
-  return isWaiting ? null : wrongState('You have no open request for this hang');
-}
-
-function isInvited({ myState }: Standing): Objection {
-  return myState === 'invited' ? null : wrongState('You have no open invitation to this hang');
-}
-
-function mayLeave({ isHost, myState }: Standing): Objection {
-  if (isHost) return wrongState('The host cannot leave a hang, only cancel it');
-  const isInvolved = myState !== null && INVOLVED_STATES.includes(myState);
-  return isInvolved ? null : wrongState('You are not part of this hang');
-}
-
-function hasSeat({ myState }: Standing): Objection {
-  return myState === 'joined' ? null : forbidden('Only people with a seat can do that');
-}
-
-function startsSoon({ msUntilStart }: Standing): Objection {
-  if (msUntilStart <= ARRIVAL_WINDOW_MS) return null;
-  return wrongState('You can say this from an hour before the start');
-}
-
-function isReadyForChat({ hasChat, joinedCount }: Standing): Objection {
-  if (hasChat) return wrongState('The group chat is open already');
-  if (joinedCount >= GROUP_CHAT_MIN_PEOPLE) return null;
-  return wrongState(`A group chat needs at least ${GROUP_CHAT_MIN_PEOPLE} people`);
-}
-
-const CHECKS: Record<HangAction, Check[]> = {
-  ask: [isNotOver, isNotClosed, mayAsk],
-  editNote: [isNotOver, hasAsked],
-  accept: [isNotOver, isNotClosed, isInvited],
-  leave: [isNotOver, mayLeave],
-  setArrival: [hasSeat, isNotOver, startsSoon],
-  approve: [isHost, isNotOver, isNotClosed, hasFreeSeat],
-  waitlist: [isHost, isNotOver, isNotClosed, isFull],
-  decline: [isHost, isNotOver, isNotClosed],
-  remove: [isHost, isNotOver],
-  invite: [isHost, isNotOver, isNotClosed],
-  openChat: [isHost, isNotOver, isReadyForChat],
-  edit: [isHost, isNotOver],
-  close: [isHost, isNotOver, isNotClosed],
-  reopen: [isHost, isNotOver, isClosed],
-  cancel: [isHost, isNotOver],
-  hostAgain: [isHost],
+/** The first requirement that is not met gives the refusal. */
+const REQUIREMENTS: Record<HangAction, Requirement[]> = {
+  ask: [...TAKING_GUESTS, NOT_PRIVATE, NOT_DECLINED, NOT_INVITED, NOT_INVOLVED],
+  editNote: [...UPCOMING, WAITING],
+  accept: [...TAKING_GUESTS, INVITED, TIME_SET],
+  leave: [...UPCOMING, NOT_HOST, INVOLVED],
+  setAvailability: [...UPCOMING, FINDING_TIME, INVITED],
+  setArrival: [SEATED, ...UPCOMING, TIME_SET, STARTS_SOON],
+  confirm: [SEATED, ...UPCOMING, ASKED_TO_CONFIRM],
+  messageHost: [WELCOME_GUEST],
+  approve: [HOST, ...TAKING_GUESTS, NOT_FULL],
+  waitlist: [HOST, ...TAKING_GUESTS, FULL],
+  decline: [HOST, ...TAKING_GUESTS],
+  remove: [HOST, ...UPCOMING],
+  invite: [HOST, ...TAKING_GUESTS],
+  pickTime: [HOST, ...UPCOMING, FINDING_TIME],
+  announce: [HOST, ...UPCOMING],
+  openChat: [HOST, NOT_CANCELLED, NO_CHAT, ENOUGH_FOR_CHAT],
+  edit: [HOST, ...UPCOMING],
+  openToCommunity: [HOST, ...TAKING_GUESTS, PRIVATE, TIME_SET, MEMBER],
+  startWeekly: [HOST, NOT_WEEKLY, TIME_SET, MEMBER],
+  stopWeekly: [HOST, WEEKLY],
+  close: [HOST, ...TAKING_GUESTS, TIME_SET],
+  reopen: [HOST, ...UPCOMING, CLOSED],
+  cancel: [HOST, ...UPCOMING],
+  hostAgain: [HOST, NOT_WEEKLY, STARTED_OR_CANCELLED],
 };
 
-const ACTIONS = Object.keys(CHECKS) as HangAction[];
+const ACTIONS = Object.keys(REQUIREMENTS) as HangAction[];
 
-function objectionTo(action: HangAction, standing: Standing): Objection {
-  for (const check of CHECKS[action]) {
-    const objection = check(standing);
-    if (objection) return objection;
-  }
-  return null;
+export function may(action: HangAction, facts: HangFacts): boolean {
+  return REQUIREMENTS[action].every(({ isMet }) => isMet(facts));
 }
 
-export function may(action: HangAction, standing: Standing): boolean {
-  return objectionTo(action, standing) === null;
+export function assertMay(action: HangAction, facts: HangFacts): void {
+  const unmet = REQUIREMENTS[action].find(({ isMet }) => !isMet(facts));
+  if (unmet) throw Refusal.from(unmet.refusal);
 }
 
-export function assertMay(action: HangAction, standing: Standing): void {
-  const objection = objectionTo(action, standing);
-  if (objection) throw Refusal.from(objection);
+export function assertTimeIsSet(facts: HangFacts): void {
+  if (!TIME_SET.isMet(facts)) throw Refusal.from(TIME_SET.refusal);
 }
 
-export function allowedActions(standing: Standing): Record<HangAction, boolean> {
+export function allowedActions(facts: HangFacts): Record<HangAction, boolean> {
   const can = {} as Record<HangAction, boolean>;
-  for (const action of ACTIONS) can[action] = may(action, standing);
+  for (const action of ACTIONS) can[action] = may(action, facts);
   return can;
 }

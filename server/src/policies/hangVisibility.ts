@@ -45,9 +45,9 @@ export function seatedOrInvited(hang: string, viewerId: string): string {
   ) IS TRUE)`;
 }
 
-/** The place can say where the host lives. */
+/** The place can say where the host lives, so in a home even members do not get it by default. */
 export function placeVisibleTo(hang: string, viewerId: string): string {
-  return `(${hangInCommunityOf(hang, viewerId)}
+  return `((NOT ${hang}.in_home AND ${hangInCommunityOf(hang, viewerId)})
     OR ${seatedOrInvited(hang, viewerId)})`;
 }
 

@@ -1,71 +1,135 @@
-import type { Guest, HangSummary, ParticipantState } from '@stoopside/contract';
+import { linkPath } from '@stoopside/contract';
+import type { Arrival, Guest, HangStatus, HangSummary, HangType } from '@stoopside/contract';
+import type { LeftReason, ParticipantState, TimeOption } from '@stoopside/contract';
 import type { Context } from '../context';
-import { allowedActions } from '../policies/hangActions';
-import { peopleIn, standingIn, type HangView, type ParticipantRow } from './hangView';
-import { presentPerson } from './people';
+import { allowedActions, type HangFacts } from '../policies/hangActions';
+import { PENDING_STATES, saidTheyCannotCome, statusAt, timesOnOffer } from '../policies/hangStates';
+import { presentPerson, type PersonRow } from './people';
 
-const FACES_ON_A_CARD = 3;
-
-export function shownPeopleIn(view: HangView, state: ParticipantState): ParticipantRow[] {
-  return peopleIn(view, state).filter((person) => !person.hidden);
+interface CardPerson extends PersonRow {
+  arrival: Arrival | null;
+  availableTimes: string[] | null;
 }
 
-function distanceKm({ seesPlace, distanceM }: HangView): number | null {
-  if (seesPlace || distanceM === null) return null;
-  return Math.max(1, Math.ceil(distanceM / 1000));
+/** A hang as one viewer's query finds it. Its times are text, with an offset. */
+export interface HangRow {
+  id: string;
+  communityId: string;
+  communityName: string;
+  hostId: string;
+  type: HangType;
+  title: string;
+  note: string | null;
+  startsAt: string;
+  timeOptions: string[] | null;
+  placeText: string | null;
+  cap: number | null;
+  showNearby: boolean;
+  inviteOnly: boolean;
+  weekly: boolean;
+  status: HangStatus;
+  chatId: string | null;
+  createdAt: string;
+  distanceM: number | null;
+  isHost: boolean;
+  isMember: boolean;
+  seesPlace: boolean;
+  myState: ParticipantState | null;
+  myLeftReason: LeftReason | null;
+  myWaitlistPlace: number;
+  wasInvited: boolean;
+  isAskedToConfirm: boolean;
+  joinedCount: number;
+  crewCount: number;
+  requestCount: number;
+  /** The host, and then the first guests or, while finding a time, all who have answered. */
+  people: [CardPerson, ...CardPerson[]];
 }
 
-function waitlistPlace(view: HangView, viewerId: string): number | null {
-  const index = peopleIn(view, 'waitlisted').findIndex((person) => person.id === viewerId);
-  return index === -1 ? null : index + 1;
+/** Applies the clock: once a hang has expired, its requests and invitations have lapsed. */
+export function readFacts(row: HangRow, now: Date): HangFacts {
+  const startsAt = new Date(row.startsAt);
+  const status = statusAt({ status: row.status, startsAt }, now);
+  const isPending = row.myState !== null && PENDING_STATES.includes(row.myState);
+  const myState = status === 'expired' && isPending ? 'left' : row.myState;
+  return {
+    status,
+    msUntilStart: startsAt.getTime() - now.getTime(),
+    joinedCount: row.joinedCount,
+    hasChat: row.chatId !== null,
+    isPrivate: row.inviteOnly,
+    isFindingTime: row.timeOptions !== null,
+    isWeekly: row.weekly,
+    isHost: row.isHost,
+    isMember: row.isMember,
+    myState,
+    holdsInvitation:
+      myState === 'invited' || (row.wasInvited && saidTheyCannotCome(row.myLeftReason)),
+    isAskedToConfirm: row.isAskedToConfirm,
+  };
 }
 
-export function presentGuests(
-  context: Context,
-  guests: ParticipantRow[],
-  viewerHasSeat: boolean,
-): Guest[] {
-  return guests.map((guest) => {
-    const { id, displayName, photoUrl } = presentPerson(context, guest);
-    return { id, displayName, photoUrl, arrival: viewerHasSeat ? guest.arrival : null };
-  });
+export function presentGuest(context: Context, person: PersonRow, arrival: Arrival | null): Guest {
+  const { id, displayName, photoUrl } = presentPerson(context, person);
+  return { id, displayName, photoUrl, arrival };
 }
 
-export function presentHangSummary(
-  context: Context,
-  view: HangView,
-  viewerId: string,
-  now: Date,
-): HangSummary {
-  const standing = standingIn(view, viewerId, now);
-  const hasSeat = standing.myState === 'joined';
-  const guests = shownPeopleIn(view, 'joined');
-  const host = guests.find((guest) => guest.id === view.hostId);
-  if (!host) throw new Error('A host always has a seat');
+function presentTimeOptions(context: Context, row: HangRow, now: Date): TimeOption[] | null {
+  if (!row.timeOptions) return null;
+  const options = row.timeOptions.map((time) => new Date(time));
+  return timesOnOffer(options, now).map((option) => ({
+    startsAt: option.toISOString(),
+    people: row.people
+      .filter((person) => person.availableTimes?.map(Date.parse).includes(option.getTime()))
+      .map((person) => presentPerson(context, person)),
+  }));
+}
+
+function roundUpToKm(meters: number | null): number | null {
+  return meters === null ? null : Math.max(1, Math.ceil(meters / 1000));
+}
+
+export function presentHangSummary(context: Context, row: HangRow, now: Date): HangSummary {
+  const facts = readFacts(row, now);
+  const { status, myState } = facts;
+  const hasSeat = myState === 'joined';
+  // With the host's name, the community too can say where someone lives.
+  const seesCommunity = row.isMember || row.seesPlace;
+  const [host] = row.people;
+  const seated = facts.isFindingTime ? [host] : row.people;
+  const requestCount = status === 'expired' ? 0 : row.requestCount;
 
   return {
-    id: view.id,
-    communityId: view.seesPlace ? view.communityId : null,
-    community: view.seesPlace ? { id: view.communityId, name: view.communityName } : null,
-    placeText: view.seesPlace ? view.placeText : null,
-    distanceKm: distanceKm(view),
-    hostId: view.hostId,
+    id: row.id,
+    url: context.config.publicUrl + linkPath({ screen: 'hang', id: row.id }),
+    communityId: seesCommunity ? row.communityId : null,
+    community: seesCommunity ? { id: row.communityId, name: row.communityName } : null,
+    placeText: row.seesPlace ? row.placeText : null,
+    placeHidden: !row.seesPlace && row.placeText !== null,
+    distanceKm: seesCommunity ? null : roundUpToKm(row.distanceM),
+    hostId: row.hostId,
     host: presentPerson(context, host),
-    type: view.type,
-    title: view.title,
-    note: view.note,
-    startsAt: view.startsAt,
-    cap: view.cap,
-    showNearby: view.showNearby,
-    status: view.status,
-    chatId: hasSeat ? view.chatId : null,
-    createdAt: view.createdAt,
-    joinedCount: standing.joinedCount,
-    crewCount: guests.filter((guest) => guest.inCrew).length,
-    participants: presentGuests(context, guests.slice(0, FACES_ON_A_CARD), hasSeat),
-    requestCount: standing.isHost ? shownPeopleIn(view, 'requested').length : null,
-    myState: standing.myState,
-    myWaitlistPlace: waitlistPlace(view, viewerId),
-    can: allowedActions(standing),
+    type: row.type,
+    title: row.title,
+    note: row.note,
+    startsAt: new Date(row.startsAt).toISOString(),
+    timeOptions: presentTimeOptions(context, row, now),
+    cap: row.cap,
+    showNearby: row.showNearby,
+    inviteOnly: row.inviteOnly,
+    weekly: row.weekly,
+    status,
+    chatId: hasSeat ? row.chatId : null,
+    createdAt: new Date(row.createdAt).toISOString(),
+    joinedCount: row.joinedCount,
+    crewCount: row.crewCount,
+    participants: seated.map((guest) =>
+      presentGuest(context, guest, hasSeat ? guest.arrival : null),
+    ),
+    requestCount: row.isHost ? requestCount : null,
+    myState,
+    myLeftReason: myState === row.myState ? row.myLeftReason : 'expired',
+    myWaitlistPlace: myState === 'waitlisted' ? row.myWaitlistPlace : null,
+    can: allowedActions(facts),
   };
 }

@@ -1,9 +1,9 @@
 import { createFullHang, createHang, createMember } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
-import { createWaitlist, idsOf } from './setups';
+import { createWaitlist, idsOf, updateKindsAbout } from './setups';
 
-await useTestServer();
+const server = await useTestServer();
 
 const TURNED_DOWN = { status: 403, message: "The host couldn't fit you in this time" };
 
@@ -81,7 +81,10 @@ describe('asking to join', () => {
 
   it('is allowed to one person 120 times an hour', async () => {
     const { hang, admin } = await createHang();
-    for (let count = 0; count < 120; count += 1) await admin.askToJoin(hang.id);
+    for (let count = 0; count < 120; count += 1) {
+      await admin.askToJoin(hang.id);
+      await server.context.limits.forget('writes', admin.id);
+    }
 
     await expect(admin.askToJoin(hang.id)).rejects.toMatchObject({ status: 429 });
   });
@@ -95,6 +98,33 @@ describe('the host', () => {
     const { participants } = await host.decide(hang.id, askers[0].id, 'approve');
 
     expect(idsOf(participants)).toEqual([host.id, askers[0].id]);
+  });
+
+  it('can still read the note of someone they approved', async () => {
+    const { hang, host, admin } = await createHang();
+    await admin.askToJoin(hang.id, { note: 'I have cake' });
+
+    const { participants } = await host.decide(hang.id, admin.id, 'approve');
+
+    expect(participants[1]).toMatchObject({ id: admin.id, note: 'I have cake' });
+  });
+
+  it('is the only other person who can read that note', async () => {
+    const { hang, host, admin, guests } = await createHang({ guests: 1 });
+    await admin.askToJoin(hang.id, { note: 'I have cake' });
+
+    await host.decide(hang.id, admin.id, 'approve');
+
+    expect(JSON.stringify(await guests[0].getHang(hang.id))).not.toContain('cake');
+  });
+
+  it('has one update from someone who asks, withdraws and asks again', async () => {
+    const { hang, host, askers } = await createHang({ askers: 1 });
+
+    await askers[0].leaveHang(hang.id);
+    await askers[0].askToJoin(hang.id);
+
+    expect(await updateKindsAbout(hang, host)).toEqual(['asked']);
   });
 
   it('cannot approve someone who withdrew', async () => {

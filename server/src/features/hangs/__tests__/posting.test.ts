@@ -1,16 +1,12 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stoopside/contract';
-import { createCommunity, createFullHang, createHang } from '@stoopside/dev/testing';
-import { createUser, postHang } from '@stoopside/dev/testing';
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@stoopside/contract';
+import { createCommunity, createMember, createUser, postHang } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
-import { goToStart } from './setups';
+import { goToStart, idsOf, refusalNaming, updateKindsAbout } from './setups';
 
 const server = await useTestServer();
 const { community, admin: member } = await createCommunity();
-
-function refusalNaming(field: string) {
-  return { status: 400, fields: { [field]: expect.any(String) } };
-}
 
 describe('posting a hang', () => {
   it('starts open and shown nearby, with the host in the only seat', async () => {
@@ -21,6 +17,12 @@ describe('posting a hang', () => {
       participants: [{ id: member.id }],
       myState: 'joined',
     });
+  });
+
+  it('gives it a link', async () => {
+    const { id, url } = await postHang(member, community);
+
+    expect(url).toBe(`${server.url}/h/${id}`);
   });
 
   it('is only for members of the community', async () => {
@@ -79,6 +81,7 @@ describe('posting a hang', () => {
     ['type', 'picnic'],
     ['title', undefined],
     ['title', 123],
+    ['title', '\u200b\u200b\u200b'],
     ['title', 'Tea\0time'],
     ['note', 'Half an emoji \ud83c'],
     ['startsAt', 'tomorrow'],
@@ -87,6 +90,8 @@ describe('posting a hang', () => {
     ['cap', 3.5],
     ['cap', '4'],
     ['showNearby', 'yes'],
+    ['clientId', 'again'],
+    ['inviteeIds', ['Ana']],
   ])('names the field when %s is %j', async (field, value) => {
     const posting = postHang(member, community, { [field]: value });
 
@@ -101,82 +106,73 @@ describe('posting a hang', () => {
   });
 });
 
-describe('editing a hang', () => {
-  it('leaves the other fields alone', async () => {
-    const fields = { note: 'Bring a mug', placeText: 'Roof', cap: 5, showNearby: false };
-    const hang = await postHang(member, community, fields);
+describe('the news of a new hang', () => {
+  async function postThree(fields = {}) {
+    const { community, admin: host } = await createCommunity();
+    const neighbour = await createMember(community);
+    const hangs = await Promise.all([1, 2, 3].map(() => postHang(host, community, fields)));
+    return { community, host, neighbour, hangs };
+  }
 
-    expect(await member.editHang(hang.id, { title: 'Tea' })).toEqual({ ...hang, title: 'Tea' });
+  it('goes out for a host’s first three in a day, and the host reads so', async () => {
+    const { hangs } = await postThree();
+
+    expect(hangs.map((hang) => hang.communityTold)).toEqual([true, true, true]);
   });
 
-  it('clears optional fields with null', async () => {
-    const hang = await postHang(member, community, { note: 'Mugs', placeText: 'Roof', cap: 5 });
-    const cleared = { note: null, placeText: null, cap: null };
+  it('does not go out for a fourth, which says so', async () => {
+    const { community, host, neighbour } = await postThree();
 
-    expect(await member.editHang(hang.id, cleared)).toMatchObject(cleared);
+    const fourth = await postHang(host, community);
+
+    expect(fourth.communityTold).toBe(false);
+    expect(await updateKindsAbout(fourth, neighbour)).toEqual([]);
   });
 
-  it('keeps the exact start time of a host far from UTC', async () => {
-    server.clock.freeze('2031-03-01T00:00:00Z');
-    const { hang, host } = await createHang({ startsAt: '2031-03-02T07:15:30.123+14:00' });
-    await host.changeAccount({ timeZone: 'Pacific/Kiritimati' });
+  it('is not used up by private hangs', async () => {
+    const { community, host } = await postThree({ inviteOnly: true });
 
-    const edited = await host.editHang(hang.id, { title: 'Tea' });
+    expect(await postHang(host, community)).toMatchObject({ communityTold: true });
+  });
+});
 
-    expect(edited.startsAt).toBe('2031-03-01T17:15:30.123Z');
+describe('a post with a clientId', () => {
+  it('makes one hang when sent four times at once', async () => {
+    const { community, admin: host } = await createCommunity();
+    const clientId = randomUUID();
+
+    const replies = await Promise.all(
+      [1, 2, 3, 4].map(() => postHang(host, community, { clientId })),
+    );
+
+    expect([...new Set(idsOf(replies))]).toEqual([replies[0].id]);
+    expect(await host.list('/me/hangs')).toHaveLength(1);
   });
 
-  it('changes only the title after the hang has started', async () => {
-    const hang = await postHang(member, community);
-    goToStart(hang, 30 * MINUTE_MS);
+  it('is announced once when sent four times at once', async () => {
+    const { community, admin: host } = await createCommunity();
+    const neighbour = await createMember(community);
+    const clientId = randomUUID();
 
-    const edited = await member.editHang(hang.id, { title: 'Tea' });
+    await Promise.all([1, 2, 3, 4].map(() => postHang(host, community, { clientId })));
 
-    expect(edited).toMatchObject({ title: 'Tea', startsAt: hang.startsAt });
+    await server.settled();
+    expect(await neighbour.list('/updates')).toMatchObject([{ kind: 'posted' }]);
   });
 
-  it('does not check a time that is sent back unchanged against the clock', async () => {
-    const hang = await postHang(member, community);
-    goToStart(hang, 30 * MINUTE_MS);
-    const form = { title: 'Tea', startsAt: hang.startsAt };
+  it('returns the first hang even after its start has passed', async () => {
+    const input = { clientId: randomUUID(), startsAt: server.clock.fromNow(0) };
+    const first = await postHang(member, community, input);
+    goToStart(first, 10 * MINUTE_MS);
 
-    expect(await member.editHang(hang.id, form)).toMatchObject(form);
+    expect(await postHang(member, community, input)).toMatchObject({ id: first.id });
   });
 
-  it('refuses a new time in the past', async () => {
-    const hang = await postHang(member, community);
+  it('returns nothing of another person who used the same one', async () => {
+    const other = await createMember(community);
+    const clientId = randomUUID();
+    await postHang(member, community, { clientId });
 
-    const editing = member.editHang(hang.id, { startsAt: server.clock.fromNow(-HOUR_MS) });
-
-    await expect(editing).rejects.toMatchObject(refusalNaming('startsAt'));
-  });
-
-  it('never changes the community, host or status', async () => {
-    const hang = await postHang(member, community);
-    const other = await createCommunity();
-    const changes = { communityId: other.community.id, hostId: other.admin.id, status: 'closed' };
-
-    expect(await member.editHang(hang.id, changes)).toEqual(hang);
-  });
-
-  it('refuses a cap below the joined count', async () => {
-    const { hang, host } = await createHang({ guests: 3 });
-
-    await expect(host.editHang(hang.id, { cap: 3 })).rejects.toMatchObject({
-      status: 409,
-      fields: { cap: '4 people have joined, so the limit cannot be lower' },
-    });
-  });
-
-  it('makes the hang full with a cap equal to the joined count', async () => {
-    const { hang, host } = await createHang({ guests: 2 });
-
-    expect(await host.editHang(hang.id, { cap: 3 })).toMatchObject({ status: 'full' });
-  });
-
-  it('opens a full hang with a higher cap', async () => {
-    const { hang, host } = await createFullHang({ cap: 3 });
-
-    expect(await host.editHang(hang.id, { cap: 4 })).toMatchObject({ status: 'open' });
+    expect(await postHang(other, community, { clientId })).toMatchObject({ hostId: other.id });
   });
 });

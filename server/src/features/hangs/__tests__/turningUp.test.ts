@@ -2,7 +2,7 @@ import { HOUR_MS, type Chat } from '@stoopside/contract';
 import { createHang, createHangWithChat, eventsDuring } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
-import { goToStart } from './setups';
+import { goToExpiry, goToStart } from './setups';
 
 const server = await useTestServer();
 
@@ -29,6 +29,20 @@ describe('the group chat', () => {
     const chats = await guests[0].list<Chat>('/chats');
     expect(replies[1].chatId).toBe(replies[0].chatId);
     expect(chats.filter((chat) => chat.kind === 'hang')).toMatchObject([{ id: replies[0].chatId }]);
+  });
+
+  it('can still be opened after the hang has expired', async () => {
+    const { hang, host } = await createHang({ guests: 2 });
+    goToExpiry(hang);
+
+    expect(await host.openGroupChat(hang.id)).toMatchObject({ chatId: expect.any(String) });
+  });
+
+  it('cannot be opened for a cancelled hang', async () => {
+    const { hang, host } = await createHang({ guests: 2 });
+    await host.cancelHang(hang.id);
+
+    await expect(host.openGroupChat(hang.id)).rejects.toThrow('This hang was cancelled');
   });
 
   it('stays when the count drops below three', async () => {

@@ -1,54 +1,74 @@
 /** Moving people between states. Everything here expects the hang's row to be locked. */
 import type { ParticipantState } from '@stoopside/contract';
+import type { InferAttributes } from 'sequelize';
 import type { Context } from '../../../context';
 import { HangParticipant, type Hang } from '../../../db/models';
 import { afterCommit } from '../../../db/transaction';
-import { PENDING_STATES, statusAt } from '../../../policies/hangStates';
+import { PENDING_STATES, statusAt, WELCOME_STATES } from '../../../policies/hangStates';
 import { recordUpdates } from '../../updates/commands';
 
-type Details = Partial<Pick<HangParticipant, 'note' | 'askedAt' | 'invitedAt'>>;
+export type ParticipantFields = Partial<InferAttributes<HangParticipant>>;
 
-export async function findState(hang: Hang, userId: string): Promise<ParticipantState | null> {
-  const participant = await HangParticipant.findOne({ where: { hangId: hang.id, userId } });
-  return participant?.state ?? null;
+/** These belong to one state, and do not follow a person into the next. */
+const CLEARED_ON_MOVE = {
+  arrival: null,
+  confirmation: null,
+  availableTimes: null,
+  leftReason: null,
+};
+
+export function findParticipant(hang: Hang, userId: string): Promise<HangParticipant | null> {
+  return HangParticipant.findOne({ where: { hangId: hang.id, userId } });
+}
+
+/** For someone whom the action's rules have already found to be part of the hang. */
+export function getParticipant(hang: Hang, userId: string): Promise<HangParticipant> {
+  return HangParticipant.findOne({ where: { hangId: hang.id, userId }, rejectOnEmpty: true });
 }
 
 export async function listUserIds(hang: Hang, states: ParticipantState[]): Promise<string[]> {
   const people = await HangParticipant.findAll({
+    attributes: ['userId'],
     where: { hangId: hang.id, state: states },
     order: ['turn'],
   });
   return people.map((person) => person.userId);
 }
 
-/** Puts a person last in line among those in the state. */
+/** Puts these people, in this order, last in line among those in the state. */
 export async function moveTo(
   context: Context,
   hang: Hang,
-  userId: string,
+  userIds: string[],
   state: ParticipantState,
-  details: Details = {},
+  fields: ParticipantFields = {},
 ): Promise<void> {
+  if (userIds.length === 0) return;
   const { id: hangId, chatId } = hang;
-  const hadSeat = (await findState(hang, userId)) === 'joined';
+
+  if (chatId) {
+    const seatedIds = await listUserIds(hang, ['joined']);
+    const affectedIds = userIds.filter((id) => state === 'joined' || seatedIds.includes(id));
+    afterCommit('emit changed chat access', () =>
+      context.live.emit(affectedIds, 'chat:changed', { chatId }),
+    );
+  }
+
   const lastTurn = await HangParticipant.max<number | null, HangParticipant>('turn', {
     where: { hangId },
   });
-  const turn = (lastTurn ?? 0) + 1;
-  await HangParticipant.upsert({
-    hangId,
-    userId,
-    state,
-    turn,
-    arrival: null,
-    updatedAt: context.clock.now(),
-    ...details,
-  });
-
-  if (chatId && (hadSeat || state === 'joined')) {
-    afterCommit('announce chat access', () =>
-      context.live.emit([userId], 'chat:changed', { chatId }),
-    );
+  const isWelcome = WELCOME_STATES.includes(state);
+  for (const [index, userId] of userIds.entries()) {
+    await HangParticipant.upsert({
+      ...CLEARED_ON_MOVE,
+      ...(isWelcome && { excluded: false }),
+      ...fields,
+      hangId,
+      userId,
+      state,
+      turn: (lastTurn ?? 0) + index + 1,
+      updatedAt: context.clock.now(),
+    });
   }
 }
 
@@ -62,15 +82,19 @@ export async function settleSeats(context: Context, hang: Hang): Promise<void> {
   const waiting = await listUserIds(hang, ['waitlisted']);
   const promoted = waiting.slice(0, freeSeats);
 
-  for (const userId of promoted) await moveTo(context, hang, userId, 'joined');
+  await moveTo(context, hang, promoted, 'joined');
   await recordUpdates(context, hang, { kind: 'seat_freed', to: promoted });
   await hang.update({ status: promoted.length === freeSeats ? 'full' : 'open' });
 }
 
 /** Ends every request, invitation and waitlist place, and returns whose they were. */
-export async function endPending(context: Context, hang: Hang): Promise<string[]> {
+export async function endPending(
+  context: Context,
+  hang: Hang,
+  leftReason: 'closed' | 'cancelled',
+): Promise<string[]> {
   const [, ended] = await HangParticipant.update(
-    { state: 'left', updatedAt: context.clock.now() },
+    { ...CLEARED_ON_MOVE, state: 'left', leftReason, updatedAt: context.clock.now() },
     { where: { hangId: hang.id, state: PENDING_STATES }, returning: true },
   );
   return ended.map((person) => person.userId);

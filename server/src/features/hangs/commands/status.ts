@@ -1,66 +1,83 @@
 /** Closing, reopening, cancelling and expiring. */
-import type { Hang as HangReply } from '@stoopside/contract';
+import type { Cancellation, Hang as HangReply } from '@stoopside/contract';
 import { Op } from 'sequelize';
 import type { Context } from '../../../context';
 import { Hang } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { assertMay } from '../../../policies/hangActions';
-import { expiryCutoff, LIVE_STATUSES } from '../../../policies/hangStates';
+import { LIVE_STATUSES, upcomingAt, WAITING_STATES } from '../../../policies/hangStates';
 import { recordUpdates } from '../../updates/commands';
-import type { Visit } from '../queries/detail';
-import { announceHang, changeHang } from './changeHang';
+import type { HangLookup } from '../queries/visibleHangs';
+import { changeHang } from './changeHang';
+import { emitHangChanged, EVERYONE } from './liveEvents';
 import { endPending, listUserIds, settleSeats } from './seats';
+import { stopSeries } from './series';
+import { continueSeries } from './weekly';
 
 const EXPIRIES_PER_RUN = 500;
 
-export function closeHang(context: Context, visit: Visit): Promise<HangReply> {
-  return changeHang(context, visit, 'board', async (hang, standing) => {
-    assertMay('close', standing);
+export function closeHang(context: Context, lookup: HangLookup): Promise<HangReply> {
+  return changeHang(context, lookup, async (hang, facts) => {
+    assertMay('close', facts);
     await hang.update({ status: 'closed' });
-    const askerIds = await endPending(context, hang);
-    await recordUpdates(context, hang, {
-      kind: 'request_ended',
-      to: askerIds,
-      actorId: hang.hostId,
-    });
+    const to = await endPending(context, hang, 'closed');
+    await recordUpdates(context, hang, { kind: 'request_ended', to, actorId: hang.hostId });
+    return EVERYONE;
   });
 }
 
-export function reopenHang(context: Context, visit: Visit): Promise<HangReply> {
-  return changeHang(context, visit, 'board', async (hang, standing) => {
-    assertMay('reopen', standing);
+export function reopenHang(context: Context, lookup: HangLookup): Promise<HangReply> {
+  return changeHang(context, lookup, async (hang, facts) => {
+    assertMay('reopen', facts);
     await hang.update({ status: 'open' });
     await settleSeats(context, hang);
+    return EVERYONE;
   });
 }
 
-/** Cancels a locked hang, and tells its people. It does not say by whom: that may be an admin. */
-export async function callOff(context: Context, hang: Hang, byUserId: string): Promise<void> {
-  await hang.update({ status: 'cancelled' });
-  const userIds = [...(await listUserIds(hang, ['joined'])), ...(await endPending(context, hang))];
-  const others = userIds.filter((userId) => userId !== byUserId);
-  await recordUpdates(context, hang, { kind: 'cancelled', to: others });
+/** Cancels a locked hang, and tells its people. They are not told by whom, as it may be an admin. */
+export async function markCancelled(
+  context: Context,
+  hang: Hang,
+  byUserId: string,
+  reason?: string,
+): Promise<void> {
+  await hang.update({ status: 'cancelled', cancelReason: reason });
+  const seatedIds = await listUserIds(hang, ['joined']);
+  const pendingIds = await endPending(context, hang, 'cancelled');
+  const to = [...seatedIds, ...pendingIds].filter((userId) => userId !== byUserId);
+  await recordUpdates(context, hang, { kind: 'cancelled', to, text: reason });
 }
 
-export function cancelHang(context: Context, visit: Visit): Promise<HangReply> {
-  return changeHang(context, visit, 'board', async (hang, standing) => {
-    assertMay('cancel', standing);
-    await callOff(context, hang, visit.userId);
+export async function cancelHang(
+  context: Context,
+  lookup: HangLookup,
+  { reason, stopRepeating }: Cancellation,
+): Promise<HangReply> {
+  const cancelled = await changeHang(context, lookup, async (hang, facts) => {
+    assertMay('cancel', facts);
+    await markCancelled(context, hang, lookup.userId, reason ?? undefined);
+    if (stopRepeating && hang.seriesId) await stopSeries(context, { id: hang.seriesId });
+    return EVERYONE;
   });
+  return continueSeries(context, cancelled);
 }
 
-/** Keeps the board's index small, and tells open screens. Expiry itself needs no job. */
+/** Tells open screens, and those who were still hoping for a seat. Expiry itself needs no job. */
 export function markExpiredHangs(context: Context): Promise<void> {
   return inTransaction(context, async () => {
-    const lapsed = await Hang.findAll({
-      attributes: ['id'],
-      where: { status: LIVE_STATUSES, startsAt: { [Op.lte]: expiryCutoff(context.clock.now()) } },
+    const expired = await Hang.findAll({
+      where: { status: LIVE_STATUSES, [Op.not]: upcomingAt(context.clock.now()) },
       limit: EXPIRIES_PER_RUN,
       lock: true,
       skipLocked: true,
     });
-    const ids = lapsed.map((hang) => hang.id);
-    await Hang.update({ status: 'expired' }, { where: { id: ids } });
-    for (const id of ids) announceHang(context, id, 'board');
+    await Hang.update({ status: 'expired' }, { where: { id: expired.map(({ id }) => id) } });
+
+    for (const hang of expired) {
+      const to = await listUserIds(hang, WAITING_STATES);
+      await recordUpdates(context, hang, { kind: 'request_lapsed', to });
+      emitHangChanged(context, hang, EVERYONE);
+    }
   });
 }

@@ -1,17 +1,18 @@
-/** What a removal, a block or a deletion does to hangs. Each runs in its caller's transaction. */
+/** What changes to people and communities do to hangs. Each runs in its caller's transaction. */
 import { Op, type WhereOptions } from 'sequelize';
 import type { Context } from '../../../context';
 import { LOCKED } from '../../../db/locks';
 import { Hang, HangParticipant } from '../../../db/models';
-import { afterCommit } from '../../../db/transaction';
 import { INVOLVED_STATES, upcomingAt } from '../../../policies/hangStates';
 import { recordUpdates } from '../../updates/commands';
-import { announceHang } from './changeHang';
-import { moveTo, settleSeats } from './seats';
-import { callOff } from './status';
+import { tellHostIfLastToAnswer } from './findingTime';
+import { emitHangChanged, EVERYONE, recipientsOfMove } from './liveEvents';
+import { findParticipant, moveTo, settleSeats } from './seats';
+import { stopSeries } from './series';
+import { markCancelled } from './status';
 
-function lockHangs(...conditions: WhereOptions<Hang>[]): Promise<Hang[]> {
-  return Hang.findAll({ where: { [Op.and]: conditions }, ...LOCKED });
+function lockUpcomingHangs(context: Context, where: WhereOptions<Hang>): Promise<Hang[]> {
+  return Hang.findAll({ where: { [Op.and]: [where, upcomingAt(context.clock.now())] }, ...LOCKED });
 }
 
 async function listHangIdsOf(userId: string): Promise<string[]> {
@@ -19,16 +20,17 @@ async function listHangIdsOf(userId: string): Promise<string[]> {
   return parts.map((part) => part.hangId);
 }
 
-function findPart(hang: Hang, userId: string): Promise<HangParticipant | null> {
-  return HangParticipant.findOne({ where: { hangId: hang.id, userId, state: INVOLVED_STATES } });
-}
-
-/** The person can no longer see the hang, so the usual announcement would pass them by. */
-function announceLoss(context: Context, hangId: string, userId: string): void {
-  announceHang(context, hangId, 'board');
-  afterCommit('announce a lost hang', () =>
-    context.live.emit([userId], 'hang:changed', { hangId }),
-  );
+/** Ends a seat, request or invitation, also one that they had turned down, and records no reason. */
+async function exclude(context: Context, hang: Hang, participant: HangParticipant): Promise<void> {
+  const { userId, state } = participant;
+  if (!INVOLVED_STATES.includes(state)) {
+    await participant.update({ excluded: true });
+    return;
+  }
+  await moveTo(context, hang, [userId], 'left', { excluded: true });
+  await settleSeats(context, hang);
+  await tellHostIfLastToAnswer(context, hang, participant);
+  emitHangChanged(context, hang, recipientsOfMove(hang, userId, state, 'left'));
 }
 
 interface Withdrawal {
@@ -38,52 +40,46 @@ interface Withdrawal {
   communityId?: string;
 }
 
-/** Cancels the upcoming hangs that a person hosts, and frees their place in the others. */
+/**
+ * For a removal, a suspension or a deleted account: stops the person's weekly hangs, cancels the
+ * upcoming ones that they host, and frees their place in the others.
+ */
 export async function withdrawFromHangs(
   context: Context,
   { userId, byUserId, communityId }: Withdrawal,
 ): Promise<void> {
+  await stopSeries(context, communityId ? { hostId: userId, communityId } : { hostId: userId });
+
   // Locking all of a community's hangs also catches a request that is being made right now.
   const scope = communityId ? { communityId } : { id: await listHangIdsOf(userId) };
-
-  for (const hang of await lockHangs(scope, upcomingAt(context.clock.now()))) {
-    const part = await findPart(hang, userId);
-    if (!part) continue;
-
-    announceLoss(context, hang.id, userId);
+  for (const hang of await lockUpcomingHangs(context, scope)) {
     if (hang.hostId === userId) {
-      await callOff(context, hang, byUserId);
+      await markCancelled(context, hang, byUserId);
+      emitHangChanged(context, hang, EVERYONE);
       continue;
     }
-    await moveTo(context, hang, userId, 'left');
-    if (part.state === 'joined' && hang.hostId !== byUserId) {
+
+    const participant = await findParticipant(hang, userId);
+    if (!participant) continue;
+    if (participant.state === 'joined' && hang.hostId !== byUserId) {
       await recordUpdates(context, hang, {
         kind: 'guest_left',
         to: [hang.hostId],
         actorId: userId,
       });
     }
-    await settleSeats(context, hang);
+    await exclude(context, hang, participant);
   }
 }
 
-/** Silently ends each one's part in the hangs that the other hosts or hosted. */
-export async function separateInHangs(context: Context, pair: [string, string]): Promise<void> {
-  // Locking all of their hangs also catches a request that is being made right now.
-  const hangs = await lockHangs({ hostId: pair });
-  const hangsById = new Map(hangs.map((hang) => [hang.id, hang]));
-  const parts = await HangParticipant.findAll({
-    where: { hangId: [...hangsById.keys()], userId: pair, state: INVOLVED_STATES },
-  });
-
-  for (const { hangId, userId, state } of parts) {
-    const hang = hangsById.get(hangId);
-    if (!hang || hang.hostId === userId) continue;
-
-    const isRequest = state === 'requested' || state === 'waitlisted';
-    await moveTo(context, hang, userId, isRequest ? 'declined' : 'left');
-    await settleSeats(context, hang);
-    announceLoss(context, hangId, userId);
+/** For a block: silently ends each one's part in the upcoming hangs that the other hosts. */
+export async function separateInHangs(
+  context: Context,
+  [first, second]: [string, string],
+): Promise<void> {
+  for (const hang of await lockUpcomingHangs(context, { hostId: [first, second] })) {
+    const participant = await findParticipant(hang, hang.hostId === first ? second : first);
+    if (participant) await exclude(context, hang, participant);
   }
 }
 
@@ -92,8 +88,14 @@ export async function cancelCommunityHangs(
   communityId: string,
   byUserId: string,
 ): Promise<void> {
-  for (const hang of await lockHangs({ communityId }, upcomingAt(context.clock.now()))) {
-    await callOff(context, hang, byUserId);
-    announceHang(context, hang.id, 'people');
+  await stopSeries(context, { communityId });
+  for (const hang of await lockUpcomingHangs(context, { communityId })) {
+    await markCancelled(context, hang, byUserId);
+    emitHangChanged(context, hang, EVERYONE);
   }
+}
+
+/** For a community that has become a home: its hangs, past ones too, come under a home's rules. */
+export async function markHangsAsInHome(communityId: string): Promise<void> {
+  await Hang.update({ inHome: true }, { where: { communityId, inHome: false } });
 }

@@ -1,0 +1,125 @@
+import { createHang, type HangOverrides } from '@stoopside/dev/testing';
+import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { describe, expect, it } from 'vitest';
+import { createPrivateHang, goToExpiry, goToStart, idsOf, updateKindsAbout } from './setups';
+import { finishWeek, finishWeeks, skipWeek } from './weeks';
+
+await useTestServer();
+
+async function createWeeklyHang(overrides: HangOverrides = {}) {
+  const setup = await createHang({ weekly: true, guests: 1, ...overrides });
+  return { ...setup, regular: setup.guests[0] };
+}
+
+describe('the next week invites', () => {
+  it('those who had a seat, and not those who only asked', async () => {
+    const { hang, host, regular } = await createWeeklyHang({ askers: 1 });
+
+    expect(idsOf((await finishWeek(host, hang)).invited)).toEqual([regular.id]);
+  });
+
+  it('with an update', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+
+    expect(await updateKindsAbout(await finishWeek(host, hang), regular)).toEqual(['invited']);
+  });
+
+  it('a regular who missed two weeks', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+
+    expect(idsOf((await finishWeeks(host, hang, 3)).invited)).toEqual([regular.id]);
+  });
+
+  it('a regular who missed two weeks and a skipped one', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+    const afterSkip = await skipWeek(host, await finishWeek(host, hang));
+
+    expect(idsOf((await finishWeeks(host, afterSkip, 2)).invited)).toEqual([regular.id]);
+  });
+
+  it('those who had a seat in the week that was skipped', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+
+    expect(idsOf((await skipWeek(host, hang)).invited)).toEqual([regular.id]);
+  });
+
+  it('someone who left after the start', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+    goToStart(hang);
+    await regular.leaveHang(hang.id);
+
+    expect(idsOf((await finishWeek(host, hang)).invited)).toEqual([regular.id]);
+  });
+
+  it('someone whom the host removed and then approved again', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+    await host.decide(hang.id, regular.id, 'remove');
+    await host.decide(hang.id, regular.id, 'approve');
+
+    expect(idsOf((await finishWeek(host, hang)).invited)).toEqual([regular.id]);
+  });
+});
+
+describe('the next week does not invite', () => {
+  it('someone who missed three weeks', async () => {
+    const { hang, host, regular } = await createWeeklyHang({ guests: 2 });
+    let week = await finishWeek(host, hang);
+
+    for (let missed = 0; missed < 3; missed += 1) {
+      await regular.acceptInvitation(week.id);
+      week = await finishWeek(host, week);
+    }
+
+    expect(idsOf(week.invited)).toEqual([regular.id]);
+  });
+
+  it('a regular whom the host has since removed', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+    const second = await finishWeek(host, hang);
+    await regular.acceptInvitation(second.id);
+
+    await host.decide(second.id, regular.id, 'remove');
+
+    expect(await finishWeek(host, second)).toMatchObject({ invited: [] });
+  });
+
+  it('a regular whose invitation the host withdrew, even if they then asked', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+    const second = await finishWeek(host, hang);
+
+    await host.decide(second.id, regular.id, 'remove');
+    await regular.askToJoin(second.id);
+
+    expect(await finishWeek(host, second)).toMatchObject({ invited: [] });
+  });
+
+  it('a regular who has since blocked the host', async () => {
+    const { hang, host, regular } = await createWeeklyHang();
+    goToExpiry(hang);
+    await regular.block(host.id);
+
+    const second = await finishWeek(host, hang);
+
+    await regular.unblock(host.id);
+    expect(await regular.getHang(second.id)).toMatchObject({ myState: null });
+  });
+});
+
+describe('the next week of a private hang', () => {
+  it('is private', async () => {
+    const { hang, host } = await createPrivateHang({ weekly: true });
+
+    expect(await finishWeek(host, hang)).toMatchObject({ inviteOnly: true });
+  });
+
+  it('invites everyone who is still on its list', async () => {
+    const { hang, host, invitees } = await createPrivateHang({ weekly: true, invitees: 3 });
+    const [silent, saidNo, uninvited] = invitees;
+    await saidNo.leaveHang(hang.id);
+    await host.decide(hang.id, uninvited.id, 'remove');
+
+    const { invited } = await finishWeek(host, hang);
+
+    expect(idsOf(invited).sort()).toEqual([silent.id, saidNo.id].sort());
+  });
+});
