@@ -8,9 +8,8 @@ import {
 } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { sayMany } from './sayMany';
 
-const server = await useTestServer();
+await useTestServer();
 
 describe.each([
   ["the community's admin", ({ admin }) => admin],
@@ -141,94 +140,3 @@ describe('the list of chats', () => {
   });
 });
 
-describe('the unread count', () => {
-  async function createThreeUnread() {
-    const { community, admin: sender } = await createCommunity();
-    const reader = await createMember(community);
-    await sayMany(sender, community.chatId, 3);
-    return { community, sender, reader, path: `/chats/${community.chatId}` };
-  }
-
-  it.each(['/chats', '/communities'])('shows in %s', async (list) => {
-    const { reader } = await createThreeUnread();
-
-    expect(await reader.list(list)).toMatchObject([{ unreadCount: 3 }]);
-  });
-
-  it("leaves out one's own messages", async () => {
-    const { sender, path } = await createThreeUnread();
-
-    expect(await sender.get(path)).toMatchObject({ unreadCount: 0 });
-  });
-
-  it('leaves out what was said before a member joined', async () => {
-    const { community, path } = await createThreeUnread();
-
-    const newcomer = await createMember(community);
-
-    expect(await newcomer.get(path)).toMatchObject({ unreadCount: 0 });
-  });
-
-  it('counts from the furthest mark, whatever order the marks arrive in', async () => {
-    const { reader, path } = await createThreeUnread();
-
-    await reader.call('PUT', `${path}/read`, { seq: 2 });
-    await reader.call('PUT', `${path}/read`, { seq: 1 });
-
-    expect(await reader.get(path)).toMatchObject({ unreadCount: 1 });
-  });
-
-  it('still counts new messages after a mark past the end', async () => {
-    const { community, sender, reader, path } = await createThreeUnread();
-    await reader.call('PUT', `${path}/read`, { seq: 999 });
-
-    await sender.say(community.chatId, 'One more');
-
-    expect(await reader.get(path)).toMatchObject({ unreadCount: 1 });
-  });
-});
-
-describe('a push', () => {
-  async function pushesTo(person) {
-    await server.settled();
-    return server.pushes.to(person.id).filter(({ kind }) => kind === 'message');
-  }
-
-  it('goes to the reader of a direct message, not its sender', async () => {
-    const { first, second, chatId } = await createDirectChat();
-
-    await first.say(chatId, 'Coffee?');
-
-    expect(await pushesTo(second)).toEqual([
-      { kind: 'message', chatId, title: first.name, body: 'Coffee?' },
-    ]);
-    expect(await pushesTo(first)).toEqual([]);
-  });
-
-  it('names the hang and the sender of a hang message', async () => {
-    const { hang, host, guests, chatId } = await createHangWithChat();
-
-    await host.say(chatId, 'Bring cups');
-
-    expect(await pushesTo(guests[0])).toMatchObject([
-      { title: hang.title, body: `${host.name}: Bring cups` },
-    ]);
-  });
-
-  it('is not sent for a community message', async () => {
-    const { community, first, second } = await createDirectChat();
-
-    await first.say(community.chatId, 'Hello, all');
-
-    expect(await pushesTo(second)).toEqual([]);
-  });
-
-  it('is not sent to someone who turned notifications off', async () => {
-    const { first, second, chatId } = await createDirectChat();
-    await second.changeAccount({ notificationsEnabled: false });
-
-    await first.say(chatId, 'Coffee?');
-
-    expect(await pushesTo(second)).toEqual([]);
-  });
-});

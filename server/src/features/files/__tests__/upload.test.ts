@@ -21,7 +21,7 @@ const server = await useTestServer();
 
 const LIMIT = 26_214_400;
 const NOTES = Buffer.from('Bins on Monday');
-const PATIENCE = { timeout: 20_000 };
+const POLLING = { timeout: 20_000 };
 
 let user: TestUser;
 let filesBefore: string[];
@@ -47,6 +47,17 @@ describe('an upload', () => {
     form.append('file', new Blob([buildDocument('pdf')], { type: 'text/html' }), 'RULES.Pdf');
 
     expect(await user.call('POST', '/files', form)).toMatchObject({ mime: 'application/pdf' });
+  });
+
+  it('gets its true extension and type when it is a docx named .doc', async () => {
+    expect(await user.upload('Minutes.DOC', buildDocument('docx'))).toMatchObject({
+      name: 'Minutes.docx',
+      mime: FILE_TYPES.docx.mime,
+    });
+  });
+
+  it('loses a character that would show its name reversed', async () => {
+    expect(await user.upload('Rules\u202efdp.txt', NOTES)).toMatchObject({ name: 'Rulesfdp.txt' });
   });
 
   it('can be 26,214,400 bytes', async () => {
@@ -100,11 +111,11 @@ describe('an upload', () => {
   it('leaves nothing when the client hangs up', async () => {
     const upload = beginUpload(user, 'Half.txt');
     upload.write(NOTES);
-    await expect.poll(listStoredFiles, PATIENCE).toHaveLength(filesBefore.length + 1);
+    await expect.poll(listStoredFiles, POLLING).toHaveLength(filesBefore.length + 1);
 
     upload.destroy();
 
-    await expect.poll(listStoredFiles, PATIENCE).toEqual(filesBefore);
+    await expect.poll(listStoredFiles, POLLING).toEqual(filesBefore);
   });
 
   it('is refused when its form ends too early, and leaves nothing', async () => {
@@ -150,6 +161,43 @@ describe('an upload', () => {
     await user.upload('notes.txt', NOTES);
 
     await expect(user.upload('notes.txt', NOTES)).rejects.toMatchObject({ status: 429 });
+  });
+});
+
+describe('with one of the daily 500 MB left', () => {
+  const MB = 1024 * 1024;
+
+  beforeEach(() => server.context.limits.spend('uploadedKilobytes', user.id, 499 * 1024));
+
+  it('a file of 1 MB is stored', async () => {
+    expect(await user.upload('Plan.pdf', buildPdfOfSize(MB))).toMatchObject({ sizeBytes: MB });
+  });
+
+  it('one byte more is refused, with when to try again', async () => {
+    await expect(user.upload('Plan.pdf', buildPdfOfSize(MB + 1))).rejects.toMatchObject({
+      status: 429,
+      message: expect.stringMatching(/500 MB a day\. Try again in 24 hours/),
+    });
+  });
+
+  it('a larger file is refused before its bytes are sent', async () => {
+    const upload = beginUpload(user, 'Plan.pdf', { 'Content-Length': 2 * MB });
+
+    const [reply] = await once(upload, 'response');
+    upload.destroy();
+    expect(reply.statusCode).toBe(429);
+  });
+
+  it('a small file still fits after a large one was refused', async () => {
+    await user.fetch('POST', '/files', fileForm('Plan.pdf', buildPdfOfSize(2 * MB)));
+
+    expect(await user.upload('notes.txt', NOTES)).toMatchObject({ name: 'notes.txt' });
+  });
+
+  it('a copy does not count', async () => {
+    const { key } = await user.upload('Plan.pdf', buildPdfOfSize(MB));
+
+    expect(await user.call('POST', `/files/${key}/copy`)).toMatchObject({ sizeBytes: MB });
   });
 });
 
