@@ -9,7 +9,11 @@ export function uploadDocument(uploader: TestUser, name = 'Rules.pdf'): Promise<
   return uploader.upload(name, buildDocument(allowedExtension(name) ?? 'txt'));
 }
 
-export async function sendDocument(sender: TestUser, chatId: string, name?: string): Promise<FileMessage> {
+export async function sendDocument(
+  sender: TestUser,
+  chatId: string,
+  name?: string,
+): Promise<FileMessage> {
   const attachment = await uploadDocument(sender, name);
   return { ...(await sender.say(chatId, attachment)), attachment };
 }

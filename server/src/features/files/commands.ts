@@ -104,5 +104,3 @@ export function copyFile(context: Context, userId: string, key: string): Promise
     return presentAttachment(await createCopy(context, file, null));
   });
 }
-
-export { removeUnsentFiles, removeUnsentFilesOf } from './removal';

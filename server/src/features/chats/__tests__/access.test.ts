@@ -86,7 +86,11 @@ describe('a direct chat', () => {
 
     await second.block(first.id);
 
-    expect((await first.get(`/chats/${chatId}`)).can).toEqual({ send: false, pin: false, deleteAny: false });
+    expect((await first.get(`/chats/${chatId}`)).can).toEqual({
+      send: false,
+      pin: false,
+      deleteAny: false,
+    });
   });
 });
 
@@ -98,7 +102,11 @@ it.each([
 ])('tells %s whether they moderate their chat: %s', async (_who, moderates, pick) => {
   const [person, chatId] = pick(await createHangWithChat());
 
-  expect((await person.get(`/chats/${chatId}`)).can).toEqual({ send: true, pin: moderates, deleteAny: moderates });
+  expect((await person.get(`/chats/${chatId}`)).can).toEqual({
+    send: true,
+    pin: moderates,
+    deleteAny: moderates,
+  });
 });
 
 describe('a new name', () => {
@@ -107,7 +115,9 @@ describe('a new name', () => {
 
     const events = await eventsDuring(second, () => first.changeAccount({ displayName: 'Maya' }));
 
-    expect(events.filter(({ event }) => event === 'chat:changed')).toMatchObject([{ payload: { chatId } }]);
+    expect(events.filter(({ event }) => event === 'chat:changed')).toMatchObject([
+      { payload: { chatId } },
+    ]);
   });
 
   it('raises the revision of a chat that its owner wrote in and has left', async () => {

@@ -139,4 +139,3 @@ describe('the list of chats', () => {
     ]);
   });
 });
-

@@ -1,6 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@stoopside/contract';
 import { createDirectChat, createHangWithChat, eventsDuring } from '@stoopside/dev/testing';
-import { downloadStatus, sendDocument, uploadDocument } from '@stoopside/dev/testing/factories/files';
+import {
+  downloadStatus,
+  sendDocument,
+  uploadDocument,
+} from '@stoopside/dev/testing/factories/files';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { dumpDatabase, listStoredFiles } from '../../../__tests__/storage';
@@ -108,7 +112,10 @@ describe('a deleted message', () => {
   it('does not come back when a phone repeats the send', async () => {
     const { clientId, text, attachment } = message;
 
-    expect(await socket.send({ chatId, clientId, text, attachment })).toEqual({ ok: true, message: reply });
+    expect(await socket.send({ chatId, clientId, text, attachment })).toEqual({
+      ok: true,
+      message: reply,
+    });
   });
 });
 

@@ -69,7 +69,9 @@ describe("a chat's pins", () => {
       messages.map((message, index) => pin(index % 2 ? first : second, message)),
     );
 
-    const refused = { reason: { status: 409, message: 'A chat can have 10 pins. Unpin one first' } };
+    const refused = {
+      reason: { status: 409, message: 'A chat can have 10 pins. Unpin one first' },
+    };
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([refused, refused]);
   });
 

@@ -1,4 +1,10 @@
-import { createCommunity, createDirectChat, createHangWithChat, createMember, eventsDuring } from '@stoopside/dev/testing';
+import {
+  createCommunity,
+  createDirectChat,
+  createHangWithChat,
+  createMember,
+  eventsDuring,
+} from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { sayMany } from './sayMany';

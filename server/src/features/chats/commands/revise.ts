@@ -47,13 +47,9 @@ async function raiseRevisions(chatIds: string[]): Promise<void> {
 }
 
 /** Connected phones hear of it after the commit. The others find the new revision when they look. */
-export async function reviseChats(
-  context: Context,
-  chatIds: string[],
-  onlyUserIds?: string[],
-): Promise<void> {
+export async function reviseChats(context: Context, chatIds: string[]): Promise<void> {
   await raiseRevisions(chatIds);
-  if (!onlyUserIds) announceToReaders(context, 'chat:changed', chatIds);
+  announceToReaders(context, 'chat:changed', chatIds);
 }
 
 /** For a person whose name or photo has changed. */

@@ -1,13 +1,12 @@
 import type { Chat, ChatPage, PageQuery } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { pageBy, toPage, type Sort, type SortedRow } from '../../../db/paging';
-import { selectIds, selectRows } from '../../../db/sql';
+import { selectRows } from '../../../db/sql';
 import {
   chatNotFound,
   chatReaders,
   chatUnavailableTo,
   messageInHistoryOf,
-  messageUnreadBy,
   otherPersonId,
 } from '../../../policies/chats';
 import { findRelations, mayMessage } from '../../../policies/people';
@@ -108,24 +107,4 @@ export async function getChat(context: Context, viewerId: string, chatId: string
   const [chat] = (await listChats(context, viewerId, { limit: 1 }, chatId)).items;
   if (!chat) throw chatNotFound();
   return chat;
-}
-
-// Kept until their callers have moved to countUnread, reviseChatsShowing and reviseSharedChats.
-export const UNREAD_COUNT = `(
-  SELECT count(*)::int FROM messages m, (SELECT chat.id AS chat_id, 0 AS reads_after_seq) reader
-  WHERE ${messageUnreadBy('m', '$viewerId', 'reader')}
-)`;
-
-export function listChatsTouchedBy(context: Context, userId: string): Promise<string[]> {
-  const sql = `SELECT chat_id AS id FROM ${chatReaders('reader')} WHERE user_id = $userId
-    UNION SELECT chat_id FROM messages WHERE sender_id = $userId`;
-  return selectIds(context.db, sql, { userId });
-}
-
-export async function listChatsTouchedByBoth(
-  context: Context,
-  pair: [string, string],
-): Promise<string[]> {
-  const first = await listChatsTouchedBy(context, pair[0]);
-  return (await listChatsTouchedBy(context, pair[1])).filter((id) => first.includes(id));
 }

@@ -99,5 +99,7 @@ it('tells a phone which of its saved files it may still keep', async () => {
   const { admin, original, again } = await createFileSentTwice();
   const keys = [original.attachment.key, again.attachment.key, crypto.randomUUID()];
 
-  expect(await admin.call('POST', '/files/available', { keys })).toEqual({ keys: [again.attachment.key] });
+  expect(await admin.call('POST', '/files/available', { keys })).toEqual({
+    keys: [again.attachment.key],
+  });
 });

@@ -1,8 +1,13 @@
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import { createDirectChat } from '@stoopside/dev/testing';
-import { downloadStatus, sendDocument, uploadDocument } from '@stoopside/dev/testing/factories/files';
+import {
+  downloadStatus,
+  sendDocument,
+  uploadDocument,
+} from '@stoopside/dev/testing/factories/files';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { levels } from 'pino';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { listStoredFiles } from '../../../__tests__/storage';
 
@@ -55,7 +60,10 @@ describe('on a full disk', () => {
   it('/health names the cause, with a 200', async () => {
     const response = await fetch(`${server.url}/health`);
 
-    expect([response.status, await response.text()]).toEqual([200, expect.stringMatching(/disk .* full/)]);
+    expect([response.status, await response.text()]).toEqual([
+      200,
+      expect.stringMatching(/disk .* full/),
+    ]);
   });
 
   it('text still flows', async () => {
@@ -88,7 +96,10 @@ describe('a file whose bytes are missing', () => {
     await downloadStatus(user, attachment);
 
     expect(server.logLines.map((line) => JSON.parse(line))).toContainEqual(
-      expect.objectContaining({ level: 'error', path: expect.stringContaining(attachment.key) }),
+      expect.objectContaining({
+        level: levels.values.error,
+        path: expect.stringContaining(attachment.key),
+      }),
     );
   });
 });

@@ -1,6 +1,10 @@
 import { DAY_MS } from '@stoopside/contract';
 import { createHang, createMember, postHang } from '@stoopside/dev/testing';
-import { downloadStatus, sendDocument, uploadDocument } from '@stoopside/dev/testing/factories/files';
+import {
+  downloadStatus,
+  sendDocument,
+  uploadDocument,
+} from '@stoopside/dev/testing/factories/files';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listStoredFiles } from '../../../__tests__/storage';
@@ -59,7 +63,9 @@ describe('attaching', () => {
   it('is refused to a guest', async () => {
     const { hang, guest } = await createHangWithDocument();
 
-    await expect(attach(guest, hang, await uploadDocument(guest))).rejects.toMatchObject({ status: 403 });
+    await expect(attach(guest, hang, await uploadDocument(guest))).rejects.toMatchObject({
+      status: 403,
+    });
   });
 
   it("is refused for someone else's file", async () => {
@@ -85,7 +91,9 @@ describe('attaching', () => {
 
     const { documents } = await attach(host, hang, attachment);
 
-    expect(documents).toEqual([{ ...attachment, key: expect.not.stringContaining(attachment.key) }]);
+    expect(documents).toEqual([
+      { ...attachment, key: expect.not.stringContaining(attachment.key) },
+    ]);
   });
 });
 
@@ -123,7 +131,9 @@ describe('a document', () => {
   it('cannot be removed through another hang', async () => {
     const { community, guest, document } = await createHangWithDocument();
 
-    await expect(detach(guest, await postHang(guest, community), document)).rejects.toMatchObject({ status: 404 });
+    await expect(detach(guest, await postHang(guest, community), document)).rejects.toMatchObject({
+      status: 404,
+    });
   });
 
   it('leaves the disk when the host removes it', async () => {
