@@ -1,3 +1,4 @@
+import { isolate } from '@stoopside/contract';
 import { createInstance } from 'i18next';
 import * as en from './en';
 
@@ -13,8 +14,8 @@ void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // Text components never read their content as markup.
-  interpolation: { escapeValue: false },
+  // Text is never read as markup, but a right-to-left value could reorder the sentence around it.
+  interpolation: { escape: isolate },
 });
 
 export const t = i18n.t;

@@ -1,3 +1,4 @@
+import { isolate } from '@stoopside/contract';
 import { t } from '../i18n';
 
 const KB = 1024;
@@ -5,7 +6,7 @@ const MB = KB * KB;
 
 /** Joins the parts that are there: "Maya · Maple Court". */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? isolate(part) : [])).join(' · ');
 }
 
 export function fileSize(bytes: number): string {
