@@ -20,8 +20,13 @@ export class AccountApi {
     return this.http.post('/auth/code/verify', input);
   }
 
-  signInWith({ provider, idToken, nonce }: SocialSignInInput): Promise<SignedIn> {
-    return this.http.post('/auth/social', { provider, idToken, nonce });
+  signInWith({
+    provider,
+    idToken,
+    nonce,
+    authorizationCode,
+  }: SocialSignInInput): Promise<SignedIn> {
+    return this.http.post('/auth/social', { provider, idToken, nonce, authorizationCode });
   }
 
   signOut(): Promise<void> {

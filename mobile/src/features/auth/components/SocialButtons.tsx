@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { VStack, Text } from '../../../components/ui';
+import { VStack, Notice, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -19,6 +19,7 @@ export function SocialButtons(): ReactElement | null {
       <Text variant="caption" color={colors.textTertiary} centered>
         {t('auth.or')}
       </Text>
+      {signIn.error && <Notice tone="danger" message={signIn.error.message} />}
       {providers.map((provider) => (
         <Button key={provider} provider={provider} onPress={() => signIn.mutate(provider)} />
       ))}

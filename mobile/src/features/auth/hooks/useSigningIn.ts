@@ -1,3 +1,4 @@
+/** Each of these leaves its failure to the form, where it stays for longer than a toast would. */
 import type { CodeVerifyInput, SocialProvider } from '@stoopside/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { Action } from '../../../core/loadable';
@@ -5,7 +6,6 @@ import { beginSession } from '../../../core/signIn';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
 
-// These two show their failure in the form, not as a toast.
 export function useRequestCode(): Action<string> {
   const { api } = useServices();
   return useMutation({ mutationFn: (email) => api.account.requestCode(email), onError: undefined });
@@ -29,5 +29,6 @@ export function useSocialSignIn(): Action<SocialProvider> {
       });
       if (credential) beginSession(await api.account.signInWith(credential), credential.name);
     },
+    onError: undefined,
   });
 }

@@ -40,7 +40,8 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>): ReactEleme
   }
 
   function startOver(): void {
-    changeCode('');
+    setCode('');
+    verify.reset();
     showToast({ message: t('auth.resent') });
   }
 

@@ -41,6 +41,12 @@ it('passes on the name that Apple gives the first time', async () => {
   expect(await social.signIn('apple')).toMatchObject({ idToken: 'token', name: 'Maya Okafor' });
 });
 
+it("passes on Apple's one-time code", async () => {
+  appleAnswers();
+
+  expect(await social.signIn('apple')).toMatchObject({ authorizationCode: 'code' });
+});
+
 it('has no name at later sign-ins', async () => {
   appleAnswers();
 

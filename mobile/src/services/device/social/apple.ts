@@ -12,10 +12,16 @@ export async function signInWithApple(): Promise<SocialCredential | null> {
   const credential = await askApple(await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce));
   if (!credential) return null;
 
-  const { identityToken, fullName } = credential;
+  const { identityToken, authorizationCode, fullName } = credential;
   if (!identityToken) throw new Error('Apple returned no identity token');
   const name = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-  return { provider: 'apple', idToken: identityToken, nonce, name: name || null };
+  return {
+    provider: 'apple',
+    idToken: identityToken,
+    nonce,
+    authorizationCode: authorizationCode ?? undefined,
+    name: name || null,
+  };
 }
 
 async function askApple(hashedNonce: string): Promise<AppleAuthenticationCredential | null> {
