@@ -1,5 +1,6 @@
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 export { EditProfileScreen } from './screens/EditProfileScreen';
+export { HangsTogetherScreen } from './screens/HangsTogetherScreen';
 export { PersonScreen } from './screens/PersonScreen';
 export { PrivacyScreen } from './screens/PrivacyScreen';
 export { ProfileScreen } from './screens/ProfileScreen';

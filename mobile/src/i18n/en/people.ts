@@ -15,6 +15,7 @@ export const crew = {
   remove: 'Remove from Crew',
   removed: '{{name}} is no longer in your Crew',
   dismissName: 'Dismiss {{name}}',
+  dismissed: "{{name}} won't be suggested again",
   messageName: 'Message {{name}}',
   noHangsTogether: 'No hangs together yet',
   hangsTogether_one: '1 hang together · on {{date}}',

@@ -3,6 +3,7 @@ import type {
   ConnectionsQuery,
   CrewMember,
   CrewSuggestion,
+  HangSummary,
   Page,
   Position,
   Profile,
@@ -15,6 +16,18 @@ export class PeopleApi {
 
   profile(userId: string): Promise<Profile> {
     return this.http.get(`/users/${userId}`);
+  }
+
+  hangsHostedBy(
+    userId: string,
+    position: Position | undefined,
+    cursor?: string,
+  ): Promise<Page<HangSummary>> {
+    return this.http.get(`/users/${userId}/hangs`, { ...position, cursor });
+  }
+
+  hangsTogether(userId: string, cursor?: string): Promise<Page<HangSummary>> {
+    return this.http.get(`/users/${userId}/hangs-together`, { cursor });
   }
 
   connections(filter: Partial<ConnectionsQuery>, cursor?: string): Promise<Page<Connection>> {
@@ -33,12 +46,20 @@ export class PeopleApi {
     return this.http.delete(`/crew/${userId}`);
   }
 
+  undoRemoval(userId: string): Promise<void> {
+    return this.http.post(`/crew/${userId}/restore`);
+  }
+
   suggestions(hangId: string | undefined, cursor?: string): Promise<Page<CrewSuggestion>> {
     return this.http.get('/crew/suggestions', { hangId, cursor });
   }
 
   dismissSuggestion(userId: string): Promise<void> {
     return this.http.delete(`/crew/suggestions/${userId}`);
+  }
+
+  undoDismissal(userId: string): Promise<void> {
+    return this.http.post(`/crew/suggestions/${userId}/restore`);
   }
 
   onMap(cursor?: string): Promise<Page<VisiblePerson>> {

@@ -15,12 +15,15 @@ import {
 } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
+import { useAsk } from '../../../services';
 import { isAmong } from '../../../utils/lists';
 import { useConnections } from '../hooks/useCrew';
 
 interface InvitePickerProps {
   /** Leaves out the people who cannot be invited to this hang. */
   hangId?: string;
+  /** Leaves out the people who cannot be invited to a new hang in this community. */
+  communityId?: string;
   initiallyChosen?: Person[];
   busy?: boolean;
   problem?: string;
@@ -31,6 +34,7 @@ interface InvitePickerProps {
 /** Everyone the host is connected to, Crew first. */
 export function InvitePicker({
   hangId,
+  communityId,
   initiallyChosen = [],
   busy,
   problem,
@@ -39,7 +43,8 @@ export function InvitePicker({
 }: InvitePickerProps): ReactElement {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState(initiallyChosen);
-  const people = useConnections(hangId, search);
+  const people = useConnections({ hangId, communityId, search });
+  const ask = useAsk();
   const isTooMany = chosen.length > MAX_INVITEES_AT_ONCE;
   const warning = isTooMany ? t('crew.tooManyChosen', { count: MAX_INVITEES_AT_ONCE }) : problem;
 
@@ -47,6 +52,14 @@ export function InvitePicker({
     setChosen(
       isAmong(person, chosen) ? chosen.filter(({ id }) => id !== person.id) : [...chosen, person],
     );
+  }
+
+  function goBack(): void {
+    const isUnchanged =
+      chosen.length === initiallyChosen.length &&
+      chosen.every((person) => isAmong(person, initiallyChosen));
+    if (isUnchanged) onClose();
+    else ask('discard', { onYes: onClose });
   }
 
   const footer = (
@@ -68,9 +81,9 @@ export function InvitePicker({
       animationType="slide"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={goBack}
     >
-      <Screen header={<ScreenHeader title={t('crew.invite')} onBack={onClose} />} footer={footer}>
+      <Screen header={<ScreenHeader title={t('crew.invite')} onBack={goBack} />} footer={footer}>
         <ListView
           grouped
           list={people}

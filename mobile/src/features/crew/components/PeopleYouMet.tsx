@@ -1,17 +1,23 @@
 import type { CrewSuggestion } from '@stoopside/contract';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, Group, IconButton, PersonRow, Section } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
+import { useDoubleTapGuard, type DoubleTapGuard } from '../../../services/hooks/useDoubleTapGuard';
+import { useShowMore } from '../../../services/hooks/useShowMore';
 import { shortDate } from '../../../utils/time';
 import { dotted } from '../../../utils/words';
 import { useAddToCrew, useDismissSuggestion, useSuggestions } from '../hooks/useCrew';
 
-const SHOWN_AT_FIRST = 3;
+interface SuggestionProps {
+  person: CrewSuggestion;
+  detail?: string;
+  guard: DoubleTapGuard;
+}
 
-function Suggestion({ person, detail }: { person: CrewSuggestion; detail?: string }): ReactElement {
+function Suggestion({ person, detail, guard }: SuggestionProps): ReactElement {
   const add = useAddToCrew(person);
   const dismiss = useDismissSuggestion(person);
   const name = person.displayName;
@@ -24,13 +30,13 @@ function Suggestion({ person, detail }: { person: CrewSuggestion; detail?: strin
         label={t('crew.add')}
         accessibilityLabel={t('crew.addName', { name })}
         busy={add.isPending}
-        onPress={add.mutate}
+        onPress={() => guard(add.mutateAsync)}
       />
       <IconButton
         icon={X}
         label={t('crew.dismissName', { name })}
         busy={dismiss.isPending}
-        onPress={dismiss.mutate}
+        onPress={() => guard(dismiss.mutateAsync)}
       />
     </PersonRow>
   );
@@ -38,12 +44,12 @@ function Suggestion({ person, detail }: { person: CrewSuggestion; detail?: strin
 
 /** With `hangId`, only the people met at that hang. */
 export function PeopleYouMet({ hangId }: { hangId?: string }): ReactElement | null {
-  const people = useSuggestions(hangId).data ?? [];
+  const people = useSuggestions(hangId);
+  const { shown, hasMore, showMore } = useShowMore(people);
+  const guard = useDoubleTapGuard();
   const now = useNow();
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? people : people.slice(0, SHOWN_AT_FIRST);
 
-  if (people.length === 0) return null;
+  if (shown.length === 0) return null;
   return (
     <Section title={t('crew.peopleYouMet')}>
       <Group>
@@ -51,17 +57,19 @@ export function PeopleYouMet({ hangId }: { hangId?: string }): ReactElement | nu
           <Suggestion
             key={person.id}
             person={person}
+            guard={guard}
             detail={
               hangId ? undefined : dotted(person.metAt.title, shortDate(person.metAt.startsAt, now))
             }
           />
         ))}
-        {shown.length < people.length && (
+        {hasMore && (
           <Button
             small
             variant="link"
             label={t('common.showMore')}
-            onPress={() => setShowsAll(true)}
+            busy={people.isLoadingMore}
+            onPress={showMore}
           />
         )}
       </Group>

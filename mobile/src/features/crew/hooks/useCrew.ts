@@ -1,4 +1,10 @@
-import type { Connection, CrewMember, CrewSuggestion, Person } from '@stoopside/contract';
+import type {
+  Connection,
+  ConnectionsQuery,
+  CrewMember,
+  CrewSuggestion,
+  Person,
+} from '@stoopside/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { Action, PagedList } from '../../../core/loadable';
 import { showFailure, showToast } from '../../../core/toasts';
@@ -24,11 +30,11 @@ export function useSuggestions(hangId?: string): PagedList<CrewSuggestion> {
   });
 }
 
-export function useConnections(hangId: string | undefined, search: string): PagedList<Connection> {
+export function useConnections(filter: Partial<ConnectionsQuery>): PagedList<Connection> {
   const { api } = useServices();
   return usePagedList({
-    queryKey: keys.connections({ hangId, search }),
-    fetchPage: (cursor) => api.people.connections({ hangId, search }, cursor),
+    queryKey: keys.connections(filter),
+    fetchPage: (cursor) => api.people.connections(filter, cursor),
     isTransient: true,
   });
 }
@@ -56,28 +62,34 @@ export function useAddToCrew({ id }: Person): Action {
   return useMutation({ mutationFn: () => changeCrew(services, services.api.people.addToCrew(id)) });
 }
 
+function offerUndo(message: string, undo: () => Promise<void>): void {
+  const action = { label: t('common.undo'), onPress: () => void undo().catch(showFailure) };
+  showToast({ tone: 'warm', message, action });
+}
+
 export function useRemoveFromCrew({ id, displayName: name }: Person): Action {
   const services = useServices();
-
-  function undo(): void {
-    changeCrew(services, services.api.people.addToCrew(id)).catch(showFailure);
-  }
-
+  const { people } = services.api;
   return useMutation({
-    mutationFn: () => changeCrew(services, services.api.people.removeFromCrew(id)),
+    mutationFn: () => changeCrew(services, people.removeFromCrew(id)),
     onSuccess: () =>
-      showToast({
-        tone: 'warm',
-        message: t('crew.removed', { name }),
-        action: { label: t('common.undo'), onPress: undo },
-      }),
+      offerUndo(t('crew.removed', { name }), () => changeCrew(services, people.undoRemoval(id))),
   });
 }
 
-export function useDismissSuggestion({ id }: Person): Action {
-  const { api, queryClient } = useServices();
+async function changeSuggestions({ queryClient }: Services, change: Promise<void>): Promise<void> {
+  await change;
+  await queryClient.invalidateQueries({ queryKey: keys.people });
+}
+
+export function useDismissSuggestion({ id, displayName: name }: Person): Action {
+  const services = useServices();
+  const { people } = services.api;
   return useMutation({
-    mutationFn: () => api.people.dismissSuggestion(id),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: keys.people }),
+    mutationFn: () => changeSuggestions(services, people.dismissSuggestion(id)),
+    onSuccess: () =>
+      offerUndo(t('crew.dismissed', { name }), () =>
+        changeSuggestions(services, people.undoDismissal(id)),
+      ),
   });
 }

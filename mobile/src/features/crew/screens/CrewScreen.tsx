@@ -38,25 +38,22 @@ export function CrewScreen(): ReactElement {
   const header = (
     <VStack gap="lg">
       {size > 0 && <SearchField label={t('crew.search')} value={search} onChange={setSearch} />}
+      {size > 0 && sought === '' && (
+        <Button
+          icon={Plus}
+          label={t('crew.plan')}
+          onPress={() => stack.navigate('CreateHang', { withCrew: true })}
+        />
+      )}
       {sought === '' && <PeopleYouMet />}
       {size > 0 && <SectionTitle title={t('crew.yours', { size })} />}
     </VStack>
   );
 
   const footer = (
-    <>
-      {size > 0 && (
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('crew.plan')}
-          onPress={() => stack.navigate('CreateHang', { withCrew: true })}
-        />
-      )}
-      <Text variant="caption" color={colors.textTertiary} centered>
-        {t('crew.private')}
-      </Text>
-    </>
+    <Text variant="caption" color={colors.textTertiary} centered>
+      {t('crew.private')}
+    </Text>
   );
 
   const empty = sought ? (

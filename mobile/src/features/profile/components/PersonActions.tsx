@@ -1,17 +1,21 @@
 import type { Profile } from '@stoopside/contract';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement } from 'react';
-import { Button, VStack, HStack, Notice } from '../../../components/ui';
+import { useState, type ReactElement } from 'react';
+import { Button, HStack, Notice, VStack } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { useOpenDirectChat } from '../../chat';
-import { useAddToCrew, useRemoveFromCrew } from '../../crew';
+import { useAddToCrew } from '../../crew';
+import { InviteToHangSheet } from '../../hangs';
 
 export function PersonActions({ person }: { person: Profile }): ReactElement {
   const { can, inCrew } = person;
   const openChat = useOpenDirectChat(person.id);
   const add = useAddToCrew(person);
-  const remove = useRemoveFromCrew(person);
+  const [isInviting, setIsInviting] = useState(false);
+  // Inviting someone needs the same connection as adding them.
+  const canInvite = can.addToCrew;
 
   return (
     <VStack gap="sm">
@@ -25,16 +29,17 @@ export function PersonActions({ person }: { person: Profile }): ReactElement {
           busy={openChat.isPending}
           onPress={openChat.mutate}
         />
-        {inCrew ? (
+        {canInvite && (
           <Button
             fill
             small
-            variant="neutral"
-            label={t('crew.remove')}
-            busy={remove.isPending}
-            onPress={remove.mutate}
+            variant="secondary"
+            icon={CalendarPlus}
+            label={t('profile.inviteToHang')}
+            onPress={() => setIsInviting(true)}
           />
-        ) : (
+        )}
+        {!inCrew && (
           <Button
             fill
             small
@@ -48,7 +53,8 @@ export function PersonActions({ person }: { person: Profile }): ReactElement {
         )}
       </HStack>
       {!can.message && <Notice message={t('profile.notConnected')} />}
-      {can.message && !can.addToCrew && !inCrew && <Notice message={t('profile.onlyAsked')} />}
+      {can.message && !can.addToCrew && !inCrew && <Notice message={t('profile.messageOnly')} />}
+      {isInviting && <InviteToHangSheet person={person} onClose={() => setIsInviting(false)} />}
     </VStack>
   );
 }

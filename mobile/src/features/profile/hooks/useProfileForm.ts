@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema } from '@stoopside/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { showFormFailure } from '../../../core/formFailures';
 import { setAccount, useAccount, useSignIn } from '../../../core/signIn';
 import { refreshEverything, useServices, type Services } from '../../../services';
+import { changedFields } from '../../../utils/changedFields';
 
 const profileFormSchema = profileSchema.extend({
   /** The saved photo's address, or that of a picked one which is still only on the phone. */
@@ -31,6 +32,7 @@ async function savePhoto({ api, device }: Services, uri: string | null): Promise
 export function useProfileForm(): ProfileForm {
   const services = useServices();
   const account = useAccount();
+  const [opened] = useState({ displayName: account?.displayName ?? '', bio: account?.bio ?? null });
   const suggestedName = useSignIn((state) => state.suggestedName);
   const form = useForm<ProfileValues>({
     resolver: zodResolver(profileFormSchema),
@@ -40,7 +42,7 @@ export function useProfileForm(): ProfileForm {
       photoUrl: account?.photoUrl ?? null,
     },
   });
-  // Not the form's default, since a save can fail after its photo has gone through.
+  // A save can fail after its photo was uploaded. The next try must not upload it again.
   const savedPhotoUrl = useRef(account?.photoUrl ?? null);
 
   const saving = useMutation({
@@ -50,7 +52,7 @@ export function useProfileForm(): ProfileForm {
         await savePhoto(services, photoUrl);
         savedPhotoUrl.current = photoUrl;
       }
-      setAccount(await services.api.account.change(profile));
+      setAccount(await services.api.account.change(changedFields(opened, profile)));
       void refreshEverything(services.queryClient);
     },
     onError: (error) => showFormFailure(form, error),

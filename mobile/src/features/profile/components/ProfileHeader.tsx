@@ -2,8 +2,15 @@ import type { Person } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { Avatar, VStack, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
+import { t } from '../../../i18n';
 
-export function Portrait({ person, bio }: { person: Person; bio: string | null }): ReactElement {
+interface ProfileHeaderProps {
+  person: Person;
+  bio: string | null;
+  inCrew?: boolean;
+}
+
+export function ProfileHeader({ person, bio, inCrew }: ProfileHeaderProps): ReactElement {
   return (
     <VStack gap="sm">
       <VStack centered>
@@ -12,6 +19,11 @@ export function Portrait({ person, bio }: { person: Person; bio: string | null }
       <Text role="heading" variant="title" centered>
         {person.displayName}
       </Text>
+      {inCrew && (
+        <Text variant="smallStrong" color={colors.primary} centered>
+          {t('crew.inYourCrew')}
+        </Text>
+      )}
       {bio !== null && (
         <Text color={colors.textSecondary} centered>
           {bio}
