@@ -28,6 +28,7 @@ import {
 import {
   DeleteAccountScreen,
   EditProfileScreen,
+  HangsTogetherScreen,
   PersonScreen,
   PrivacyScreen,
   ProfileSetupScreen,
@@ -79,6 +80,7 @@ const signedInScreens = (
     <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
     <Stack.Screen name="JoinByInvite" component={JoinByInviteScreen} />
     <Stack.Screen name="Person" component={PersonScreen} />
+    <Stack.Screen name="HangsTogether" component={HangsTogetherScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
