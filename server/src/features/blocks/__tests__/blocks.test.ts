@@ -84,6 +84,25 @@ describe('a block', () => {
     expect(events).toEqual([{ event: 'access:changed' }]);
   });
 
+  it('sends no more events for people with many past hangs', async () => {
+    const { community, admin, viewer, other } = await createPair();
+    for (let count = 0; count < 12; count += 1) {
+      await postHangWith(other, [viewer, admin], community);
+    }
+    server.clock.advance(DAY_MS);
+    await server.settled();
+    const sockets = await Promise.all([admin, viewer, other].map((person) => person.connect()));
+
+    await viewer.block(other.id);
+
+    await server.settled();
+    await Promise.all(sockets.map((socket) => socket.roundTrip()));
+    expect(sockets.flatMap((socket) => socket.events)).toEqual([
+      { event: 'access:changed' },
+      { event: 'access:changed' },
+    ]);
+  });
+
   it('is silent to everyone else', async () => {
     const { admin, first, second } = await createDirectChat();
 

@@ -17,12 +17,12 @@ describe.each([
     await unblock(blocker, blocked);
   }
 
-  it('declines the request', async () => {
+  it('ends the request, which can be made again after an unblock', async () => {
     const { hang, host, askers } = await createHang({ askers: 1 });
 
     await blockAndUnblock(host, askers[0]);
 
-    expect(await askers[0].getHang(hang.id)).toMatchObject({ myState: 'declined' });
+    expect(await askers[0].getHang(hang.id)).toMatchObject({ myState: 'left', can: { ask: true } });
   });
 
   it('frees the seat', async () => {
@@ -64,7 +64,7 @@ describe.each([
 });
 
 describe('a block between two guests', () => {
-  async function createEstrangedGuests() {
+  async function createBlockBetweenGuests() {
     const {
       hang,
       guests: [blocker, blocked],
@@ -74,13 +74,13 @@ describe('a block between two guests', () => {
   }
 
   it('keeps both seats, and warns the blocker', async () => {
-    const { hang, blocker } = await createEstrangedGuests();
+    const { hang, blocker } = await createBlockBetweenGuests();
 
     expect(await blocker.getHang(hang.id)).toMatchObject({ joinedCount: 3, hasAvoidedGuest: true });
   });
 
   it('gives the blocked person no warning', async () => {
-    const { hang, blocked } = await createEstrangedGuests();
+    const { hang, blocked } = await createBlockBetweenGuests();
 
     expect(await blocked.getHang(hang.id)).toMatchObject({
       joinedCount: 3,
@@ -89,7 +89,7 @@ describe('a block between two guests', () => {
   });
 
   it('stops warning a blocker who gives up their seat', async () => {
-    const { hang, blocker } = await createEstrangedGuests();
+    const { hang, blocker } = await createBlockBetweenGuests();
 
     expect(await blocker.leaveHang(hang.id)).toMatchObject({ hasAvoidedGuest: false });
   });

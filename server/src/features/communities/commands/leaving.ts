@@ -13,6 +13,7 @@ import {
 } from '../../../policies/communities';
 import { personNotFound } from '../../../policies/people';
 import { Refusal } from '../../../refusal';
+import { stopWeeklyHangsOnLeaving } from '../../hangs/commands/series';
 import { withdrawFromHangs } from '../../hangs/commands/withdrawal';
 import { removeLostPinsAfterCommit } from '../../presence/commands';
 import { passReportsToOperator } from '../../reports/operatorMail';
@@ -50,6 +51,7 @@ export function leaveCommunity(
     await assertNotLastAdmin(membership);
 
     await endMembership(context, membership, { status: 'left', leftAt: context.clock.now() });
+    await stopWeeklyHangsOnLeaving(context, { userId, communityId });
   });
 }
 

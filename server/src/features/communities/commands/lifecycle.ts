@@ -12,7 +12,7 @@ import { inTransaction } from '../../../db/transaction';
 import { lockAccount } from '../../../policies/accounts';
 import { countMembers, lockAsAdmin } from '../../../policies/communities';
 import { Refusal } from '../../../refusal';
-import { cancelCommunityHangs } from '../../hangs/commands/withdrawal';
+import { cancelCommunityHangs, markHangsAsInHome } from '../../hangs/commands/withdrawal';
 import { passReportsToOperator } from '../../reports/operatorMail';
 import { getCommunity, getCommunityChat } from '../queries/communities';
 import { announceLostAccess, announceToMembers } from './announce';
@@ -55,6 +55,7 @@ export async function editCommunity(
       community.homeUntilSeq = (await getCommunityChat(communityId)).lastSeq;
     }
     await community.save();
+    if (isHome(community.placeType)) await markHangsAsInHome(communityId);
     announceToMembers(context, communityId);
   });
   return getCommunity(context, adminId, communityId);

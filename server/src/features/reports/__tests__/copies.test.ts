@@ -29,6 +29,15 @@ describe('a report from a hang', () => {
 
     expect(await reportsFor(admin, community)).toMatchObject([{ hang: words }]);
   });
+
+  it('is no way for an uninvited admin to read a private hang', async () => {
+    const { community, admin, first: host, second: guest } = await createDirectChat();
+    const hang = await postHang(host, community, { inviteOnly: true, inviteeIds: [guest.id] });
+
+    await admin.report({ targetUserId: host.id, hangId: hang.id, communityId: community.id });
+
+    expect(await reportsFor(admin, community)).toMatchObject([{ hang: null }]);
+  });
 });
 
 describe('a report of a deleted message', () => {
