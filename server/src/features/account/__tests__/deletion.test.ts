@@ -76,6 +76,7 @@ describe('deleting an account', () => {
     await user.call('PUT', '/me/device-token', { token: 'her-device', platform: 'ios' });
     const photoKey = (await setPhoto(user)).split('/').at(-1)!;
     await user.joinCommunity(community.id);
+    await postHang(user, community, { weekly: true });
     await user.askToJoin(hang.id, { note: 'Quillfeather from 4B' });
     await host.decide(hang.id, user.id, 'approve');
     const message = await user.say(chatId, 'Hello');

@@ -1,6 +1,6 @@
 import { PLACEHOLDER_NAMES, type CodeVerifyInput } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { Block, ChatRead, HangParticipant, type User } from '../../../db/models';
+import { Block, ChatRead, HangParticipant, HangSeries, type User } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { lockAccount } from '../../../policies/accounts';
 import { forgetEmail, redeemCode } from '../../auth/commands/codes';
@@ -28,6 +28,7 @@ async function eraseProfile(context: Context, user: User): Promise<void> {
     timeZone: 'UTC',
     deletedAt: context.clock.now(),
   });
+  await HangSeries.update({ timeZone: 'UTC' }, { where: { hostId: user.id } });
   // The block itself stays, so that the blocker still does not see this user's messages.
   await Block.update({ blockedName: null }, { where: { blockedId: user.id } });
 }

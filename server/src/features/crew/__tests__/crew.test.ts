@@ -188,6 +188,32 @@ describe('what a Crew row says its person is hosting', () => {
     expect(hosting).toEqual({ id, type, title, startsAt });
   });
 
+  it('is not a private hang, for a fellow member', async () => {
+    const { host, admin } = await createHang({ inviteOnly: true });
+    await admin.addToCrew(host.id);
+
+    expect(await admin.list('/crew')).toMatchObject([{ hosting: null }]);
+  });
+
+  it('can be a private hang to which the reader is invited', async () => {
+    const { hang, host, admin } = await createHang({ inviteOnly: true });
+    await admin.addToCrew(host.id);
+
+    await host.inviteToHang(hang.id, [admin.id]);
+
+    expect(await admin.list('/crew')).toMatchObject([{ hosting: { id: hang.id } }]);
+  });
+
+  it('is not a hang that is still finding a time', async () => {
+    const { community, me, neighbour } = await createNeighbours();
+    await me.addToCrew(neighbour.id);
+    const timeOptions = [server.clock.fromNow(HOUR_MS), server.clock.fromNow(2 * HOUR_MS)];
+
+    await postHang(neighbour, community, { inviteOnly: true, inviteeIds: [me.id], timeOptions, startsAt: timeOptions[1] });
+
+    expect(await me.list('/crew')).toMatchObject([{ hosting: null }]);
+  });
+
   it('is not a hang that has expired', async () => {
     const { hang, host, admin } = await createHang();
     await admin.addToCrew(host.id);

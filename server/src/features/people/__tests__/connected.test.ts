@@ -10,7 +10,7 @@ import {
 } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
-import { addOutsideAsker, addOutsideGuest, goToExpiry, idsOf } from '../../hangs/__tests__/setups';
+import { addOutsideAsker, addOutsideGuest, goToExpiry, goToStart, idsOf } from '../../hangs/__tests__/setups';
 
 await useTestServer();
 
@@ -112,6 +112,28 @@ describe('a connection', () => {
 
     expect(await second.getProfile(first.id)).toMatchObject(CONNECTED);
     expect(await first.getProfile(second.id)).toMatchObject(UNCONNECTED);
+  });
+});
+
+describe('a seat that someone from nearby gave up', () => {
+  it('after the start still connects both of them', async () => {
+    const setup = await createHang();
+    const visitor = await addOutsideGuest(setup);
+    goToStart(setup.hang, 1);
+
+    await visitor.leaveHang(setup.hang.id);
+
+    expect(await setup.host.getProfile(visitor.id)).toMatchObject(CONNECTED);
+    expect(await visitor.getProfile(setup.host.id)).toMatchObject(CONNECTED);
+  });
+
+  it('before the start connects nobody', async () => {
+    const setup = await createHang();
+    const visitor = await addOutsideGuest(setup);
+
+    await visitor.leaveHang(setup.hang.id);
+
+    expect(await visitor.getProfile(setup.host.id)).toMatchObject(UNCONNECTED);
   });
 });
 

@@ -66,3 +66,26 @@ describe('the connections who can be invited to a new hang in a community', asyn
     expect(await fromTheGym.list('/connections', { communityId: community.id })).toEqual([]);
   });
 });
+
+describe('the connections who can still be invited to a hang', () => {
+  async function createDeclinedInvitations(count: number) {
+    const { hang, host, admin: invitee } = await createHang();
+    for (let sent = 0; sent < count; sent += 1) {
+      await host.inviteToHang(hang.id, [invitee.id]);
+      await invitee.leaveHang(hang.id);
+    }
+    return { hang, host, invitee };
+  }
+
+  it('include someone who said no once', async () => {
+    const { hang, host, invitee } = await createDeclinedInvitations(1);
+
+    expect(idsOf(await host.list('/connections', { hangId: hang.id }))).toEqual([invitee.id]);
+  });
+
+  it('leave out someone who was invited twice', async () => {
+    const { hang, host } = await createDeclinedInvitations(2);
+
+    expect(await host.list('/connections', { hangId: hang.id })).toEqual([]);
+  });
+});
