@@ -11,6 +11,7 @@ const ROOT = resolve(import.meta.dirname, '../..');
 // Under the server's folder, so that the build finds its packages; not in dist/, which is shipped.
 const BUILD_DIR = join(ROOT, 'server/node_modules/.cache');
 const ENTRY = join(BUILD_DIR, 'main.mjs');
+export const OPERATOR_ENTRY = join(BUILD_DIR, 'operator.mjs');
 
 export type Settings = Record<string, string | undefined>;
 
@@ -51,7 +52,15 @@ export async function buildProductionServer(): Promise<void> {
 
   await mkdir(BUILD_DIR, { recursive: true });
   const draft = await mkdtemp(`${BUILD_DIR}-`);
-  const command = ['run', 'build', '-w', 'server', '--', `--outfile=${draft}/main.mjs`];
+  const command = [
+    'run',
+    'build',
+    '-w',
+    'server',
+    '--',
+    `--outdir=${draft}`,
+    '--out-extension:.js=.mjs',
+  ];
   await promisify(execFile)('npm', command, { cwd: ROOT });
   // A rename is atomic, so no process ever starts from half a file.
   for (const name of readdirSync(draft)) await rename(join(draft, name), join(BUILD_DIR, name));
