@@ -4,50 +4,84 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+/** As a small provider's plan allows. */
+const MAX_CONNECTIONS = 10;
+
 export interface ReceivedMail extends ParsedMail {
   /** From the envelope, which is what decides where a mail goes. */
   recipients: string[];
 }
 
-export interface SmtpInbox {
-  url: string;
-  /** Removes and returns the oldest mail to this address, waiting for one if need be. */
-  take: (address: string) => Promise<ReceivedMail>;
-  close: () => Promise<void>;
+export class SmtpInbox {
+  /** Decides on each recipient: an SMTP code refuses them. The reply waits for its answer. */
+  answerRecipient?: (address: string) => number | undefined | Promise<undefined>;
+  /** The most connections that were open at once. */
+  peakConnections = 0;
+
+  private port = 0;
+  private server?: SMTPServer;
+  private readonly unread = new Set<ReceivedMail>();
+  private readonly arrivals = new EventEmitter().setMaxListeners(0);
+
+  get url(): string {
+    return `smtp://127.0.0.1:${this.port}`;
+  }
+
+  /** After `close`, it opens again on the same port. */
+  async open(): Promise<void> {
+    const server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      maxClients: MAX_CONNECTIONS,
+      onConnect: (_session, done) => {
+        this.peakConnections = Math.max(this.peakConnections, server.connections.size);
+        done();
+      },
+      onRcptTo: ({ address }, _session, done) => {
+        Promise.resolve(this.answerRecipient?.(address)).then((responseCode) => {
+          done(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : undefined);
+        }, done);
+      },
+      onData: (stream, session, done) => {
+        const recipients = session.envelope.rcptTo.map(({ address }) => address);
+        simpleParser(stream).then((mail) => {
+          this.unread.add({ ...mail, recipients });
+          this.arrivals.emit('mail');
+          done();
+        }, done);
+      },
+    });
+    const listener = server.listen(this.port, '127.0.0.1');
+    await once(listener, 'listening');
+    // A killed sender resets its connection, which is no fault of the inbox.
+    server.on('error', () => undefined);
+    this.port = (listener.address() as AddressInfo).port;
+    this.server = server;
+  }
+
+  async close(): Promise<void> {
+    const { server } = this;
+    this.server = undefined;
+    if (server) await new Promise<void>((resolve) => server.close(resolve));
+  }
+
+  /** The mail to this address that has not been taken. */
+  to(address: string): ReceivedMail[] {
+    return [...this.unread].filter(({ recipients }) => recipients.includes(address));
+  }
+
+  /** Removes and returns the oldest such mail to this address, waiting for one if need be. */
+  async take(address: string, inSubject = ''): Promise<ReceivedMail> {
+    const mail = this.to(address).find(({ subject = '' }) => subject.includes(inSubject));
+    if (!mail) return once(this.arrivals, 'mail').then(() => this.take(address, inSubject));
+    this.unread.delete(mail);
+    return mail;
+  }
 }
 
 export async function startSmtpInbox(): Promise<SmtpInbox> {
-  const unread = new Set<ReceivedMail>();
-  const arrivals = new EventEmitter().setMaxListeners(0);
-
-  const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData(stream, session, done) {
-      const recipients = session.envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then((mail) => {
-        unread.add({ ...mail, recipients });
-        arrivals.emit('mail');
-        done();
-      }, done);
-    },
-  });
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  // A killed sender resets its connection, which is no fault of the inbox.
-  server.on('error', () => undefined);
-
-  async function take(address: string): Promise<ReceivedMail> {
-    const mail = [...unread].find(({ recipients }) => recipients.includes(address));
-    if (!mail) return once(arrivals, 'mail').then(() => take(address));
-    unread.delete(mail);
-    return mail;
-  }
-
-  return {
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    take,
-    close: () => new Promise((resolve) => server.close(resolve)),
-  };
+  const inbox = new SmtpInbox();
+  await inbox.open();
+  return inbox;
 }

@@ -4,8 +4,7 @@ import type { Context } from '../context';
 import { EmailPreference, Membership, type MailItem } from '../db/models';
 import { selectRows } from '../db/sql';
 import { chatReaders, messageUnreadBy } from './chats';
-import { expiryCutoff } from './hangStates';
-import { findVisibleUpdates, type UpdateHang, type UpdateRow } from './updates';
+import { findVisibleUpdates, type UpdateRow } from './updates';
 
 export interface UnreadChat {
   chatId: string;
@@ -58,17 +57,9 @@ export async function readEmailSettings(userId: string): Promise<EmailSettings> 
   return { chats, updates };
 }
 
-function hasPassed({ startsAt }: UpdateHang, time: Date): boolean {
-  return new Date(startsAt) <= expiryCutoff(time);
-}
-
-function isStillNews({ kind, hang, read, createdAt }: UpdateRow, now: Date): boolean {
-  if (read) return false;
-  if (!hang) return true;
-  if (hang.readerState === 'joined' && NO_SEAT_KINDS.includes(kind)) return false;
-
-  const hasExpiredSince = hasPassed(hang, now) && !hasPassed(hang, createdAt);
-  return !hasExpiredSince;
+function isStillNews({ kind, hang, read }: UpdateRow): boolean {
+  const hasSeatAfterAll = hang?.readerState === 'joined' && NO_SEAT_KINDS.includes(kind);
+  return !read && !hang?.hasExpiredSinceUpdate && !hasSeatAfterAll;
 }
 
 async function filterNewHangs(
@@ -105,16 +96,15 @@ export async function findMailableNews(
   userId: string,
   items: MailItem[],
 ): Promise<News> {
-  const now = context.clock.now();
   const wanted = await readEmailSettings(userId);
   const updateIds = items.flatMap((item) => item.updateId ?? []);
   const visible = await findVisibleUpdates(context, updateIds);
-  const current = visible.filter((update) => isStillNews(update, now));
+  const current = visible.filter(isStillNews);
   const posts = current.filter(({ kind }) => kind === 'posted');
 
   return {
     updates: wanted.updates ? current.filter(({ kind }) => kind !== 'posted') : [],
     chats: wanted.chats ? await findUnreadChats(context, userId, items) : [],
-    newHangs: await filterNewHangs(userId, posts, items, now),
+    newHangs: await filterNewHangs(userId, posts, items, context.clock.now()),
   };
 }

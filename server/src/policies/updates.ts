@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Hang, Update, User } from '../db/models';
 import { selectIds, selectRows } from '../db/sql';
 import { hiddenFrom } from './blocks';
+import { hangExpired } from './hangStates';
 import { hangVisibleTo, placeVisibleTo, seatedOrInvited, userAdmissibleTo } from './hangVisibility';
 
 /** An update's hang as it is now, and how much of it the update's reader may see. */
@@ -13,10 +14,11 @@ export interface UpdateHang extends Pick<
 > {
   startsAt: string;
   isFindingTime: boolean;
+  hasExpiredSinceUpdate: boolean;
   readerState: ParticipantState | null;
-  isVisible: boolean | null;
-  isPlaceVisible: boolean | null;
-  areAnnouncementsVisible: boolean | null;
+  isVisible: boolean;
+  isPlaceVisible: boolean;
+  areAnnouncementsVisible: boolean;
 }
 
 export interface UpdateRow
@@ -68,8 +70,9 @@ const VISIBLE_UPDATES = `
       'id', h.id, 'communityId', h.community_id, 'title', h.title, 'type', h.type,
       'status', h.status, 'startsAt', h.starts_at, 'chatId', h.chat_id,
       'isFindingTime', h.time_options IS NOT NULL,
+      'hasExpiredSinceUpdate', ${hangExpired('h', '$now')} AND NOT ${hangExpired('h', 'up.created_at')},
       'readerState', part.state,
-      'isVisible', ${hangVisibleTo('h', 'reader.id')},
+      'isVisible', ${hangVisibleTo('h', 'reader.id')} IS TRUE,
       'isPlaceVisible', ${placeVisibleTo('h', 'reader.id')},
       'areAnnouncementsVisible', ${seatedOrInvited('h', 'reader.id')}
     ) END AS hang
@@ -82,7 +85,7 @@ const VISIBLE_UPDATES = `
 
 /** Those of the updates that their readers may see now, oldest first. */
 export function findVisibleUpdates(context: Context, ids: string[]): Promise<UpdateRow[]> {
-  return selectRows<UpdateRow>(context.db, VISIBLE_UPDATES, { ids });
+  return selectRows<UpdateRow>(context.db, VISIBLE_UPDATES, { ids, now: context.clock.now() });
 }
 
 const NEW_HANG_AUDIENCE = `
