@@ -5,12 +5,15 @@ interface Connectivity {
   /** False from a request or connection that got no answer, until the next one that does. */
   serverAnswers: boolean;
   inForeground: boolean;
+  /** The server refuses this version of the app. */
+  isAppOutdated: boolean;
 }
 
 export const useConnectivity = create<Connectivity>(() => ({
   hasNetwork: true,
   serverAnswers: true,
   inForeground: true,
+  isAppOutdated: false,
 }));
 
 export function noteServerAnswers(serverAnswers: boolean): void {
@@ -21,8 +24,8 @@ export function noteServerAnswers(serverAnswers: boolean): void {
 
 /** Whether the app should hold a socket open, and try to send what is waiting. */
 export function shouldBeConnected(): boolean {
-  const { hasNetwork, inForeground } = useConnectivity.getState();
-  return hasNetwork && inForeground;
+  const { hasNetwork, inForeground, isAppOutdated } = useConnectivity.getState();
+  return hasNetwork && inForeground && !isAppOutdated;
 }
 
 export function useIsOffline(): boolean {

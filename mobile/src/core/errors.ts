@@ -14,11 +14,16 @@ export class RequestFailure extends Error {
   }
 }
 
+/** The same request may work later: with a network, a mended server or an updated app. */
+export function isTemporaryFailure(error: unknown): boolean {
+  if (!(error instanceof RequestFailure)) return false;
+  const { code } = error;
+  return code === 'offline' || code === 'app_outdated' || ERROR_STATUS[code] >= 500;
+}
+
 /** A rule said no, so asking again would change nothing. */
 export function isRefusal(error: unknown): boolean {
-  return (
-    error instanceof RequestFailure && error.code !== 'offline' && ERROR_STATUS[error.code] < 500
-  );
+  return error instanceof RequestFailure && !isTemporaryFailure(error);
 }
 
 export function hasCode(error: unknown, code: ErrorCode): boolean {

@@ -1,10 +1,13 @@
 export { keys } from './cache/keys';
-export { findInLists, updateLists } from './cache/lists';
-export { refreshAfterAccessChange, refreshEverything } from './cache/refresh';
+export { findInLists, placeInList, removeFromLists, updateLists, updatePages } from './cache/lists';
+export { finishLoading, refreshAfterAccessChange, refreshEverything } from './cache/refresh';
+export type { DetailQuery } from './cache/refresher';
 export { watchConnectivity } from './connectivity';
 export { useAsk } from './hooks/useAsk';
+export { useClientId } from './hooks/useClientId';
 export { useDetail } from './hooks/useDetail';
 export { useDiscardQuestion } from './hooks/useDiscardQuestion';
+export { useDoubleTapGuard, type DoubleTapGuard } from './hooks/useDoubleTapGuard';
 export { useNow } from './hooks/useNow';
 export { usePagedList } from './hooks/usePagedList';
 export { useRefresh, useRefreshOnReturn } from './hooks/useRefresh';

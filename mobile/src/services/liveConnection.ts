@@ -10,74 +10,83 @@ import type {
 import { io, type Socket } from 'socket.io-client';
 import { noteServerAnswers, shouldBeConnected, useConnectivity } from '../core/connectivity';
 import { RequestFailure } from '../core/errors';
-import { authorizationHeader, endSession } from '../core/signIn';
+import { stopAll } from '../utils/stopAll';
+import { headersFor, noteRefusal, type Caller } from './caller';
 import type { Clock } from './device/types';
 
 const ANSWER_TIMEOUT_MS = 10 * SECOND_MS;
+const FIRST_ATTEMPT_MS = 2 * SECOND_MS;
 const RETRY_AFTER_REFUSAL_MS = 3 * SECOND_MS;
 
-export type LiveSocket = Socket<EventsToPhone, EventsToServer>;
+interface LiveEvents extends EventsToPhone {
+  connect: () => void;
+  connect_error: (error: Error & { data?: ErrorBody }) => void;
+  disconnect: (reason: Socket.DisconnectReason) => void;
+}
 
 /**
  * The socket, open while someone is signed in and the app is in front. A suspended app would hear
  * nothing, so closing it lets the server send updates by e-mail instead.
  */
 export class LiveConnection {
-  readonly socket: LiveSocket;
+  readonly socket: Socket<EventsToPhone, EventsToServer>;
+  /** Resolves once the first attempt to connect has succeeded, failed or taken too long. */
+  firstAttempt = Promise.resolve();
 
   constructor(
-    apiUrl: string,
+    private readonly caller: Caller,
     private readonly clock: Clock,
   ) {
-    this.socket = io(apiUrl, {
+    this.socket = io(caller.apiUrl, {
       transports: ['websocket'],
+      extraHeaders: headersFor(caller),
       autoConnect: false,
       forceNew: true,
       timeout: ANSWER_TIMEOUT_MS,
     });
   }
 
-  /** Connects as the signed-in user. The function returned disconnects, and drops every listener. */
+  /** Returns a function that removes the listener. */
+  on<Event extends keyof LiveEvents>(event: Event, listener: LiveEvents[Event]): () => void {
+    this.socket.on<keyof LiveEvents>(event, listener);
+    return () => this.socket.off<keyof LiveEvents>(event, listener);
+  }
+
+  /** Connects, and keeps reconnecting, until the function returned is called. */
   open(): () => void {
     const { socket } = this;
-    let retry: ReturnType<typeof setTimeout> | undefined;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function follow(): void {
+    function followConnectivity(): void {
       if (!shouldBeConnected()) socket.disconnect();
       else if (!socket.active) socket.connect();
     }
 
-    function followAfter(delayMs: number): void {
-      // A forgotten timer could connect as this user after they have signed out.
-      clearTimeout(retry);
-      retry = setTimeout(follow, delayMs);
+    // socket.io reconnects by itself, except after the server has closed or refused it.
+    function reconnectAfter(delayMs: number): void {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(followConnectivity, delayMs);
     }
 
-    socket.io.opts.extraHeaders = authorizationHeader();
-    socket.on('connect', () => noteServerAnswers(true));
-    // socket.io reconnects by itself, except after the server has closed or refused it.
-    socket.on('disconnect', (reason) => {
-      if (reason === 'io server disconnect') followAfter(0);
-    });
-    socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
-      if (error.data?.code === 'not_signed_in') return endSession();
-      noteServerAnswers(false);
-      if (!socket.active) followAfter(RETRY_AFTER_REFUSAL_MS);
-    });
-    const stopFollowing = useConnectivity.subscribe(follow);
-    follow();
+    const failure = new AbortController();
+    this.firstAttempt = this.nextConnection(FIRST_ATTEMPT_MS, failure.signal);
+    followConnectivity();
 
-    return () => {
-      stopFollowing();
-      clearTimeout(retry);
-      socket.removeAllListeners();
-      socket.disconnect();
-    };
-  }
-
-  /** Not connected now, with no sign that the next try will fail. */
-  expectsToConnect(): boolean {
-    return !this.socket.connected && useConnectivity.getState().serverAnswers;
+    return stopAll([
+      useConnectivity.subscribe(followConnectivity),
+      this.on('connect', () => noteServerAnswers(true)),
+      this.on('disconnect', (reason) => {
+        if (reason === 'io server disconnect') reconnectAfter(0);
+      }),
+      this.on('connect_error', ({ data: refusal }) => {
+        failure.abort();
+        if (!socket.active) reconnectAfter(RETRY_AFTER_REFUSAL_MS);
+        if (refusal?.code !== 'not_signed_in') noteServerAnswers(false);
+        if (refusal) noteRefusal(this.caller, refusal);
+      }),
+      () => clearTimeout(retryTimer),
+      () => socket.disconnect(),
+    ]);
   }
 
   /** Resolves when the socket next connects, after the delay or on the signal, whichever is first. */
@@ -85,14 +94,14 @@ export class LiveConnection {
     if (signal?.aborted) return Promise.resolve();
 
     return new Promise((resolve) => {
-      const finish = (): void => {
+      function finish(): void {
         cancelTimer();
-        this.socket.off('connect', finish);
+        stopListening();
         signal?.removeEventListener('abort', finish);
         resolve();
-      };
+      }
       const cancelTimer = this.clock.after(withinMs, finish);
-      this.socket.on('connect', finish);
+      const stopListening = this.on('connect', finish);
       signal?.addEventListener('abort', finish);
     });
   }

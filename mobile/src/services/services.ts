@@ -1,28 +1,41 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { createApi, type Api } from './api';
+import { Http } from './api/http';
 import { createQueryClient } from './cache/queryClient';
-import { createRefreshSoon, type RefreshSoon } from './cache/refresh';
+import { createRefresher, type Refresher } from './cache/refresher';
 import type { Device } from './device/types';
 import { LiveConnection } from './liveConnection';
+import { ServerClock } from './serverClock';
 
-export interface Services {
+/** Each sign-in has its own, so nothing that one person loaded can reach the next. */
+export interface Services extends Refresher {
+  apiUrl: string;
   api: Api;
   live: LiveConnection;
   queryClient: QueryClient;
-  refreshSoon: RefreshSoon;
+  clock: ServerClock;
   device: Device;
+  close: () => void;
 }
 
-export function createServices(apiUrl: string, device: Device): Services {
-  const live = new LiveConnection(apiUrl, device.clock);
-  const queryClient = createQueryClient(live);
+export function createServices(apiUrl: string, device: Device, token?: string): Services {
+  const caller = { apiUrl, token, appVersion: device.appVersion };
+  const clock = new ServerClock(device.clock);
+  const live = new LiveConnection(caller, clock);
+  // A list that is read before the socket is open could miss a change, and would be read twice.
+  const http = new Http({ ...caller, clock, beforeRead: () => live.firstAttempt });
+  const queryClient = createQueryClient();
+
   return {
-    api: createApi(apiUrl),
+    apiUrl,
+    api: createApi(http),
     live,
     queryClient,
-    refreshSoon: createRefreshSoon(queryClient),
+    ...createRefresher(queryClient),
+    clock,
     device,
+    close: () => http.close(),
   };
 }
 

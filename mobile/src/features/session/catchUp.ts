@@ -1,55 +1,75 @@
-/** Loads again whatever may have changed while the app could not hear of it. */
-import { SECOND_MS } from '@stoopside/contract';
-import { getCalendars } from 'expo-localization';
-import { useConnectivity } from '../../core/connectivity';
-import { setAccount, useSignIn } from '../../core/signIn';
-import { refreshEverything, type Services } from '../../services';
-import { ignoreFailure } from '../../utils/promises';
+/** Decides when to load what changed while the app could not hear of it, and what failed to load. */
+import { MINUTE_MS, SECOND_MS } from '@stoopside/contract';
+import { shouldBeConnected, useConnectivity } from '../../core/connectivity';
+import { isTemporaryFailure } from '../../core/errors';
+import { finishLoading, refreshEverything, type Services } from '../../services';
+import { stopAll } from '../../utils/stopAll';
+import { prefetchOfflineLists } from './offlineLists';
+import { syncAccount } from './syncAccount';
 
-/** Fetches the account, and reports the phone's time zone, in which e-mails give their times. */
-async function syncAccount({ api }: Services): Promise<void> {
-  const { session } = useSignIn.getState();
-  const { timeZone } = getCalendars()[0];
-
-  let account = await api.account.get();
-  if (timeZone && timeZone !== account.timeZone) account = await api.account.change({ timeZone });
-
-  // This reply may be older than a change that the user has saved meanwhile.
-  if (useSignIn.getState().session === session) setAccount(account);
-}
-
-/** How long after an unanswered request the server is tried again. */
-const TRY_AGAIN_MS = 5 * SECOND_MS;
+const FIRST_BACKOFF_MS = 5 * SECOND_MS;
+const MAX_BACKOFF_MS = MINUTE_MS;
 
 /** Returns a function that stops catching up. */
 export function keepCatchingUp(services: Services): () => void {
-  const { live, queryClient, device } = services;
+  const { live, queryClient, clock } = services;
+  let hasMissedEvents = false;
+  // True at launch, and after time in the background or with no network.
+  let isUserWaiting = true;
+  let backoffMs = FIRST_BACKOFF_MS;
   let cancelTimer: (() => void) | undefined;
 
-  function catchUp(): void {
-    void refreshEverything(queryClient);
-    ignoreFailure(syncAccount(services));
+  async function load(): Promise<void> {
+    const loadScreen = hasMissedEvents ? refreshEverything : finishLoading;
+    hasMissedEvents = false;
+    await loadScreen(queryClient);
+    // A timer means that something failed. The rest can wait for a server that is struggling.
+    if (cancelTimer) return;
+
+    await Promise.all([syncAccount(services), prefetchOfflineLists(services)]);
+    if (!cancelTimer) backoffMs = FIRST_BACKOFF_MS;
   }
 
-  /** A socket can outlast a dead spot that a request did not, and then no `connect` follows. */
-  function tryAgainSoon(): void {
+  function catchUpNow(): void {
     cancelTimer?.();
-    cancelTimer = device.clock.after(TRY_AGAIN_MS, () => {
-      if (live.socket.connected) catchUp();
-      if (!useConnectivity.getState().serverAnswers) tryAgainSoon();
-    });
+    cancelTimer = undefined;
+    // Without a socket, the next `connect` catches up.
+    if (live.socket.connected) load().catch(catchUpLater);
   }
 
-  live.socket.on('connect', catchUp);
-  live.socket.on('events:missed', catchUp);
-  // Stored lists wait for the first `connect`, and some networks pass requests but no sockets.
-  live.socket.once('connect_error', catchUp);
-  const stopWatching = useConnectivity.subscribe(({ serverAnswers }, previous) => {
-    if (previous.serverAnswers && !serverAnswers) tryAgainSoon();
+  /** The wait is random because a restart of the server reaches every phone at the same moment. */
+  function catchUpLater(): void {
+    if (cancelTimer || !live.socket.connected) return;
+    cancelTimer = clock.after(Math.random() * backoffMs, catchUpNow);
+    backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
+  }
+
+  void live.firstAttempt.then(() => {
+    if (!live.socket.connected) hasMissedEvents = true;
   });
 
-  return () => {
-    stopWatching();
-    cancelTimer?.();
-  };
+  return stopAll([
+    live.on('connect', () => {
+      if (isUserWaiting) catchUpNow();
+      else catchUpLater();
+      isUserWaiting = false;
+    }),
+    live.on('disconnect', () => {
+      hasMissedEvents = true;
+    }),
+    live.on('events:missed', () => {
+      hasMissedEvents = true;
+      catchUpLater();
+    }),
+    useConnectivity.subscribe(({ serverAnswers }, previous) => {
+      if (!shouldBeConnected()) isUserWaiting = true;
+      // A socket can outlast a dead spot that a request did not. Only a reply clears "Offline".
+      if (previous.serverAnswers && !serverAnswers) catchUpLater();
+    }),
+    queryClient.getQueryCache().subscribe((event) => {
+      const hasFailed = event.type === 'updated' && event.action.type === 'error';
+      if (hasFailed && isTemporaryFailure(event.query.state.error)) catchUpLater();
+    }),
+    () => cancelTimer?.(),
+  ]);
 }

@@ -1,1 +1,2 @@
-export { keepSession } from './keepSession';
+export { SessionProvider } from './components/SessionProvider';
+export { readStoredSession } from './storedSession';

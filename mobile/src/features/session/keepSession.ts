@@ -1,61 +1,81 @@
-import { Image } from 'expo-image';
+import type { SignedIn } from '@stoopside/contract';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
+import { create } from 'zustand';
 import { useSignIn } from '../../core/signIn';
-import { hideToast } from '../../core/toasts';
-import type { Services } from '../../services';
-import { eraseStoredCache, restoreCache } from '../../services/cache/persistence';
-import { clearUnsentWork, restoreOutbox } from '../chat';
-import { cancelDownloads } from '../files';
+import { createServices, type Services } from '../../services';
+import { restoreCache } from '../../services/cache/persistence';
+import type { Device } from '../../services/device/types';
+import { stopAll } from '../../utils/stopAll';
+import { restoreOutbox } from '../chat';
+import { forgetUser } from './forgetUser';
 import { startSignedInWork } from './signedInWork';
-import { eraseStoredSession, readStoredSession, storeSession } from './storedSession';
+import { signOutOnServer } from './signOutOnServer';
+import { eraseStoredToken, readStoredSession, storeSession } from './storedSession';
 
-/** Leaves nothing of one person on the phone for the next. */
-async function forgetUser({ queryClient, device }: Services): Promise<void> {
-  hideToast();
-  queryClient.clear();
-  clearUnsentWork();
-  cancelDownloads();
-  await Promise.all([
-    eraseStoredSession(device.tokenVault),
-    eraseStoredCache(),
-    device.files.clear(),
-    device.notifications.clear(),
-    Image.clearDiskCache(),
-  ]);
-}
-
-async function restoreSession({ queryClient, device }: Services): Promise<void> {
-  const session = await readStoredSession(device.tokenVault).catch(device.reportCrash);
-  if (session) {
-    await restoreCache(queryClient).catch(device.reportCrash);
-    await restoreOutbox();
-  }
-  useSignIn.setState({ session: session ?? null });
-  await hideSplashScreen();
-}
+/** The services of whoever is signed in, or of nobody. Null until the stored sign-in has been read. */
+export const useSessionServices = create<{ services: Services | null }>(() => ({ services: null }));
 
 /** Restores the stored sign-in, then stores, starts and wipes things as people sign in and out. */
-export function keepSession(services: Services): () => void {
-  const { device } = services;
-  let stopWork: (() => void) | undefined;
-  // One after another, so that a slow wipe cannot erase the next person's sign-in.
-  let storage = Promise.resolve();
+export function keepSession(apiUrl: string, device: Device): () => void {
+  let stopServices: (() => void) | undefined;
+  let stopSigningOut: (() => void) | undefined;
+  let storageQueue = Promise.resolve();
 
-  const stopWatching = useSignIn.subscribe(({ session }, previous) => {
-    if (session === undefined || session === previous.session) return;
-    if (session?.token !== previous.session?.token) {
-      stopWork?.();
-      stopWork = session ? startSignedInWork(services) : undefined;
+  /** One after another, so that a slow wipe cannot erase the next person's sign-in. */
+  function queueStorage(task: () => Promise<void>): void {
+    storageQueue = storageQueue.then(task).catch(device.reportCrash);
+  }
+
+  function switchTo(services: Services, session: SignedIn | null): void {
+    stopServices?.();
+    stopServices = session
+      ? stopAll([startSignedInWork(services), services.close])
+      : services.close;
+    useSessionServices.setState({ services });
+  }
+
+  async function revokeStoredToken(): Promise<void> {
+    const token = await device.tokenVault.read();
+    if (!token) return;
+    stopSigningOut?.();
+    stopSigningOut = signOutOnServer(createServices(apiUrl, device, token), () =>
+      queueStorage(() => eraseStoredToken(device.tokenVault, token)),
+    );
+  }
+
+  async function restoreSession(): Promise<void> {
+    const session = (await readStoredSession(device.tokenVault).catch(device.reportCrash)) ?? null;
+    const services = createServices(apiUrl, device, session?.token);
+    if (session) {
+      await restoreCache(services.queryClient).catch(device.reportCrash);
+      await restoreOutbox();
     }
-    storage = storage
-      .then(() => (session ? storeSession(device.tokenVault, session) : forgetUser(services)))
-      .catch(device.reportCrash);
+    useSignIn.setState({ session });
+    switchTo(services, session);
+    await hideSplashScreen();
+  }
+
+  const stopWatching = useSignIn.subscribe(({ session }, { session: previous }) => {
+    if (session === undefined || session === previous) return;
+
+    const isRestoring = previous === undefined;
+    if (!isRestoring && session?.token !== previous?.token) {
+      switchTo(createServices(apiUrl, device, session?.token), session);
+    }
+    if (session) {
+      queueStorage(() => storeSession(device.tokenVault, session));
+    } else {
+      queueStorage(() => forgetUser(device));
+      queueStorage(revokeStoredToken);
+    }
   });
-  void restoreSession(services);
+  void restoreSession();
 
   return () => {
     stopWatching();
-    stopWork?.();
+    stopServices?.();
+    stopSigningOut?.();
+    useSessionServices.setState({ services: null });
     useSignIn.setState({ session: undefined });
   };
 }

@@ -1,5 +1,6 @@
 import { refreshAfterAccessChange, type Services } from '../../services';
 import { keepStoringCache } from '../../services/cache/persistence';
+import { stopAll } from '../../utils/stopAll';
 import { listenForMessages, startSending } from '../chat';
 import { listenForCommunityChanges } from '../communities';
 import { listenForHangChanges } from '../hangs';
@@ -7,24 +8,34 @@ import { watchLocationAccess } from '../location';
 import { watchMapVisibility } from '../map';
 import { listenForUpdates } from '../updates';
 import { keepCatchingUp } from './catchUp';
+import { prefetchOfflineLists } from './offlineLists';
 
-/** Everything that runs behind the screens while someone is signed in. Returns its stopper. */
-export function startSignedInWork(services: Services): () => void {
-  const { live, queryClient } = services;
+function listenForAccessChanges(services: Services): () => void {
+  return services.live.on('access:changed', () => {
+    void refreshAfterAccessChange(services.queryClient).then(() => prefetchOfflineLists(services));
+  });
+}
 
-  live.socket.on('access:changed', () => void refreshAfterAccessChange(queryClient));
+/** Opens the socket, and keeps the cache in step with the server. Returns a function that stops. */
+export function keepCacheCurrent(services: Services): () => void {
   listenForMessages(services);
-  listenForHangChanges(services);
   listenForUpdates(services);
   listenForCommunityChanges(services);
-
-  const stoppers = [
+  return stopAll([
+    services.live.open(),
     keepCatchingUp(services),
-    keepStoringCache(queryClient),
+    listenForAccessChanges(services),
+    listenForHangChanges(services),
+  ]);
+}
+
+/** Starts what runs behind the screens while someone is signed in. Returns a function that stops. */
+export function startSignedInWork(services: Services): () => void {
+  return stopAll([
     watchLocationAccess(),
     watchMapVisibility(services),
     startSending(services),
-    live.open(),
-  ];
-  return () => stoppers.forEach((stop) => stop());
+    keepStoringCache(services.queryClient),
+    keepCacheCurrent(services),
+  ]);
 }

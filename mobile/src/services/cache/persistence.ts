@@ -25,36 +25,41 @@ type StoredQuery = DehydratedState['queries'][number];
 
 const CACHE_KEY = 'stoopside.cache';
 /** Raise it when a stored reply's shape changes. The old cache is then dropped and fetched again. */
-const CACHE_FORMAT = '1';
+const CACHE_FORMAT = '2';
 // Android holds about 2 MB in one entry, and a character takes up to three bytes.
 const MAX_STORED_CHARACTERS = 600_000;
 
-/** Most needed first. */
-const KEPT_OFFLINE: QueryKey[] = [
-  keys.allMyHangs,
-  keys.chats,
-  keys.myCommunities,
-  keys.crew,
-  keys.board(),
-  keys.nearbyBoard(),
-  keys.updates,
-  keys.histories,
-  keys.hangDetails,
-];
-
+/** The most needed come first. It is -1 for a query that is not stored. */
 function rankOf(queryKey: QueryKey): number {
-  return KEPT_OFFLINE.findIndex((prefix) => partialMatchKey(queryKey, prefix));
+  const id = String(queryKey[1]);
+  const keptOffline = [
+    keys.allMyHangs,
+    keys.chats,
+    keys.myCommunities,
+    keys.crew,
+    keys.board(),
+    keys.nearbyBoard(),
+    keys.updates,
+    keys.chat(id),
+    keys.pins(id),
+    keys.chatFiles(id),
+    keys.members(id),
+    keys.allCommunityHangs,
+    keys.histories,
+    keys.hangDetails,
+  ];
+  return keptOffline.findIndex((prefix) => partialMatchKey(queryKey, prefix));
 }
 
 export function isKeptOffline(queryKey: QueryKey): boolean {
   return rankOf(queryKey) !== -1;
 }
 
-function shorten({ queryKey, state }: StoredQuery): unknown {
-  if (partialMatchKey(queryKey, keys.hangDetails)) return state.data;
+function shorten({ queryKey, queryType, state }: StoredQuery): unknown {
   if (partialMatchKey(queryKey, keys.histories)) {
     return latestOf(state.data as History, DEFAULT_PAGE_SIZE);
   }
+  if (queryType !== 'infinite') return state.data;
 
   const { pages, pageParams } = state.data as InfiniteData<unknown>;
   return { pages: pages.slice(0, 2), pageParams: pageParams.slice(0, 2) };
@@ -92,14 +97,16 @@ function createPersister(setItem: (key: string, value: string) => unknown): Pers
   return createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize });
 }
 
-export function restoreCache(queryClient: QueryClient): Promise<void> {
+/** What is restored counts as stale, since the app heard no events while it was closed. */
+export async function restoreCache(queryClient: QueryClient): Promise<void> {
   const persister = createPersister(AsyncStorage.setItem);
-  return persistQueryClientRestore({
+  await persistQueryClientRestore({
     queryClient,
     persister,
     buster: CACHE_FORMAT,
     maxAge: 30 * DAY_MS,
   });
+  await queryClient.invalidateQueries();
 }
 
 export function eraseStoredCache(): Promise<void> {
@@ -113,7 +120,7 @@ export function keepStoringCache(queryClient: QueryClient): () => void {
   function newSaveOptions(): PersistedQueryClientSaveOptions {
     return {
       queryClient,
-      // It holds each write but its first for up to a second. None may land after a sign-out's wipe.
+      // The persister delays writes by up to a second, and none may land after a sign-out.
       persister: createPersister((key, value) => isStoring && AsyncStorage.setItem(key, value)),
       buster: CACHE_FORMAT,
       dehydrateOptions: {

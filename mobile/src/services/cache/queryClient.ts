@@ -1,14 +1,14 @@
 import { MINUTE_MS } from '@stoopside/contract';
-import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '../../core/errors';
 import { showFailure } from '../../core/toasts';
-import type { LiveConnection } from '../liveConnection';
+import { keys } from './keys';
 
-// By default screens hear of a change a timer later, which lets a double tap beat the busy state.
-notifyManager.setScheduler(queueMicrotask);
+/** Live events keep these current. Anything else is loaded each time its screen comes into view. */
+const KEPT_CURRENT = [keys.boards, keys.allMyHangs, keys.chats, keys.myCommunities, keys.updates];
 
-export function createQueryClient(live: LiveConnection): QueryClient {
-  return new QueryClient({
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
     queryCache: new QueryCache({
       // What the server now refuses to show must not stay on screen from the cache.
       onError(error, query) {
@@ -17,17 +17,16 @@ export function createQueryClient(live: LiveConnection): QueryClient {
     }),
     defaultOptions: {
       queries: {
-        // Live events keep open screens fresh in between.
-        staleTime: 5 * MINUTE_MS,
-        // Connecting loads everything on screen again, so a load just before it would be wasted.
-        refetchOnMount: () => (live.expectsToConnect() ? false : 'always'),
+        gcTime: Infinity,
+        // The session's catch-up does these three, and spares a server that is struggling.
+        retry: false,
         refetchOnWindowFocus: false,
         refetchOnReconnect: false,
-        gcTime: Infinity,
-        retry: (failures, error) => failures < 1 && !isRefusal(error),
       },
       // By default a write made offline would wait, and be replayed later.
       mutations: { networkMode: 'always', gcTime: 0, onError: showFailure },
     },
   });
+  for (const key of KEPT_CURRENT) queryClient.setQueryDefaults(key, { staleTime: 5 * MINUTE_MS });
+  return queryClient;
 }

@@ -1,39 +1,23 @@
-import { hashKey, type QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+/**
+ * A query is active only while its screen is in view. So a refresh fetches what is showing, and
+ * marks the rest stale, to be fetched when it is next shown.
+ */
+import { partialMatchKey, type QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { ignoreFailure } from '../../utils/promises';
+import { keys } from './keys';
 import { isKeptOffline } from './persistence';
 
-/** Long enough for a reply and the events of the same change to arrive together. */
-const GATHER_MS = 30;
-
-/**
- * Loads queries again after a change. A request that is already under way may have been answered
- * before the change, so it is waited for and then made again.
- */
-async function refresh(queryClient: QueryClient, filters: QueryFilters = {}): Promise<void> {
+/** A request under way may have been answered before the change, so it is made again afterwards. */
+export async function refresh(queryClient: QueryClient, filters: QueryFilters = {}): Promise<void> {
   const underWay = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
-  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  await Promise.allSettled([
+    queryClient.invalidateQueries(filters, { cancelRefetch: false }),
+    ...underWay.flatMap((query) => query.promise ?? []),
+  ]);
   await queryClient.invalidateQueries(
     { predicate: (query) => underWay.includes(query) },
     { cancelRefetch: false },
   );
-}
-
-export type RefreshSoon = (...queryKeys: QueryKey[]) => void;
-
-/** Gathers a burst of live events into one refresh for each key. */
-export function createRefreshSoon(queryClient: QueryClient): RefreshSoon {
-  const due = new Set<string>();
-
-  return (...queryKeys) => {
-    for (const queryKey of queryKeys) {
-      const hash = hashKey(queryKey);
-      if (due.has(hash)) continue;
-      due.add(hash);
-      setTimeout(() => {
-        due.delete(hash);
-        void refresh(queryClient, { queryKey });
-      }, GATHER_MS);
-    }
-  };
 }
 
 /** For when events may have been missed. What is kept for offline reading stays until replaced. */
@@ -44,13 +28,30 @@ export function refreshEverything(queryClient: QueryClient): Promise<void> {
   return refresh(queryClient);
 }
 
-/** After a block or a removal, nothing that is out of sight may stay in the cache either. */
-export function refreshAfterAccessChange(queryClient: QueryClient): Promise<void> {
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  return refresh(queryClient);
+/** Waits for what the screen in view is loading, and tries again what it failed to load. */
+export function finishLoading(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: ({ state }) => state.isInvalidated || state.fetchStatus === 'fetching',
+    },
+    { cancelRefetch: false },
+  );
 }
 
-/** A reply that is already on its way may be older than a change made in the cache, and undo it. */
-export function refreshIfUnderWay(queryClient: QueryClient, queryKey: QueryKey): void {
-  void refresh(queryClient, { queryKey, fetchStatus: 'fetching' });
+/**
+ * After a block or a removal, marking data stale is not enough: it could still be read offline. So
+ * it is dropped, or fetched again if a screen out of view holds it.
+ */
+export function refreshAfterAccessChange(queryClient: QueryClient): Promise<void> {
+  const cache = queryClient.getQueryCache();
+  const refreshing = refresh(queryClient);
+  for (const query of cache.findAll({ type: 'inactive' })) {
+    // These follow the list of chats, which says which of them changed.
+    if (partialMatchKey(query.queryKey, keys.histories)) continue;
+
+    if (query.getObserversCount() === 0) cache.remove(query);
+    else if (query.state.data !== undefined) ignoreFailure(query.fetch());
+  }
+  return refreshing;
 }

@@ -1,23 +1,32 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { isRefusal } from '../../core/errors';
 import type { Loadable } from '../../core/loadable';
-import { useStandingError } from './useStandingError';
+import type { DetailQuery } from '../cache/refresher';
+import { usePolling } from './usePolling';
 
-interface DetailOptions<Data> {
-  queryKey: QueryKey;
-  fetch: () => Promise<Data>;
+interface DetailOptions<Data> extends DetailQuery<Data> {
   /** What a cached list knows of it. That opens the screen at once, and offline too. */
   findListed?: () => Data | undefined;
+  /** For something that no live event covers. */
+  pollEveryMs?: number;
 }
 
+/** Loads one thing while its screen is in view. Out of view, it shows what the cache holds. */
 export function useDetail<Data>({
   queryKey,
   fetch,
   findListed,
+  pollEveryMs,
 }: DetailOptions<Data>): Loadable<Data> {
-  const query = useQuery({ queryKey, queryFn: fetch });
-  const error = useStandingError(query);
-  const { data, isPaused, refetch } = query;
+  const isShown = useIsFocused();
+  const { data, error, isPaused, refetch } = useQuery({
+    queryKey,
+    queryFn: fetch,
+    enabled: isShown,
+  });
+  usePolling(refetch, isShown ? pollEveryMs : undefined);
+
   return {
     data: data ?? (isRefusal(error) ? undefined : findListed?.()),
     error,

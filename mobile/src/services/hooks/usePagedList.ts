@@ -1,39 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Page } from '@stoopside/contract';
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { PagedList } from '../../core/loadable';
-import { withoutRepeats } from '../../utils/lists';
-import { useStandingError } from './useStandingError';
+import { itemsOf } from '../../core/pages';
+import { toInfiniteOptions, type ListQuery } from '../cache/listQuery';
+import { usePolling } from './usePolling';
 
-interface PagedListOptions<ListPage> {
-  queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<ListPage>;
+interface PagedListOptions<ListPage> extends ListQuery<ListPage> {
   enabled?: boolean;
   /** Loads up to this many pages without waiting for a scroll. */
   eagerPages?: number;
   /** For a key that changes as the user types or pans: the last list stays until the next has come. */
   isTransient?: boolean;
+  /** For a list that no live event covers. */
+  pollEveryMs?: number;
 }
 
+/** Loads a list while its screen is in view. Out of view, it shows what the cache holds. */
 export function usePagedList<ListPage extends Page<{ id: string }>>({
-  queryKey,
-  fetchPage,
   enabled = true,
   eagerPages = 1,
   isTransient = false,
+  pollEveryMs,
+  ...list
 }: PagedListOptions<ListPage>): PagedList<ListPage['items'][number]> & { firstPage?: ListPage } {
+  const isShown = useIsFocused() && enabled;
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled,
+    ...toInfiniteOptions(list),
+    enabled: isShown,
     ...(isTransient && { placeholderData: keepPreviousData, gcTime: 0 }),
   });
-  const error = useStandingError(query);
-  const { data, isPaused, isFetching, hasNextPage, refetch, fetchNextPage } = query;
+  const { data, error, isPaused, isFetching, hasNextPage, refetch, fetchNextPage } = query;
+  usePolling(refetch, isShown ? pollEveryMs : undefined);
 
-  const canLoadMore = hasNextPage && !isFetching;
+  const canLoadMore = isShown && hasNextPage && !isFetching;
   const pageCount = data?.pages.length ?? 0;
   useEffect(() => {
     if (canLoadMore && !error && !isPaused && pageCount < eagerPages) {
@@ -42,8 +43,7 @@ export function usePagedList<ListPage extends Page<{ id: string }>>({
   }, [canLoadMore, error, isPaused, pageCount, eagerPages, fetchNextPage]);
 
   return {
-    // A row whose sort value changed between two pages can be in both.
-    data: useMemo(() => data && withoutRepeats(data.pages.flatMap((page) => page.items)), [data]),
+    data: useMemo(() => data && itemsOf(data.pages), [data]),
     firstPage: data?.pages[0],
     error,
     isPaused,

@@ -16,7 +16,7 @@ import {
   typeInto,
 } from '@stoopside/dev/app';
 import { conversationReads, delivered, openChat, send } from '@stoopside/dev/app/chatting';
-import { openAppOnLine } from '@stoopside/dev/app/line';
+import { openAppBehindProxy } from '@stoopside/dev/app/network';
 import { stored, storedText } from '@stoopside/dev/app/storage';
 
 describe('signing out', () => {
@@ -76,11 +76,11 @@ describe('signing out', () => {
 
   it("shows the next person none of the last one's lists while their own load", async () => {
     const { first, second: other } = await createDirectChat();
-    const { line } = await openAppOnLine(first);
+    const { proxy } = await openAppBehindProxy(first);
     await openTab('Chats');
     await shown(other.name);
     await signOut();
-    line.holdAt('GET /chats');
+    proxy.holdAt('GET /chats');
 
     await signIn(await createUser());
 

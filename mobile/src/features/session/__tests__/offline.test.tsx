@@ -23,7 +23,7 @@ import {
   sayAll,
   send,
 } from '@stoopside/dev/app/chatting';
-import { openAppOnLine, startLine } from '@stoopside/dev/app/line';
+import { openAppBehindProxy, startServerProxy } from '@stoopside/dev/app/network';
 import { stored, storedText } from '@stoopside/dev/app/storage';
 
 describe('a cold start', () => {
@@ -56,14 +56,14 @@ describe('a cold start', () => {
     await stored('Coffee on the steps');
     phone.setAppState('background');
     await postHang(host, community, { title: 'Evening walk' });
-    const line = await startLine();
-    phone.apiUrl = line.url;
-    return { phone, line };
+    const proxy = await startServerProxy();
+    phone.apiUrl = proxy.url;
+    return { phone, proxy };
   }
 
   it('with a network but no server shows the stored board under "Offline"', async () => {
-    const { phone, line } = await closeAppThenMissAHang();
-    line.cut();
+    const { phone, proxy } = await closeAppThenMissAHang();
+    proxy.cut();
 
     phone.restart();
 
@@ -72,21 +72,21 @@ describe('a cold start', () => {
   });
 
   it('asks for a stored list only once it can hear of changes, and so only once', async () => {
-    const { phone, line } = await closeAppThenMissAHang();
-    line.holdAt('GET /socket.io');
+    const { phone, proxy } = await closeAppThenMissAHang();
+    proxy.holdAt('GET /socket.io');
 
     phone.restart();
     await shown('Coffee on the steps');
-    line.restore();
+    proxy.restore();
 
     await shown('Evening walk');
     await stored('Evening walk');
-    expect(line.timesCarried('GET /board/mine')).toBe(1);
+    expect(proxy.timesCarried('GET /board/mine')).toBe(1);
   });
 
   it('still loads lists on a network that passes no sockets', async () => {
-    const { phone, line } = await closeAppThenMissAHang();
-    line.cutAt('GET /socket.io');
+    const { phone, proxy } = await closeAppThenMissAHang();
+    proxy.cutAt('GET /socket.io');
 
     phone.restart();
 
@@ -98,13 +98,13 @@ describe('"Ask to join" that does not reach the server', () => {
   async function openHang() {
     const { community, hang } = await createHang();
     const asker = await createMember(community);
-    const opened = await openAppOnLine(asker);
+    const opened = await openAppBehindProxy(asker);
     await tap('Coffee on the steps');
     return { ...opened, community, hang, asker };
   }
 
   it('fails at once with no network, and is not sent later', async () => {
-    const { phone, line, community, asker } = await openHang();
+    const { phone, proxy, community, asker } = await openHang();
     phone.setNetwork(false);
 
     await tap('Ask to join');
@@ -116,13 +116,13 @@ describe('"Ask to join" that does not reach the server', () => {
     await send('Back online');
     phone.setNetwork(true);
     await delivered(asker, community.chatId, ['Back online']);
-    expect(line.hasCarried('/requests')).toBe(false);
+    expect(proxy.hasCarried('/requests')).toBe(false);
   });
 
   it('leaves no "Offline" behind when the socket has outlasted the dead spot', async () => {
-    const { phone, line } = await openHang();
+    const { phone, proxy } = await openHang();
     await stored('hasAvoidedGuest');
-    line.cutAt('/requests');
+    proxy.cutAt('/requests');
     await tap('Ask to join');
     await shown(/Can't reach Stoopside/);
 
@@ -137,18 +137,18 @@ describe('catching up', () => {
     const { community, admin } = await createCommunity();
     const [missed, fresh] = [numbered('Missed', 250), numbered('Fresh', 3)];
     await admin.say(community.chatId, 'Seen');
-    const { phone, line } = await openAppOnLine(await createMember(community));
+    const { phone, proxy } = await openAppBehindProxy(await createMember(community));
     await openChat('Maple Court');
     await shown('Seen');
     phone.setNetwork(false);
     await sayAll(admin, community.chatId, missed);
-    line.holdAt('/messages?since=1');
+    proxy.holdAt('/messages?since=1');
 
     phone.setNetwork(true);
-    await eventually(() => expect(line.isHolding()).toBe(true));
+    await eventually(() => expect(proxy.isHolding()).toBe(true));
     await sayAll(admin, community.chatId, fresh);
     await shown('Fresh 3');
-    line.restore();
+    proxy.restore();
 
     await conversationReads(['Seen', ...missed, ...fresh]);
   });
@@ -157,7 +157,7 @@ describe('catching up', () => {
     const { community, admin } = await createCommunity();
     const [me, rex] = [await createMember(community), await createMember(community)];
     await me.block(rex.id);
-    const { line } = await openAppOnLine(me);
+    const { proxy } = await openAppBehindProxy(me);
     await openChat('Maple Court');
     await shown('Say hello, or share a document.');
     await admin.say(community.chatId, 'One');
@@ -166,7 +166,7 @@ describe('catching up', () => {
 
     await admin.say(community.chatId, 'Three');
 
-    await eventually(() => expect(line.hasCarried('since=1&')).toBe(true));
+    await eventually(() => expect(proxy.hasCarried('since=1&')).toBe(true));
   });
 
   it('refreshes hangs, updates and unread counts on a return to the foreground', async () => {
@@ -207,13 +207,13 @@ describe('the stored cache', () => {
   it('fills again with chats that a block did not touch', async () => {
     const { community, admin } = await createCommunity();
     await sayAll(admin, community.chatId, ['Earlier', 'Later']);
-    const { line } = await openAppOnLine(admin);
+    const { proxy } = await openAppBehindProxy(admin);
     await stored('Earlier');
-    const timesBefore = line.timesCarried('/messages');
+    const timesBefore = proxy.timesCarried('/messages');
 
     await admin.block((await createUser()).id);
 
-    await eventually(() => expect(line.timesCarried('/messages')).toBeGreaterThan(timesBefore));
+    await eventually(() => expect(proxy.timesCarried('/messages')).toBeGreaterThan(timesBefore));
   });
 
   it("stays within Android's 2 MB by leaving out whole chats", async () => {

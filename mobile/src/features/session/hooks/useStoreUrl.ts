@@ -1,0 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+import { useServices } from '../../../services';
+
+/** The app's page in this phone's store, if the server knows it. */
+export function useStoreUrl(): string | null | undefined {
+  const { api } = useServices();
+  const { data } = useQuery({ queryKey: ['appRelease'], queryFn: () => api.app.release() });
+  return Platform.OS === 'ios' ? data?.appStoreUrl : data?.playStoreUrl;
+}
