@@ -3,8 +3,6 @@ import type { ErrorBody } from './errors';
 import type { VisiblePerson } from './presence';
 import type { PushPayload } from './updates';
 
-export * from './http';
-
 export type Ack<Result> = ({ ok: true } & Result) | { ok: false; error: ErrorBody };
 
 export interface EventsToServer {

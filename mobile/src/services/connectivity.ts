@@ -3,8 +3,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useConnectivity } from '../core/connectivity';
 
-/** Tells the app, and react-query, about the network and the foreground. Returns its stopper. */
+/** Tells the app, and react-query, about the network and the foreground. */
 export function watchConnectivity(): () => void {
+  // NetInfo's reachability check polls Google. Our own requests show whether the server answers.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
     const hasNetwork = isConnected !== false;
     useConnectivity.setState({ hasNetwork });

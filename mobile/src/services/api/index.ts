@@ -6,6 +6,7 @@ import { FilesApi } from './files';
 import { HangsApi } from './hangs';
 import type { Http } from './http';
 import { PeopleApi } from './people';
+import { PresenceApi } from './presence';
 import { SafetyApi } from './safety';
 import { UpdatesApi } from './updates';
 
@@ -17,6 +18,7 @@ export interface Api {
   files: FilesApi;
   hangs: HangsApi;
   people: PeopleApi;
+  presence: PresenceApi;
   safety: SafetyApi;
   updates: UpdatesApi;
 }
@@ -30,6 +32,7 @@ export function createApi(http: Http): Api {
     files: new FilesApi(http),
     hangs: new HangsApi(http),
     people: new PeopleApi(http),
+    presence: new PresenceApi(http),
     safety: new SafetyApi(http),
     updates: new UpdatesApi(http),
   };

@@ -29,11 +29,16 @@ const CACHE_FORMAT = '2';
 // Android holds about 2 MB in one entry, and a character takes up to three bytes.
 const MAX_STORED_CHARACTERS = 600_000;
 
+function isSameKey(a: QueryKey, b: QueryKey): boolean {
+  return partialMatchKey(a, b) && partialMatchKey(b, a);
+}
+
 /** The most needed come first. It is -1 for a query that is not stored. */
 function rankOf(queryKey: QueryKey): number {
   const id = String(queryKey[1]);
   const keptOffline = [
-    keys.allMyHangs,
+    keys.myHangs('upcoming'),
+    keys.myHangs('past'),
     keys.chats,
     keys.myCommunities,
     keys.crew,
@@ -44,11 +49,12 @@ function rankOf(queryKey: QueryKey): number {
     keys.pins(id),
     keys.chatFiles(id),
     keys.members(id),
-    keys.allCommunityHangs,
-    keys.histories,
-    keys.hangDetails,
+    keys.communityHangs(id, 'upcoming'),
+    keys.communityHangs(id, 'past'),
+    keys.history(id),
+    keys.hang(id),
   ];
-  return keptOffline.findIndex((prefix) => partialMatchKey(queryKey, prefix));
+  return keptOffline.findIndex((key) => isSameKey(key, queryKey));
 }
 
 export function isKeptOffline(queryKey: QueryKey): boolean {
