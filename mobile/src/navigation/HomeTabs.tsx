@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import type { ScreenProps, TabRoutes } from '../core/routes';
 import { ChatsScreen, useOfflineChats } from '../features/chat';
-import { CommunitiesScreen, useMyCommunities, usePendingInvite } from '../features/communities';
-import { CrewScreen, useCrew } from '../features/crew';
+import { CommunitiesScreen, usePendingInvite } from '../features/communities';
+import { CrewScreen } from '../features/crew';
 import { ActivityScreen, useReminders } from '../features/hangs';
 import { MapScreen } from '../features/map';
 import { ProfileScreen } from '../features/profile';
@@ -16,10 +16,7 @@ export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
   usePendingInvite();
   useNotificationRouting(navigation);
   useReminders();
-  // Loaded before their tabs are opened, so that they can be read offline.
   useOfflineChats();
-  useMyCommunities();
-  useCrew();
 
   return (
     <Tabs.Navigator
