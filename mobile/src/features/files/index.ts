@@ -1,4 +1,13 @@
+export { DocumentsField } from './components/DocumentsField';
+export { FileRow } from './components/FileRow';
 export { FileSummary } from './components/FileSummary';
+export { HangDocuments } from './components/HangDocuments';
+export { dropWithdrawnFiles } from './dropWithdrawnFiles';
+export { useAddHangDocument } from './hooks/useHangDocuments';
 export { useOpenableFile } from './hooks/useOpenableFile';
 export { pickFilesToSend, type KeptFile } from './pickFilesToSend';
+export { FilesScreen } from './screens/FilesScreen';
+export { useIsUploadingDocument } from './store/documentUploads';
 export { cancelDownloads } from './store/downloads';
+export { useIncomingDocument, watchIncomingDocuments } from './store/incoming';
+export { uploadKeptFile } from './uploadKeptFile';

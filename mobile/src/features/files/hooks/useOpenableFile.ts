@@ -5,13 +5,13 @@ import { t } from '../../../i18n';
 import { useServices, type Services } from '../../../services';
 import { setDownload, useDownloads, type DownloadState } from '../store/downloads';
 
-export interface OpenableFile extends DownloadState {
+interface FileControls extends DownloadState {
   open: () => void;
   share: () => void;
 }
 
-/** Hands over the saved copy, downloading it first if there is none. */
-async function handOver(
+/** Uses the saved copy, downloading it first if there is none. */
+async function openOrShare(
   { api, device }: Services,
   attachment: Attachment,
   to: 'open' | 'share',
@@ -19,16 +19,16 @@ async function handOver(
   const { key } = attachment;
   if (useDownloads.getState()[key]?.cancel) return;
 
-  const stopper = new AbortController();
-  const cancel = (): void => stopper.abort();
+  const controller = new AbortController();
+  const cancel = (): void => controller.abort();
   setDownload(key, { cancel });
 
   function download(): Promise<string> {
     setDownload(key, { cancel, progress: 0 });
     return device.files.download(attachment, {
-      url: api.chats.fileUrl(key),
+      url: api.files.url(key),
       headers: authorizationHeader(),
-      signal: stopper.signal,
+      signal: controller.signal,
       onProgress(progress) {
         if (useDownloads.getState()[key]?.cancel === cancel) setDownload(key, { cancel, progress });
       },
@@ -38,20 +38,20 @@ async function handOver(
   try {
     const uri = (await device.files.findSaved(attachment)) ?? (await download());
     setDownload(key, undefined);
-    if (stopper.signal.aborted) return;
+    if (controller.signal.aborted) return;
     await device.files[to](uri, attachment).catch(() =>
       setDownload(key, { problem: t('files.notOpened') }),
     );
   } catch (error) {
-    setDownload(key, stopper.signal.aborted ? undefined : { problem: messageOf(error) });
+    setDownload(key, controller.signal.aborted ? undefined : { problem: messageOf(error) });
   }
 }
 
-export function useOpenableFile(attachment: Attachment): OpenableFile {
+export function useOpenableFile(attachment: Attachment): FileControls {
   const services = useServices();
   return {
     ...useDownloads((downloads) => downloads[attachment.key]),
-    open: () => void handOver(services, attachment, 'open'),
-    share: () => void handOver(services, attachment, 'share'),
+    open: () => void openOrShare(services, attachment, 'open'),
+    share: () => void openOrShare(services, attachment, 'share'),
   };
 }

@@ -1,0 +1,72 @@
+import { FILE_FAMILIES, type ChatFile, type FileFamily } from '@stoopside/contract';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import {
+  Chips,
+  EmptyState,
+  ListView,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  VStack,
+} from '../../../components/ui';
+import { isMe } from '../../../core/signIn';
+import { t } from '../../../i18n';
+import { useNow } from '../../../services';
+import { rowStamp, shortDate } from '../../../utils/time';
+import { dotted } from '../../../utils/words';
+import { FileRow } from '../components/FileRow';
+import { useMyFiles } from '../hooks/useMyFiles';
+
+const TYPE_FILTERS = [undefined, ...FILE_FAMILIES];
+
+function describeOrigin(
+  { sender, chatTitle, hangStartsAt, createdAt }: ChatFile,
+  now: Date,
+): string {
+  const who = isMe(sender.id) ? t('common.you') : sender.displayName;
+  const where = hangStartsAt
+    ? t('files.hangChat', { title: chatTitle, date: shortDate(hangStartsAt, now) })
+    : chatTitle;
+  // A direct chat is named after the other person, who is often the sender.
+  return dotted(who, where !== who && where, rowStamp(createdAt, now));
+}
+
+export function FilesScreen(): ReactElement {
+  const now = useNow();
+  const [typed, setTyped] = useState('');
+  const [family, setFamily] = useState<FileFamily>();
+  const search = typed.trim() || undefined;
+  const files = useMyFiles({ search, family });
+
+  const filters = (
+    <VStack gap="md">
+      <SearchField label={t('files.search')} value={typed} onChange={setTyped} />
+      <Chips
+        options={TYPE_FILTERS}
+        value={family}
+        labelOf={(option) => (option ? t(`files.families.${option}`) : t('files.allTypes'))}
+        onChange={setFamily}
+      />
+    </VStack>
+  );
+  const empty =
+    search || family ? (
+      <EmptyState icon={Search} title={t('files.noMatch')} message={t('files.noMatchHint')} />
+    ) : (
+      <EmptyState icon={FolderOpen} title={t('files.none')} message={t('files.noneAnywhereHint')} />
+    );
+
+  return (
+    <Screen header={<ScreenHeader title={t('files.title')} />}>
+      <ListView
+        grouped
+        list={files}
+        header={filters}
+        renderItem={(file) => <FileRow message={file} detail={describeOrigin(file, now)} />}
+        empty={empty}
+      />
+    </Screen>
+  );
+}
