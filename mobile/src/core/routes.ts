@@ -48,6 +48,7 @@ export type StackRoutes = {
   Chat: { chatId: string };
   ChatFiles: { chatId: string };
   ChooseChat: { file: OutgoingFile };
+  Files: undefined;
   ChatPins: { chatId: string };
 
   Community: { communityId: string; tab?: (typeof COMMUNITY_TABS)[number] };

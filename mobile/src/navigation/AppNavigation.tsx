@@ -18,6 +18,7 @@ import {
   ManageMembersScreen,
   ReviewReportsScreen,
 } from '../features/communities';
+import { FilesScreen } from '../features/files';
 import {
   CommunityHangs,
   CreateHangScreen,
@@ -68,6 +69,7 @@ const signedInScreens = (
     <Stack.Screen name="Updates" component={UpdatesScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="ChatFiles" component={ChatFilesScreen} />
+    <Stack.Screen name="Files" component={FilesScreen} />
     <Stack.Screen name="Community">
       {(props) => <CommunityScreen {...props} HangsTab={CommunityHangs} />}
     </Stack.Screen>

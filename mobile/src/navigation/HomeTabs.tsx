@@ -4,6 +4,7 @@ import type { ScreenProps, TabRoutes } from '../core/routes';
 import { ChatsScreen, useOfflineChats } from '../features/chat';
 import { CommunitiesScreen, usePendingInvite } from '../features/communities';
 import { CrewScreen } from '../features/crew';
+import { useIncomingDocument } from '../features/files';
 import { ActivityScreen, useReminders } from '../features/hangs';
 import { MapScreen } from '../features/map';
 import { ProfileScreen } from '../features/profile';
@@ -15,6 +16,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
   usePendingInvite();
   useNotificationRouting(navigation);
+  useIncomingDocument();
   useReminders();
   useOfflineChats();
 
