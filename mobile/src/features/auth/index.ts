@@ -1,2 +1,3 @@
+export { useOpenPage } from './hooks/useOpenPage';
 export { EnterCodeScreen } from './screens/EnterCodeScreen';
 export { SignInScreen } from './screens/SignInScreen';

@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../../core/routes';
 import { colors, space } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { SocialButtons } from '../components/SocialButtons';
+import { TermsNotice } from '../components/TermsNotice';
 import { useRequestCode } from '../hooks/useSigningIn';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
@@ -68,6 +69,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Text variant="caption" color={colors.textTertiary} centered>
           {t('auth.reassurance')}
         </Text>
+        <TermsNotice />
       </ScrollBody>
     </Screen>
   );

@@ -17,7 +17,7 @@ import {
 import { useOpenTab, useStack } from '../../../core/routes';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
-import { keys, useNow, useRefresh, useRefreshOnReturn } from '../../../services';
+import { keys, useNow, useRefresh } from '../../../services';
 import { CrewRow } from '../components/CrewRow';
 import { PeopleYouMet } from '../components/PeopleYouMet';
 import { useCrew } from '../hooks/useCrew';
@@ -28,7 +28,6 @@ export function CrewScreen(): ReactElement {
   const now = useNow();
   const crew = useCrew();
   const refetch = useRefresh(keys.people);
-  useRefreshOnReturn(keys.people);
   const [search, setSearch] = useState('');
 
   const size = crew.data?.length ?? 0;

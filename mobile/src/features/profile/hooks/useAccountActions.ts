@@ -6,16 +6,6 @@ import { t } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useMayPrompt } from '../../map';
 
-/** Signs out on the phone even with no server: whoever picks it up next must not find it open. */
-export function useSignOut(): Action {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: () => api.account.signOut(),
-    onError: undefined,
-    onSettled: endSession,
-  });
-}
-
 export function useDeleteAccount(): Action {
   const { api } = useServices();
   return useMutation({ mutationFn: () => api.account.delete(), onSuccess: endSession });

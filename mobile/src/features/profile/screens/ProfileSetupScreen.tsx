@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { Button, Screen, ScrollBody, TabHeader, Text } from '../../../components/ui';
+import { endSession } from '../../../core/signIn';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { ProfileFields } from '../components/ProfileFields';
-import { useSignOut } from '../hooks/useAccountActions';
 import { useProfileForm } from '../hooks/useProfileForm';
 
 export function ProfileSetupScreen(): ReactElement {
   const { form, save, isSaving } = useProfileForm();
-  const signOut = useSignOut();
 
   return (
     <Screen
@@ -19,13 +18,7 @@ export function ProfileSetupScreen(): ReactElement {
       <ScrollBody>
         <Text color={colors.textSecondary}>{t('profile.setupHint')}</Text>
         <ProfileFields form={form} />
-        <Button
-          small
-          variant="tertiary"
-          label={t('profile.otherAccount')}
-          busy={signOut.isPending}
-          onPress={signOut.mutate}
-        />
+        <Button small variant="tertiary" label={t('profile.otherAccount')} onPress={endSession} />
       </ScrollBody>
     </Screen>
   );

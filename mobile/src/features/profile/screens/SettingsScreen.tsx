@@ -16,6 +16,7 @@ import {
 import type { ScreenProps } from '../../../core/routes';
 import { useAccount } from '../../../core/signIn';
 import { t } from '../../../i18n';
+import { AboutSection } from '../components/AboutSection';
 import { SignOutRow } from '../components/SignOutRow';
 import { useSwitchNotifications } from '../hooks/useAccountActions';
 
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </Group>
         </Section>
+        <AboutSection />
         <Section capitals title={t('settings.account')}>
           <Group>
             <SignOutRow />
