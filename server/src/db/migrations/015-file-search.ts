@@ -8,9 +8,9 @@ export async function fileSearch(db: Sequelize): Promise<void> {
     { type: QueryTypes.SELECT },
   );
   await db.query(
-    `UPDATE stored_files SET search_name = folded.name
+    `UPDATE messages SET file_search_name = folded.name
      FROM unnest($keys::uuid[], $names::text[]) folded (key, name)
-     WHERE folded.key = stored_files.key`,
+     WHERE folded.key = messages.file_key`,
     {
       bind: {
         keys: files.map(({ key }) => key),

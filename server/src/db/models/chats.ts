@@ -42,6 +42,7 @@ export class Message extends Model<InferAttributes<Message>, InferCreationAttrib
   declare clientId: string;
   declare text: string | null;
   declare fileKey: string | null;
+  declare fileSearchName: string | null;
   declare hidden: CreationOptional<boolean>;
   declare pinnedAt: Date | null;
   declare deletedAt: Date | null;
@@ -85,6 +86,7 @@ export function defineChatModels(sequelize: Sequelize): void {
       clientId: DataTypes.UUID,
       text: DataTypes.TEXT,
       fileKey: DataTypes.UUID,
+      fileSearchName: DataTypes.TEXT,
       hidden: DataTypes.BOOLEAN,
       pinnedAt: DataTypes.DATE,
       deletedAt: DataTypes.DATE,

@@ -19,7 +19,6 @@ export class StoredFile extends Model<
   /** Set while the file is one of a hang's documents. */
   declare hangId: string | null;
   declare name: string;
-  declare searchName: string;
   declare mime: string;
   declare sizeBytes: number;
   declare createdAt: Date;
@@ -33,7 +32,6 @@ export function defineFileModels(sequelize: Sequelize): void {
       uploaderId: DataTypes.UUID,
       hangId: DataTypes.UUID,
       name: DataTypes.TEXT,
-      searchName: DataTypes.TEXT,
       mime: DataTypes.TEXT,
       sizeBytes: DataTypes.INTEGER,
       createdAt: DataTypes.DATE,

@@ -5,7 +5,6 @@ import {
   describeFileFault,
   FILE_TYPES,
   fileNameSchema,
-  foldForSearch,
   MAX_FILE_BYTES,
   sizeFault,
 } from '@stoopside/contract';
@@ -73,7 +72,6 @@ export async function storeDocument(
     contentKey: key,
     uploaderId,
     name,
-    searchName: foldForSearch(name),
     mime,
     sizeBytes: upload.sizeBytes,
     createdAt: context.clock.now(),

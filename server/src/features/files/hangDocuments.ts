@@ -9,7 +9,7 @@ import { createCopy } from './commands';
 import { lockIfUnused, removeFileIfUnused } from './removal';
 
 function findDocuments(hangId: string): Promise<StoredFile[]> {
-  return StoredFile.findAll({ where: { hangId }, order: ['searchName', 'contentKey'] });
+  return StoredFile.findAll({ where: { hangId }, order: ['name', 'contentKey'] });
 }
 
 export async function listDocuments(hangId: string): Promise<Attachment[]> {

@@ -1,4 +1,5 @@
 import {
+  FILE_EXTENSIONS,
   FILE_TYPES,
   type ChatFile,
   type FileFamily,
@@ -24,10 +25,9 @@ const NEWEST_FIRST: Sort = {
   descending: true,
 };
 
-function mimesOf(family: FileFamily): string[] {
-  return Object.values(FILE_TYPES)
-    .filter((type) => type.family === family)
-    .map(({ mime }) => mime);
+function extensionPatterns(family: FileFamily): string[] {
+  const extensions = FILE_EXTENSIONS.filter((extension) => FILE_TYPES[extension].family === family);
+  return extensions.map((extension) => `%.${extension}`);
 }
 
 /** Reads at most a page from each of the viewer's chats, and keeps the newest of those. */
@@ -60,19 +60,19 @@ export async function listMyFiles(
     FROM ${chatReaders('reader')}
     JOIN chats chat ON chat.id = reader.chat_id
     CROSS JOIN LATERAL (
-      SELECT message.*
-      FROM messages message JOIN stored_files file ON file.key = message.file_key
-      WHERE message.chat_id = chat.id AND message.file_key IS NOT NULL
+      SELECT message.id FROM messages message
+      WHERE message.chat_id = chat.id AND message.file_search_name LIKE $search
+        AND ($extensions::text[] IS NULL OR message.file_search_name LIKE ANY($extensions))
         AND ${messageVisibleTo('message', '$viewerId', 'reader.reads_after_seq')}
-        AND file.search_name LIKE $search AND ($mimes::text[] IS NULL OR file.mime = ANY($mimes))
       ${paging.tail}
-    ) message
+    ) found
+    JOIN messages message ON message.id = found.id
     WHERE reader.user_id = $viewerId AND NOT ${chatUnavailableTo('chat', '$viewerId')}
     ${paging.order} LIMIT $rowLimit`,
     {
       viewerId,
       search: searchPattern(query.search),
-      mimes: query.family ? mimesOf(query.family) : null,
+      extensions: query.family ? extensionPatterns(query.family) : null,
       ...paging.bind,
     },
   );

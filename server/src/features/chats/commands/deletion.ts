@@ -28,6 +28,7 @@ async function eraseContent(context: Context, message: Message): Promise<void> {
     copyForReports: await copyForReport(message),
     text: null,
     fileKey: null,
+    fileSearchName: null,
     pinnedAt: null,
     deletedAt: context.clock.now(),
   });

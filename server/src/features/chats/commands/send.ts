@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatKind, Message, NewMessage } from '@stoopside/contract';
+import { foldForSearch, type ChatKind, type Message, type NewMessage } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { isDuplicate, selectRow } from '../../../db/sql';
 import { inTransaction } from '../../../db/transaction';
@@ -34,8 +34,10 @@ function insertStatement(kind: ChatKind): string {
     WITH counter AS (
       UPDATE chats SET last_seq = last_seq + 1 WHERE id = $chatId RETURNING last_seq, revision
     )
-    INSERT INTO messages (id, chat_id, seq, sender_id, client_id, text, file_key, created_at)
-    SELECT $id, $chatId, last_seq, $senderId::uuid, $clientId, $text, $fileKey, $now FROM counter
+    INSERT INTO messages
+      (id, chat_id, seq, sender_id, client_id, text, file_key, file_search_name, created_at)
+    SELECT $id, $chatId, last_seq, $senderId::uuid, $clientId, $text, $fileKey, $fileSearchName, $now
+    FROM counter
     RETURNING id, chat_id AS "chatId", seq, client_id AS "clientId", text,
       created_at AS "createdAt", deleted_at AS "deletedAt",
       (SELECT revision FROM counter),
@@ -63,6 +65,7 @@ async function store(
     clientId,
     text: text ?? null,
     fileKey: file?.key ?? null,
+    fileSearchName: file && foldForSearch(file.name),
     now: context.clock.now(),
   });
   if (!row) throw chatNotFound();
