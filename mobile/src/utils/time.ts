@@ -45,6 +45,11 @@ export function dayAndTimeInline(time: Time, now: Date): string {
   return `${nearDayName(time, now)?.toLowerCase() ?? farDayName(time, now)}, ${clockTime(time)}`;
 }
 
+/** "Tue 30 Mar, 4:30 PM", for text that may be read on another day. */
+export function dateAndTime(time: Time): string {
+  return `${format(time, 'EEE d MMM')}, ${clockTime(time)}`;
+}
+
 /** The short stamp beside a row: the time for today, and the day for anything older. */
 export function rowStamp(time: Time, now: Date): string {
   if (Math.abs(now.getTime() - new Date(time).getTime()) < MINUTE_MS) return t('time.justNow');

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { t } from '../../i18n';
 import type { Reminder } from '../../services/device/types';
 import { clockTime } from '../../utils/time';
-import { isOver } from './wording';
+import { isGoing } from './status';
 
 const LEAD_MS = 30 * MINUTE_MS;
 /** Android may ring a reminder that was set long ahead up to an hour late. */
@@ -16,13 +16,11 @@ function reminderTime(startsAt: string, now: Date): Date {
 }
 
 export function remindersFor(upcoming: HangSummary[], now: Date): Reminder[] {
-  return upcoming
-    .filter((hang) => hang.myState === 'joined' && !isOver(hang))
-    .map((hang) => ({
-      hangId: hang.id,
-      title: hang.title,
-      // The hang may change before the phone next connects, so this promises nothing.
-      body: t('hangs.reminder', { time: clockTime(hang.startsAt) }),
-      at: reminderTime(hang.startsAt, now),
-    }));
+  return upcoming.filter(isGoing).map((hang) => ({
+    hangId: hang.id,
+    title: hang.title,
+    // The hang may change before the phone next connects, so this promises nothing.
+    body: t('hangs.reminder', { time: clockTime(hang.startsAt) }),
+    at: reminderTime(hang.startsAt, now),
+  }));
 }

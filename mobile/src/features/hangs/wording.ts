@@ -1,6 +1,15 @@
 /** Short phrases about a hang, shared by its card and its detail. */
-import type { HangSummary, Person } from '@stoopside/contract';
+import type { Hang, HangSummary, Person, TimeOption } from '@stoopside/contract';
+import { isMe } from '../../core/signIn';
 import { t } from '../../i18n';
+import { dateAndTime, dayAndTime } from '../../utils/time';
+import { dotted } from '../../utils/words';
+import { isFindingTime, isOver } from './status';
+
+export function describeWhen(hang: HangSummary, now: Date): string {
+  if (isFindingTime(hang)) return isOver(hang) ? t('findTime.notPicked') : t('findTime.finding');
+  return dotted(dayAndTime(hang.startsAt, now), hang.weekly && t('hangs.weekly'));
+}
 
 export function describeHeadcount({ joinedCount, cap }: HangSummary): string {
   return cap === null
@@ -8,21 +17,33 @@ export function describeHeadcount({ joinedCount, cap }: HangSummary): string {
     : t('hangs.joinedOf', { joinedCount, cap });
 }
 
-export function describeWhereabouts({ community, distanceKm }: HangSummary): string | undefined {
+/** The community, or for an outsider the distance to it. */
+export function describeLocation({ community, distanceKm }: HangSummary): string | undefined {
   if (community) return community.name;
   return distanceKm === null ? undefined : t('hangs.away', { distanceKm });
 }
 
-export function describeAudience(community: string, showNearby: boolean): string {
-  return showNearby
-    ? t('hangs.seenNearby', { community })
-    : t('hangs.seenByMembers', { community });
+export function describeWhoWasTold({ communityTold, community }: Hang): string {
+  const values = { community: community?.name ?? '' };
+  return communityTold ? t('postedHang.told', values) : t('postedHang.notTold', values);
+}
+
+/** For a group chat outside the app, so it leaves out the place. */
+export function textToShare(hang: HangSummary): string {
+  const when = isFindingTime(hang) ? t('findTime.finding') : dateAndTime(hang.startsAt);
+  return [hang.title, when, hang.url].join('\n');
+}
+
+export function nameOf({ id, displayName }: Person): string {
+  return isMe(id) ? t('common.you') : displayName;
 }
 
 export function namesOf(people: Person[]): string {
-  return people.map((person) => person.displayName).join(', ');
+  return people.map(nameOf).join(', ');
 }
 
-export function isOver({ status }: HangSummary): boolean {
-  return status === 'cancelled' || status === 'expired';
+export function describeWhoCan({ people }: TimeOption): string {
+  return people.length > 0
+    ? t('findTime.whoCan', { count: people.length, names: namesOf(people) })
+    : t('findTime.nobodyYet');
 }

@@ -5,11 +5,11 @@ export const hangQuestions = {
     yes: 'Close hang',
     no: 'Keep it open',
   },
-  cancelHang: {
-    title: 'Cancel this hang?',
-    message: "Everyone who joined or asked will be told. This can't be undone.",
-    yes: 'Cancel hang',
-    no: 'Keep it',
+  openToCommunity: {
+    title: 'Open this hang to {{name}}?',
+    message: "Its members are told, see who is going, and can ask to join. This can't be undone.",
+    yes: 'Open it',
+    no: 'Keep it private',
   },
   leaveHang: {
     title: 'Leave this hang?',
@@ -29,12 +29,6 @@ export const hangQuestions = {
     yes: 'Withdraw',
     no: 'Keep it',
   },
-  declineInvitation: {
-    title: "Can't make it?",
-    message: 'The host will be told. If your plans change, you can still ask to join.',
-    yes: 'Decline',
-    no: 'Go back',
-  },
   removeGuest: {
     title: 'Remove {{name}}?',
     message: "They lose their seat and the group chat, and can't ask again.",
@@ -49,7 +43,7 @@ export const hangQuestions = {
   },
   withdrawInvitation: {
     title: "Withdraw {{name}}'s invitation?",
-    message: "You can't invite them to this hang again.",
+    message: 'They are told. A person can be invited to a hang twice at most.',
     yes: 'Withdraw',
     no: 'Cancel',
   },

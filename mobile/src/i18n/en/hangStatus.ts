@@ -1,7 +1,5 @@
 /** What Hang detail says for each status of a hang, and each part that the viewer has in it. */
-export const standing = {
-  cancelled: { title: 'This hang was cancelled', message: "It isn't happening after all." },
-  expired: { title: 'This hang has ended', message: 'Its guests keep the chat and files.' },
+export const hangStatus = {
   closedAsHost: {
     title: 'This hang is closed',
     message: "It's off the board, and your guests keep their seats. You can reopen it.",
@@ -17,6 +15,7 @@ export const standing = {
     message: 'You can still ask, and {{host}} may put you on the waitlist.',
   },
   going: { title: "You're going", message: "We'll tell you if the time or place changes." },
+  confirmed: { title: "You're going", message: "{{host}} can see that you're still coming." },
   goingWhileClosed: {
     title: "You're going",
     message: '{{host}} has closed this hang to new guests.',
@@ -35,8 +34,40 @@ export const standing = {
     title: '{{host}} invited you',
     message: 'The hang is full, so accepting puts you on the waitlist.',
   },
+  invitedToFindTime: {
+    title: '{{host}} invited you',
+    message: 'Tick every time that works. If one of yours is picked, you get a seat.',
+  },
+  answeredTimes: {
+    title: '{{host}} has your answer',
+    message: "We'll tell you which time is picked.",
+  },
+  saidNo: {
+    title: "You said you can't make it",
+    message: 'If your plans change, you can still come.',
+  },
   declined: {
     title: "The host couldn't fit you in this time",
     message: 'There may be another hang for you on the board.',
   },
+} as const;
+
+export const pastHang = {
+  cancelled: 'This hang was cancelled',
+  skipped: 'This week is skipped',
+  notHappening: "It isn't happening after all.",
+  startedAt: 'Started at {{time}}',
+  ended: 'This hang has ended',
+  noSeat: "You didn't get a seat this time.",
+  chatStays: 'Its guests keep the chat and files.',
+} as const;
+
+export const postedHang = {
+  told: 'Posted, and {{community}} was told',
+  shareHint: 'Share it to reach neighbours who are not here yet.',
+  notTold: "Posted, but {{community}} wasn't told",
+  notToldHint: "It's on the board. Only your first {{count}} hangs in a day are announced.",
+  private: 'Your invitations are out',
+  privateHint: 'Nobody else can see this hang.',
+  share: 'Share this hang',
 } as const;

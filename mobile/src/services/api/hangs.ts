@@ -1,12 +1,15 @@
 import type {
   Arrival,
   AskInput,
+  Cancellation,
+  Created,
   Hang,
   HangChanges,
   HangPeriod,
   HangSummary,
   HangType,
   HostDecision,
+  NewAnnouncement,
   NewHang,
   Page,
   Position,
@@ -14,7 +17,7 @@ import type {
 } from '@stoopside/contract';
 import type { Http } from './http';
 
-export type HangCommand = 'close' | 'reopen' | 'cancel' | 'leave' | 'accept' | 'chat';
+export type HangCommand = 'close' | 'reopen' | 'leave' | 'accept' | 'confirm' | 'chat';
 
 export class HangsApi {
   constructor(private readonly http: Http) {}
@@ -43,8 +46,8 @@ export class HangsApi {
     return this.http.get(`/hangs/${id}`, position);
   }
 
-  create(hang: NewHang): Promise<Hang> {
-    return this.http.post('/hangs', hang);
+  create(hang: NewHang): Promise<Created<Hang>> {
+    return this.http.create('/hangs', hang);
   }
 
   edit(id: string, changes: HangChanges): Promise<Hang> {
@@ -53,6 +56,30 @@ export class HangsApi {
 
   command(id: string, command: HangCommand): Promise<Hang> {
     return this.http.post(`/hangs/${id}/${command}`);
+  }
+
+  cancel(id: string, cancellation: Cancellation): Promise<Hang> {
+    return this.http.post(`/hangs/${id}/cancel`, cancellation);
+  }
+
+  announce(id: string, announcement: NewAnnouncement): Promise<Created<Hang>> {
+    return this.http.create(`/hangs/${id}/announcements`, announcement);
+  }
+
+  startWeekly(id: string): Promise<Hang> {
+    return this.http.put(`/hangs/${id}/weekly`);
+  }
+
+  stopWeekly(id: string): Promise<Hang> {
+    return this.http.delete(`/hangs/${id}/weekly`);
+  }
+
+  setAvailability(id: string, times: string[]): Promise<Hang> {
+    return this.http.put(`/hangs/${id}/availability`, { times });
+  }
+
+  pickTime(id: string, startsAt: string): Promise<Hang> {
+    return this.http.post(`/hangs/${id}/time`, { startsAt });
   }
 
   ask(id: string, input: AskInput): Promise<Hang> {

@@ -7,9 +7,9 @@ import { hangIcon } from '../../../core/theme';
 import { showToast } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
-import { dayAndTime } from '../../../utils/time';
-import { useInvite } from '../hooks/useHangActions';
+import { useInvite } from '../hooks/useHostActions';
 import { useMyHangs } from '../hooks/useHangLists';
+import { describeWhen } from '../wording';
 
 interface InviteToHangSheetProps {
   person: Person;
@@ -33,7 +33,7 @@ function HangRow({
     <LinkRow
       icon={hangIcon(hang.type).icon}
       title={hang.title}
-      detail={dayAndTime(hang.startsAt, now)}
+      detail={describeWhen(hang, now)}
       busy={invite.isPending}
       onPress={() => invite.mutate([person], { onSuccess: confirmInvited })}
     />

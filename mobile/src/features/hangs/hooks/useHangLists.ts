@@ -1,7 +1,10 @@
-import type { HangPeriod, HangSummary, HangType } from '@stoopside/contract';
+import { SECOND_MS, type HangPeriod, type HangSummary, type HangType } from '@stoopside/contract';
 import type { PagedList } from '../../../core/loadable';
-import { keys, usePagedList, useRefreshOnReturn, useServices } from '../../../services';
+import { keys, usePagedList, useServices } from '../../../services';
 import { refreshPosition, useLocation } from '../../location';
+
+/** No live event tells an outsider of a change, or anyone that the hour before a hang has begun. */
+export const POLL_EVERY_MS = 45 * SECOND_MS;
 
 export function useMyBoard(type: HangType | undefined): PagedList<HangSummary> {
   const { api } = useServices();
@@ -20,8 +23,8 @@ export function useNearbyBoard(type: HangType | undefined): PagedList<HangSummar
     queryKey: keys.nearbyBoard(type),
     fetchPage: async (cursor) => api.hangs.nearby(await refreshPosition(), type, cursor),
     enabled,
+    pollEveryMs: POLL_EVERY_MS,
   });
-  useRefreshOnReturn(keys.nearbyBoards);
   return enabled ? list : null;
 }
 

@@ -14,14 +14,18 @@ async function registerDevice({ api, device }: Services): Promise<void> {
 /** Keeps the phone's reminders in step with the seats that the user holds. */
 export function useReminders(): void {
   const services = useServices();
-  const { clock, notifications } = services.device;
+  const { clock } = services;
+  const { notifications } = services.device;
   const upcoming = useMyHangs('upcoming').data;
   const isEnabled = useAccount()?.notificationsEnabled ?? false;
   const mayPrompt = useMayPrompt();
 
   useEffect(() => {
     if (!upcoming) return;
-    const reminders = isEnabled ? remindersFor(upcoming, clock.now()) : [];
+    const reminders = remindersFor(isEnabled ? upcoming : [], clock.now()).map((reminder) => ({
+      ...reminder,
+      at: clock.toPhoneTime(reminder.at),
+    }));
     let isCurrent = true;
 
     async function schedule(): Promise<void> {

@@ -4,47 +4,44 @@ import { Screen, ScreenHeader, WaitingScreen } from '../../../components/ui';
 import type { ScreenProps } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { FindCommunityPrompt, useMyCommunities } from '../../communities';
+import { HostAgainForm } from '../components/form/HostAgainForm';
 import { NewHangForm } from '../components/form/NewHangForm';
-import { useHang } from '../hooks/useHang';
+import { newHangValues } from '../formValues';
 
-type Props = ScreenProps<'CreateHang'>;
-
-function NewHang({ route, navigation, earlier }: Props & { earlier?: Hang }): ReactElement {
+export function CreateHangScreen({ route, navigation }: ScreenProps<'CreateHang'>): ReactElement {
+  const { communityId, type = 'coffee', againFromId, withCrew, invitee } = route.params ?? {};
   const source = useMyCommunities();
   const communities = source.data;
   if (!communities) return <WaitingScreen title={t('hangForm.new')} source={source} />;
 
-  const wantedId = earlier?.communityId ?? route.params?.communityId;
-  const firstChoice = communities.find(({ id }) => id === wantedId) ?? communities[0];
-  if (!firstChoice) {
+  const [firstCommunity] = communities;
+  if (!firstCommunity) {
     return (
       <Screen header={<ScreenHeader title={t('hangForm.new')} />}>
         <FindCommunityPrompt />
       </Screen>
     );
   }
+
+  function openPosted(hang: Hang): void {
+    navigation.replace('Hang', { hangId: hang.id, justPosted: true });
+  }
+
+  if (againFromId) {
+    return (
+      <HostAgainForm earlierId={againFromId} communities={communities} onPosted={openPosted} />
+    );
+  }
   return (
     <NewHangForm
       communities={communities}
-      firstChoice={firstChoice}
-      firstType={route.params?.type ?? 'coffee'}
-      earlier={earlier}
-      startsWithCrew={route.params?.withCrew ?? false}
-      onPosted={(hang) => navigation.replace('Hang', { hangId: hang.id })}
+      initialValues={{
+        ...newHangValues(communityId ?? firstCommunity.id, type),
+        audience: withCrew ? 'invited' : null,
+        invitees: invitee ? [invitee] : [],
+      }}
+      inviteesFirst={Boolean(withCrew ?? invitee)}
+      onPosted={openPosted}
     />
   );
-}
-
-function HostAgain({ earlierId, ...props }: Props & { earlierId: string }): ReactElement {
-  const source = useHang(earlierId);
-  return source.data ? (
-    <NewHang {...props} earlier={source.data} />
-  ) : (
-    <WaitingScreen source={source} />
-  );
-}
-
-export function CreateHangScreen(props: Props): ReactElement {
-  const earlierId = props.route.params?.againFromId;
-  return earlierId ? <HostAgain {...props} earlierId={earlierId} /> : <NewHang {...props} />;
 }

@@ -1,74 +1,77 @@
 import type { ReactElement } from 'react';
-import {
-  Button,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
-  Section,
-  WaitingScreen,
-} from '../../../components/ui';
+import { Screen, ScrollBody, Section, WaitingScreen } from '../../../components/ui';
+import { hasCode, messageOf } from '../../../core/errors';
 import type { ScreenProps } from '../../../core/routes';
 import { t } from '../../../i18n';
-import { useNow } from '../../../services';
+import { useDoubleTapGuard, useNow } from '../../../services';
 import { PeopleYouMet } from '../../crew';
+import { HangDocuments } from '../../files';
+import { AvailabilityChoice } from '../components/AvailabilityChoice';
+import { Announcements } from '../components/detail/Announcements';
 import { ArrivalChoice } from '../components/detail/ArrivalChoice';
 import { GuestList } from '../components/detail/GuestList';
 import { HangFacts } from '../components/detail/HangFacts';
+import { HangHeader } from '../components/detail/HangHeader';
 import { HangHeading } from '../components/detail/HangHeading';
-import { HangStanding } from '../components/detail/HangStanding';
+import { HangNotFound } from '../components/detail/HangNotFound';
+import { HangNotices } from '../components/detail/HangNotices';
 import { HostLists } from '../components/detail/HostLists';
-import { InviteButton } from '../components/detail/InviteButton';
-import { mainActionFor } from '../components/detail/mainAction';
-import { QuietActions } from '../components/detail/QuietActions';
+import { HostOptions } from '../components/detail/HostOptions';
+import { MessageHostButton } from '../components/detail/MessageHostButton';
+import { primaryActionFor } from '../components/detail/primaryAction';
 import { RequestCard } from '../components/detail/RequestCard';
 import { RequestNote } from '../components/detail/RequestNote';
+import { SecondaryActions } from '../components/detail/SecondaryActions';
+import { TimesToPick } from '../components/detail/TimesToPick';
 import { useHang } from '../hooks/useHang';
-import { useRefreshAsTimePasses } from '../hooks/useRefreshAsTimePasses';
 
-export function HangScreen({ route, navigation }: ScreenProps<'Hang'>): ReactElement {
-  const { hangId } = route.params;
+export function HangScreen({ route }: ScreenProps<'Hang'>): ReactElement {
+  const { hangId, justPosted = false } = route.params;
   const source = useHang(hangId);
   const now = useNow();
+  const guard = useDoubleTapGuard();
   const hang = source.data;
-  useRefreshAsTimePasses(hang, now);
-  if (!hang) return <WaitingScreen source={source} />;
+  if (!hang) {
+    return hasCode(source.error, 'not_found') ? (
+      <HangNotFound title={messageOf(source.error)} />
+    ) : (
+      <WaitingScreen source={source} />
+    );
+  }
 
   const { can } = hang;
   const requests = hang.requests ?? [];
   const hasMetPeople = hang.myState === 'joined' && new Date(hang.startsAt) <= now;
-  const header = (
-    <ScreenHeader>
-      {can.edit && (
-        <Button
-          small
-          variant="link"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('EditHang', { hangId })}
-        />
-      )}
-    </ScreenHeader>
-  );
 
   return (
-    <Screen key={hangId} header={header} footer={mainActionFor(hang)}>
+    <Screen key={hangId} header={<HangHeader hang={hang} />} footer={primaryActionFor(hang, guard)}>
       <ScrollBody onRefresh={source.refetch}>
         <HangHeading hang={hang} />
-        <HangStanding hang={hang} />
+        <HangNotices hang={hang} now={now} justPosted={justPosted} />
+        <Announcements hang={hang} now={now} />
+        {can.pickTime && <TimesToPick hang={hang} now={now} />}
+        {can.setAvailability && (
+          <Section title={t('findTime.whenCanYou')}>
+            <AvailabilityChoice hang={hang} now={now} hasAnswered={hang.myTimes !== null} />
+          </Section>
+        )}
         <HangFacts hang={hang} now={now} />
-        {can.editNote && <RequestNote hang={hang} />}
+        <HangDocuments hang={hang} />
+        <RequestNote hang={hang} />
         {requests.length > 0 && (
           <Section title={t('hosting.asking')}>
             {requests.map((asker) => (
-              <RequestCard key={asker.id} hang={hang} asker={asker} />
+              <RequestCard key={asker.id} hang={hang} asker={asker} guard={guard} />
             ))}
           </Section>
         )}
         {can.setArrival && hang.joinedCount > 1 && <ArrivalChoice hang={hang} />}
         <GuestList hang={hang} />
-        <HostLists hang={hang} />
+        <HostLists hang={hang} guard={guard} />
         {hasMetPeople && <PeopleYouMet hangId={hangId} />}
-        {can.invite && <InviteButton hangId={hangId} />}
-        <QuietActions hang={hang} />
+        {(can.edit || can.stopWeekly || can.startWeekly) && <HostOptions hang={hang} />}
+        {can.messageHost && <MessageHostButton hostId={hang.hostId} />}
+        <SecondaryActions hang={hang} />
       </ScrollBody>
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Chips, Section } from '../../../../components/ui';
 import { isMe } from '../../../../core/signIn';
 import { t } from '../../../../i18n';
-import { useSetArrival } from '../../hooks/useHangActions';
+import { useSetArrival } from '../../hooks/useGuestActions';
 
 /** A second tap on the chosen one clears it. */
 export function ArrivalChoice({ hang }: { hang: Hang }): ReactElement {

@@ -1,91 +1,100 @@
+import { StackActions } from '@react-navigation/native';
 import { HANG_LIFETIME_MS, type Hang } from '@stoopside/contract';
-import type { LucideIcon } from 'lucide-react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import type { ReactElement, ReactNode } from 'react';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { VStack, Group, IconButton, HStack, Tappable, Text } from '../../../../components/ui';
+import { Group, IconButton, VStack } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
-import { colors, space, TOUCH_TARGET } from '../../../../core/theme';
 import { showFailure } from '../../../../core/toasts';
 import { t } from '../../../../i18n';
 import { useServices } from '../../../../services';
-import { dayAndTime } from '../../../../utils/time';
+import { shortDate } from '../../../../utils/time';
 import { dotted } from '../../../../utils/words';
-import { describeAudience, isOver } from '../../wording';
+import { audienceOf, describeAudience } from '../../audience';
+import { isGoing, isOver } from '../../status';
+import { describeWhen } from '../../wording';
+import { Fact, FactCaption, FactLink } from './Fact';
 
-interface FactProps {
-  icon: LucideIcon;
-  text: string;
-  quiet?: boolean;
-  children?: ReactNode;
+interface HangFactsProps {
+  hang: Hang;
+  now: Date;
 }
 
-function Fact({ icon: Icon, text, quiet, children }: FactProps): ReactElement {
-  return (
-    <HStack gap="md">
-      <Icon size={18} color={colors.textTertiary} />
-      <Text
-        selectable={!children}
-        variant={quiet ? 'caption' : 'body'}
-        color={quiet ? colors.textTertiary : colors.text}
-        style={styles.factText}
-      >
-        {text}
-      </Text>
-      {children}
-    </HStack>
-  );
-}
-
-export function HangFacts({ hang, now }: { hang: Hang; now: Date }): ReactElement {
+function AddToCalendarButton({ hang }: { hang: Hang }): ReactElement {
   const { device } = useServices();
-  const stack = useStack();
-  const { chatId, community, fileCount, note, placeText } = hang;
-  const isAhead = !isOver(hang);
 
-  function addToCalendar(): void {
+  function add(): void {
+    const { title, note } = hang;
     const startsAt = new Date(hang.startsAt);
     const endsAt = new Date(startsAt.getTime() + HANG_LIFETIME_MS);
-    const place = dotted(placeText, community?.name);
-    device.addToCalendar({ title: hang.title, startsAt, endsAt, place, note }).catch(showFailure);
+    const place = dotted(hang.placeText, hang.community?.name);
+    device.addToCalendar({ title, startsAt, endsAt, place, note }).catch(showFailure);
   }
 
   return (
+    <IconButton icon={CalendarPlus} variant="link" label={t('hangs.addToCalendar')} onPress={add} />
+  );
+}
+
+function RelatedLinks({ hang, now }: HangFactsProps): ReactElement {
+  const stack = useStack();
+  const { chatId, earlierChat, nextHangId } = hang;
+  const fileCount = hang.fileCount ?? 0;
+  return (
+    <>
+      {chatId !== null && fileCount > 0 && (
+        <FactLink
+          icon={Paperclip}
+          text={t('hangs.files', { count: fileCount })}
+          onPress={() => stack.navigate('ChatFiles', { chatId })}
+        />
+      )}
+      {earlierChat && (
+        <FactLink
+          icon={MessagesSquare}
+          text={t('hangs.earlierChat', { date: shortDate(earlierChat.startsAt, now) })}
+          onPress={() => stack.navigate('Chat', { chatId: earlierChat.chatId })}
+        />
+      )}
+      {nextHangId !== null && (
+        <FactLink
+          icon={Repeat}
+          text={t('hangs.nextHang')}
+          onPress={() => stack.dispatch(StackActions.push('Hang', { hangId: nextHangId }))}
+        />
+      )}
+    </>
+  );
+}
+
+function WhoSeesIt({ hang }: { hang: Hang }): ReactElement {
+  const text = hang.community
+    ? describeAudience(audienceOf(hang), hang.community.name)
+    : t('hangs.guestsVisibleNearby');
+  return <FactCaption icon={hang.inviteOnly ? Lock : Eye} text={text} />;
+}
+
+export function HangFacts({ hang, now }: HangFactsProps): ReactElement {
+  const isUpcoming = !isOver(hang);
+  return (
     <Group>
       <VStack style={styles.facts}>
-        <Fact icon={Clock} text={dayAndTime(hang.startsAt, now)}>
-          {isAhead && hang.myState === 'joined' && (
-            <IconButton
-              icon={CalendarPlus}
-              variant="link"
-              label={t('hangs.addToCalendar')}
-              onPress={addToCalendar}
-            />
-          )}
+        <Fact icon={Clock} text={describeWhen(hang, now)}>
+          {isGoing(hang) && <AddToCalendarButton hang={hang} />}
         </Fact>
-        {placeText !== null && <Fact icon={MapPin} text={placeText} />}
-        {note !== null && <Fact icon={MessageSquareText} text={note} />}
-        {chatId !== null && (
-          <Tappable onPress={() => stack.navigate('ChatFiles', { chatId })} style={styles.link}>
-            <Fact
-              icon={Paperclip}
-              text={fileCount ? t('hangs.files', { count: fileCount }) : t('files.title')}
-            >
-              <ChevronRight size={18} color={colors.textTertiary} />
-            </Fact>
-          </Tappable>
-        )}
-        {isAhead && community && (
-          <Fact quiet icon={Eye} text={describeAudience(community.name, hang.showNearby)} />
-        )}
-        {isAhead && !community && <Fact quiet icon={Lock} text={t('hangs.placeHidden')} />}
+        {hang.placeText !== null && <Fact icon={MapPin} text={hang.placeText} />}
+        {isUpcoming && hang.placeHidden && <Fact icon={MapPin} text={t('hangs.placeHidden')} />}
+        {hang.note !== null && <Fact icon={MessageSquareText} text={hang.note} />}
+        <RelatedLinks hang={hang} now={now} />
+        {isUpcoming && <WhoSeesIt hang={hang} />}
       </VStack>
     </Group>
   );
@@ -93,6 +102,4 @@ export function HangFacts({ hang, now }: { hang: Hang; now: Date }): ReactElemen
 
 const styles = StyleSheet.create({
   facts: { paddingVertical: 6 },
-  factText: { flex: 1, paddingVertical: 6 },
-  link: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingRight: space.md },
 });

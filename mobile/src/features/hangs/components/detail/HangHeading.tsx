@@ -5,7 +5,7 @@ import { isMe } from '../../../../core/signIn';
 import { hangIcon } from '../../../../core/theme';
 import { t } from '../../../../i18n';
 import { dotted } from '../../../../utils/words';
-import { describeWhereabouts } from '../../wording';
+import { describeLocation } from '../../wording';
 
 export function HangHeading({ hang }: { hang: Hang }): ReactElement {
   const hostedBy = isMe(hang.hostId)
@@ -15,7 +15,7 @@ export function HangHeading({ hang }: { hang: Hang }): ReactElement {
     <Heading
       look={hangIcon(hang.type)}
       title={hang.title}
-      detail={dotted(hostedBy, describeWhereabouts(hang))}
+      detail={dotted(hostedBy, describeLocation(hang))}
     />
   );
 }

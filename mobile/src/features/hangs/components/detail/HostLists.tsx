@@ -1,19 +1,25 @@
-/** The people whom only the host sees: waiting, invited and turned down. */
+/** The people without a seat, whom only the host sees. */
 import type { Hang, Person } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { Button, Group, PersonRow, Section } from '../../../../components/ui';
 import { t } from '../../../../i18n';
+import type { DoubleTapGuard } from '../../../../services';
+import { isAmong } from '../../../../utils/lists';
 import { dotted } from '../../../../utils/words';
-import { useDecision } from '../../hooks/useHangActions';
+import { useDecision } from '../../hooks/useHostActions';
 import { RemoveButton } from './RemoveButton';
 
-function People({
-  title,
-  children,
-}: {
+interface HostListsProps {
+  hang: Hang;
+  guard: DoubleTapGuard;
+}
+
+interface PeopleSectionProps {
   title: string;
   children?: ReactElement[];
-}): ReactElement | null {
+}
+
+function PeopleSection({ title, children }: PeopleSectionProps): ReactElement | null {
   if (!children?.length) return null;
   return (
     <Section title={title}>
@@ -22,7 +28,11 @@ function People({
   );
 }
 
-function SecondChance({ hang, person }: { hang: Hang; person: Person }): ReactElement | null {
+function LetInButton({
+  hang,
+  guard,
+  person,
+}: HostListsProps & { person: Person }): ReactElement | null {
   const deciding = useDecision(hang.id, person.id);
   const decision = hang.can.waitlist ? 'waitlist' : 'approve';
   if (!hang.can[decision]) return null;
@@ -33,16 +43,31 @@ function SecondChance({ hang, person }: { hang: Hang; person: Person }): ReactEl
       label={t(`hosting.${decision}`)}
       accessibilityLabel={t(`hosting.${decision}Name`, { name: person.displayName })}
       busy={deciding.isPending}
-      onPress={() => deciding.mutate(decision)}
+      onPress={() => guard(() => deciding.mutateAsync(decision))}
     />
   );
 }
 
-export function HostLists({ hang }: { hang: Hang }): ReactElement {
+function describeAvailability({ timeOptions }: Hang, person: Person): string {
+  const count = timeOptions?.filter(({ people }) => isAmong(person, people)).length;
+  return count ? t('findTime.canMake', { count }) : t('findTime.noneWork');
+}
+
+export function HostLists({ hang, guard }: HostListsProps): ReactElement {
   const metIn = { hangId: hang.id };
+  const invited = hang.invited ?? [];
+
+  function inviteeRow(person: Person, detail?: string): ReactElement {
+    return (
+      <PersonRow key={person.id} person={person} metIn={metIn} detail={detail}>
+        <RemoveButton hangId={hang.id} person={person} removal="withdrawInvitation" />
+      </PersonRow>
+    );
+  }
+
   return (
     <>
-      <People title={t('hosting.waiting')}>
+      <PeopleSection title={t('hosting.waiting')}>
         {hang.waitlist?.map((person, index) => (
           <PersonRow
             key={person.id}
@@ -56,27 +81,28 @@ export function HostLists({ hang }: { hang: Hang }): ReactElement {
             <RemoveButton hangId={hang.id} person={person} removal="removeWaiting" />
           </PersonRow>
         ))}
-      </People>
-      <People title={t('hangs.invited')}>
-        {hang.invited?.map((person) => (
-          <PersonRow
-            key={person.id}
-            person={person}
-            metIn={metIn}
-            detail={t('hosting.noAnswerYet')}
-          >
-            <RemoveButton hangId={hang.id} person={person} removal="withdrawInvitation" />
-          </PersonRow>
+      </PeopleSection>
+      <PeopleSection title={t('findTime.answered')}>
+        {invited
+          .filter((person) => person.hasAnswered)
+          .map((person) => inviteeRow(person, describeAvailability(hang, person)))}
+      </PeopleSection>
+      <PeopleSection title={t('hosting.noAnswerYet')}>
+        {invited.filter((person) => !person.hasAnswered).map((person) => inviteeRow(person))}
+      </PeopleSection>
+      <PeopleSection title={t('hangs.cantMakeIt')}>
+        {hang.cannotCome?.map((person) => (
+          <PersonRow key={person.id} person={person} metIn={metIn} />
         ))}
-      </People>
+      </PeopleSection>
       {hang.can.decline && (
-        <People title={t('hosting.turnedDown')}>
+        <PeopleSection title={t('hosting.turnedDown')}>
           {hang.declined?.map((person) => (
             <PersonRow key={person.id} person={person} metIn={metIn}>
-              <SecondChance hang={hang} person={person} />
+              <LetInButton hang={hang} guard={guard} person={person} />
             </PersonRow>
           ))}
-        </People>
+        </PeopleSection>
       )}
     </>
   );

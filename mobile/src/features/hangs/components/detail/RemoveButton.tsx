@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../../../components/ui';
 import { t } from '../../../../i18n';
 import { useAsk } from '../../../../services';
-import { useDecision } from '../../hooks/useHangActions';
+import { useDecision } from '../../hooks/useHostActions';
 
 interface RemoveButtonProps {
   hangId: string;

@@ -4,8 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Badge, Button, VStack, Group, HStack, PersonRow, Text } from '../../../../components/ui';
 import { colors, space } from '../../../../core/theme';
 import { t } from '../../../../i18n';
+import type { DoubleTapGuard } from '../../../../services';
 import { dotted } from '../../../../utils/words';
-import { useDecision } from '../../hooks/useHangActions';
+import { useDecision } from '../../hooks/useHostActions';
+
+interface RequestCardProps {
+  hang: Hang;
+  asker: Asker;
+  guard: DoubleTapGuard;
+}
 
 function describeCommonGround({ sharedCommunities, hangsTogether }: Asker): string {
   const communities = sharedCommunities.map((community) => community.name).join(', ');
@@ -13,7 +20,7 @@ function describeCommonGround({ sharedCommunities, hangsTogether }: Asker): stri
   return dotted(communities || t('hosting.noSharedCommunity'), met);
 }
 
-export function RequestCard({ hang, asker }: { hang: Hang; asker: Asker }): ReactElement {
+export function RequestCard({ hang, asker, guard }: RequestCardProps): ReactElement {
   const deciding = useDecision(hang.id, asker.id);
 
   function decisionButton(decision: Exclude<HostDecision, 'remove'>): ReactElement {
@@ -26,7 +33,7 @@ export function RequestCard({ hang, asker }: { hang: Hang; asker: Asker }): Reac
         accessibilityLabel={t(`hosting.${decision}Name`, { name: asker.displayName })}
         busy={deciding.isPending && deciding.variables === decision}
         disabled={deciding.isPending && deciding.variables !== decision}
-        onPress={() => deciding.mutate(decision)}
+        onPress={() => guard(() => deciding.mutateAsync(decision))}
       />
     );
   }

@@ -3,21 +3,25 @@ import { askSchema, TEXT_LIMITS, type Hang } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { Button, FormTextField, Panel } from '../../../../components/ui';
+import { Button, FormTextField, Notice, Panel } from '../../../../components/ui';
 import { showToast } from '../../../../core/toasts';
 import { t } from '../../../../i18n';
 import { useDiscardQuestion } from '../../../../services';
-import { useRequestNote } from '../../hooks/useHangActions';
+import { useRequestNote } from '../../hooks/useGuestActions';
 
 /** Asking takes one tap. The note comes afterwards, for those who want to add one. */
-export function RequestNote({ hang }: { hang: Hang }): ReactElement {
-  const form = useForm({ resolver: zodResolver(askSchema), values: { note: hang.myNote ?? '' } });
+export function RequestNote({ hang }: { hang: Hang }): ReactElement | null {
+  const form = useForm({
+    resolver: zodResolver(askSchema),
+    values: { note: hang.myNote ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
   const { isDirty } = form.formState;
   const save = useRequestNote(hang.id);
-  useDiscardQuestion(isDirty);
+  useDiscardQuestion(isDirty && hang.can.editNote);
 
   function confirmSaved({ myNote }: Hang): void {
-    form.reset({ note: myNote ?? '' });
+    form.reset({ note: myNote ?? '' }, { keepDirtyValues: false });
     Keyboard.dismiss();
     showToast({ message: t('hangs.noteSaved') });
   }
@@ -25,6 +29,14 @@ export function RequestNote({ hang }: { hang: Hang }): ReactElement {
   const submit = form.handleSubmit(({ note }) =>
     save.mutate(note ?? null, { onSuccess: confirmSaved }),
   );
+
+  if (!hang.can.editNote) {
+    // The request may have been answered while a note was being typed.
+    const text = isDirty && form.getValues('note')?.trim();
+    if (!text) return null;
+    const title = hang.myState === 'joined' ? t('hangs.seatedBeforeNote') : t('hangs.noteNotSent');
+    return <Notice tone="warning" title={title} message={t('common.quoted', { text })} />;
+  }
 
   return (
     <Panel>

@@ -1,32 +1,48 @@
 import { HANG_CAP } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Field, Stepper } from '../../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, Field, Stepper, VStack } from '../../../../components/ui';
 import { t } from '../../../../i18n';
 import type { HangForm } from '../../hooks/useHangForm';
 
-/** The step below the smallest cap stands for no limit at all. */
-export function CapField({
-  form,
-  joinedCount,
-}: {
+interface CapFieldProps {
   form: HangForm;
-  joinedCount: number;
-}): ReactElement {
+  joinedCount?: number;
+}
+
+export function CapField({ form, joinedCount = 1 }: CapFieldProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'cap' });
   const cap = field.value;
-  const noLimit = Math.max(HANG_CAP.min, joinedCount) - 1;
+  const lowest = Math.max(HANG_CAP.min, joinedCount);
 
   return (
     <Field error={fieldState.error?.message}>
-      <Stepper
-        title={t('hangForm.cap')}
-        detail={cap ? t('hangForm.youAndOthers', { count: cap - 1 }) : t('hangForm.noLimit')}
-        value={cap ?? noLimit}
-        valueText={cap ? String(cap) : t('hangForm.any')}
-        range={{ min: noLimit, max: HANG_CAP.max }}
-        onChange={(value) => field.onChange(value === noLimit ? null : value)}
-      />
+      <VStack>
+        <Stepper
+          title={t('hangForm.cap')}
+          detail={cap ? t('hangForm.youAndOthers', { count: cap - 1 }) : t('hangForm.noLimit')}
+          // With no limit, the first step up is to the lowest cap.
+          value={cap ?? lowest - 1}
+          valueText={cap ? String(cap) : t('hangForm.any')}
+          range={{ min: lowest, max: HANG_CAP.max }}
+          onChange={field.onChange}
+        />
+        {Boolean(cap) && (
+          <View style={styles.noLimit}>
+            <Button
+              small
+              variant="link"
+              label={t('hangForm.noLimit')}
+              onPress={() => field.onChange(null)}
+            />
+          </View>
+        )}
+      </VStack>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  noLimit: { alignSelf: 'flex-end' },
+});

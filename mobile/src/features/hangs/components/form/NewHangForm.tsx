@@ -1,100 +1,97 @@
-import type { Community, Hang, HangType, Person } from '@stoopside/contract';
-import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
-import { Group } from '../../../../components/ui';
+import type { Community, Hang } from '@stoopside/contract';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Button, SwitchRow, VStack } from '../../../../components/ui';
 import { t } from '../../../../i18n';
-import { useServices } from '../../../../services';
-import { usePostHang } from '../../hooks/useHangActions';
-import { useHangForm, valuesOf, type HangValues } from '../../hooks/useHangForm';
-import { nextWeeklyStart, quickStartTime } from '../../startTimes';
+import { DocumentsField, useIsUploadingDocument } from '../../../files';
+import { AUDIENCES, describeAudience } from '../../audience';
+import type { HangFormValues } from '../../formValues';
+import { useAudienceChoice } from '../../hooks/useAudienceChoice';
+import { useNewHangForm } from '../../hooks/useHangForm';
+import { usePostHang } from '../../hooks/useHostActions';
+import { useSubmit } from '../../hooks/useSubmit';
+import { AudienceField } from './AudienceField';
+import { CapField } from './CapField';
 import { CommunityField } from './CommunityField';
-import { HangFields } from './HangFields';
-import { HangFormScreen } from './HangFormScreen';
-import { InviteesField } from './InviteesField';
-import { SameGuestsSwitch } from './SameGuestsSwitch';
+import { FormScreen } from './FormScreen';
+import { InviteesField, nameRefusedInvitees } from './InviteesField';
+import { PlaceAndNoteFields } from './PlaceAndNoteFields';
+import { TypeAndTitleFields } from './TypeAndTitleFields';
+import { WhenFields } from './WhenFields';
 
 interface NewHangFormProps {
   communities: Community[];
-  firstChoice: Community;
-  firstType: HangType;
-  /** The hang that is being hosted again. */
-  earlier?: Hang;
-  /** Puts the choice of people first. */
-  startsWithCrew: boolean;
+  initialValues: HangFormValues;
+  /** For a hang that starts from who is coming. */
+  inviteesFirst: boolean;
   onPosted: (hang: Hang) => void;
-}
-
-function startingValues(
-  communityId: string,
-  type: HangType,
-  earlier: Hang | undefined,
-  now: Date,
-): HangValues {
-  if (earlier) {
-    const startsAt = nextWeeklyStart(new Date(earlier.startsAt), now).toISOString();
-    return { ...valuesOf(earlier), communityId, startsAt };
-  }
-  return {
-    communityId,
-    type,
-    title: t(`hangForm.titles.${type}`),
-    startsAt: quickStartTime('inAnHour', now).toISOString(),
-    placeText: '',
-    note: '',
-    cap: null,
-    showNearby: true,
-  };
 }
 
 export function NewHangForm({
   communities,
-  firstChoice,
-  firstType,
-  earlier,
-  startsWithCrew,
+  initialValues,
+  inviteesFirst,
   onPosted,
 }: NewHangFormProps): ReactElement {
-  const { clock } = useServices().device;
-  const [defaults] = useState(() =>
-    startingValues(firstChoice.id, firstType, earlier, clock.now()),
-  );
-  const form = useHangForm(defaults);
+  const form = useNewHangForm(initialValues);
+  const { control } = form;
+  const [communityId, invitees, timeOptions] = useWatch({
+    control,
+    name: ['communityId', 'invitees', 'timeOptions'],
+  });
+  const weekly = useController({ control, name: 'weekly' }).field;
+  const documents = useController({ control, name: 'documents' }).field;
+  const community = communities.find(({ id }) => id === communityId);
+  const audience = useAudienceChoice(form, community);
+  const isUploading = useIsUploadingDocument();
   const post = usePostHang();
-  const [invitees, setInvitees] = useState<Person[]>([]);
+  const submit = useSubmit(form, onPosted);
+  const isHostAgain = initialValues.hostAgainOf !== undefined;
 
-  const communityId = useController({ control: form.control, name: 'communityId' }).field;
-  const community = communities.find(({ id }) => id === communityId.value) ?? firstChoice;
-  const inviteesField = <InviteesField invitees={invitees} onChange={setInvitees} />;
+  async function save(values: HangFormValues): Promise<Hang> {
+    try {
+      return await post.mutateAsync({ ...values, audience: await audience.confirm() });
+    } catch (error) {
+      nameRefusedInvitees(form, error);
+      throw error;
+    }
+  }
+
+  const inviteesField = <InviteesField form={form} communityId={community?.id} />;
+  const count = invitees.length;
 
   return (
-    <HangFormScreen
-      form={form}
-      title={earlier ? t('hangs.hostAgain') : t('hangForm.new')}
-      communityName={community.name}
-      saveLabel={
-        invitees.length > 0
-          ? t('hangForm.postAndInvite', { count: invitees.length })
-          : t('hangForm.post')
+    <FormScreen
+      title={isHostAgain ? t('hangs.hostAgain') : t('hangForm.new')}
+      caption={community && describeAudience(audience.value, community.name)}
+      buttons={
+        <Button
+          label={count > 0 ? t('hangForm.postAndInvite', { count }) : t('hangForm.post')}
+          busy={form.formState.isSubmitting}
+          disabled={isUploading}
+          onPress={() => submit(save)}
+        />
       }
-      save={(hang) => post.mutateAsync({ hang, invitees })}
-      onSaved={onPosted}
     >
-      {startsWithCrew && <Group>{inviteesField}</Group>}
-      {earlier && (
-        <SameGuestsSwitch earlierId={earlier.id} invitees={invitees} onChange={setInvitees} />
-      )}
-      <HangFields
-        form={form}
-        initialStart={earlier ? undefined : 'inAnHour'}
-        communityField={
-          <CommunityField
-            communities={communities}
-            chosen={community}
-            onChange={communityId.onChange}
+      {inviteesFirst && inviteesField}
+      <TypeAndTitleFields form={form} suggestsTitle={!isHostAgain} />
+      <WhenFields form={form} canFindTime={audience.value === 'invited'} />
+      <CommunityField form={form} communities={communities} />
+      <PlaceAndNoteFields form={form} community={community} />
+      <AudienceField options={AUDIENCES} value={audience.value} onChange={audience.choose} />
+      <VStack>
+        {!inviteesFirst && inviteesField}
+        <CapField form={form} />
+        {!timeOptions && (
+          <SwitchRow
+            title={t('hangForm.weekly')}
+            detail={t('hangForm.weeklyHint')}
+            value={weekly.value}
+            onChange={weekly.onChange}
           />
-        }
-        inviteesField={!startsWithCrew && inviteesField}
-      />
-    </HangFormScreen>
+        )}
+        <DocumentsField value={documents.value} onChange={documents.onChange} />
+      </VStack>
+    </FormScreen>
   );
 }

@@ -1,69 +1,61 @@
-import { latestStart } from '@stoopside/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { Chips, Field, Text } from '../../../../components/ui';
 import { colors } from '../../../../core/theme';
 import { t } from '../../../../i18n';
-import { useNow, useServices } from '../../../../services';
+import { useNow } from '../../../../services';
 import { dayAndTime } from '../../../../utils/time';
 import type { HangForm } from '../../hooks/useHangForm';
-import { quickStartsAt, quickStartTime, type QuickStart } from '../../startTimes';
+import {
+  followsClock,
+  quickStartsAt,
+  quickStartValue,
+  resolveStart,
+  type QuickStart,
+} from '../../startTimes';
+import { TimePicker } from './TimePicker';
 
-export type StartChoice = QuickStart | 'pick';
+type StartChoice = QuickStart | 'pick';
 
-export function StartField({
-  form,
-  initialChoice,
-}: {
-  form: HangForm;
-  initialChoice?: StartChoice;
-}): ReactElement {
-  const { dialogs } = useServices().device;
+export function StartField({ form }: { form: HangForm }): ReactElement {
   const now = useNow();
   const { field, fieldState } = useController({ control: form.control, name: 'startsAt' });
-  const [choice, setChoice] = useState(initialChoice);
+  const start = resolveStart(field.value, now);
+  // The time that the hang had, or that the host last picked. "Tomorrow" keeps its time of day.
+  const [planned, setPlanned] = useState(followsClock(field.value) ? undefined : start);
   const [isPicking, setIsPicking] = useState(false);
 
-  // These two choices follow the clock, or "Now" would have passed by the time of posting.
-  useEffect(() => {
-    if (choice === 'now' || choice === 'inAnHour') {
-      form.setValue('startsAt', quickStartTime(choice, now).toISOString());
-    }
-  }, [form, choice, now]);
+  const quickStarts = quickStartsAt(now, planned);
+  const matching = quickStarts.find((each) => quickStartValue(each, now, planned) === field.value);
 
-  function setStart(time: Date): void {
-    field.onChange(time.toISOString());
+  function setStart(value: string): void {
+    field.onChange(value);
     void form.trigger('startsAt');
   }
 
-  function choose(option: StartChoice): void {
-    setChoice(option);
-    setIsPicking(option === 'pick');
-    // The keyboard would cover the wheels that iOS shows in the form.
-    if (option === 'pick') Keyboard.dismiss();
-    else setStart(quickStartTime(option, now));
+  function pick(time: Date): void {
+    setPlanned(time);
+    setStart(time.toISOString());
+  }
+
+  function choose(choice: StartChoice): void {
+    setIsPicking(choice === 'pick');
+    if (choice !== 'pick') setStart(quickStartValue(choice, now, planned));
   }
 
   return (
     <Field label={t('hangForm.when')} error={fieldState.error?.message}>
       <Chips<StartChoice>
-        options={[...quickStartsAt(now), 'pick']}
-        value={choice}
-        labelOf={(option) => t(`hangForm.starts.${option}`)}
+        options={[...quickStarts, 'pick']}
+        value={isPicking ? 'pick' : (matching ?? 'pick')}
+        labelOf={(choice) => t(`hangForm.starts.${choice}`)}
         onChange={choose}
       />
       <Text variant="smallStrong" color={colors.primary} accessibilityLiveRegion="polite">
-        {dayAndTime(field.value, now)}
+        {dayAndTime(start, now)}
       </Text>
       {isPicking && (
-        <dialogs.DateTimePrompt
-          value={new Date(field.value)}
-          minimum={now}
-          maximum={latestStart(now)}
-          onChange={setStart}
-          onClose={() => setIsPicking(false)}
-        />
+        <TimePicker value={start} onChange={pick} onClose={() => setIsPicking(false)} />
       )}
     </Field>
   );

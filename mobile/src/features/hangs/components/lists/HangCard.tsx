@@ -1,5 +1,5 @@
 import type { HangSummary } from '@stoopside/contract';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   AvatarStack,
@@ -12,29 +12,28 @@ import {
   Text,
 } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
-import { isMe } from '../../../../core/signIn';
 import { colors, hangIcon, space } from '../../../../core/theme';
 import { t } from '../../../../i18n';
-import { dayAndTime } from '../../../../utils/time';
 import { dotted } from '../../../../utils/words';
-import { describeHeadcount, describeWhereabouts, isOver } from '../../wording';
-import { InvitationAnswers } from '../InvitationAnswers';
+import { isOver } from '../../status';
+import { describeHeadcount, describeLocation, describeWhen, nameOf } from '../../wording';
 import { cardBadges } from './cardBadges';
 
 interface HangCardProps {
   hang: HangSummary;
   now: Date;
-  /** Adds the place, and the answers to an invitation. */
-  detailed?: boolean;
+  showsPlace?: boolean;
+  /** Controls at the foot of the card. */
+  children?: ReactNode;
 }
 
 export const HangCard = memo(function HangCard({
   hang,
   now,
-  detailed,
+  showsPlace,
+  children,
 }: HangCardProps): ReactElement {
   const stack = useStack();
-  const hostName = isMe(hang.hostId) ? t('common.you') : hang.host.displayName;
 
   return (
     <Panel>
@@ -47,12 +46,15 @@ export const HangCard = memo(function HangCard({
         <VStack fill>
           <Text variant="row">{hang.title}</Text>
           <Text variant="smallStrong" color={isOver(hang) ? colors.textTertiary : colors.primary}>
-            {dayAndTime(hang.startsAt, now)}
+            {describeWhen(hang, now)}
           </Text>
           <Text variant="caption" color={colors.textTertiary}>
-            {dotted(hostName, describeWhereabouts(hang))}
+            {dotted(
+              nameOf(hang.host),
+              hang.inviteOnly ? t('hangs.private') : describeLocation(hang),
+            )}
           </Text>
-          {detailed && hang.placeText !== null && (
+          {showsPlace && hang.placeText !== null && (
             <Text variant="caption" color={colors.textSecondary}>
               {hang.placeText}
             </Text>
@@ -62,13 +64,13 @@ export const HangCard = memo(function HangCard({
             <Text variant="caption" color={colors.textSecondary} style={styles.headcount}>
               {describeHeadcount(hang)}
             </Text>
-            {cardBadges(hang).map((badge) => (
+            {cardBadges(hang, now).map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}
           </HStack>
         </VStack>
       </Tappable>
-      {detailed && hang.can.accept && <InvitationAnswers key={hang.id} hangId={hang.id} small />}
+      {children}
     </Panel>
   );
 });

@@ -5,7 +5,9 @@ import { Chips, EmptyState, ListView } from '../../../../components/ui';
 import type { PagedList } from '../../../../core/loadable';
 import { useStack } from '../../../../core/routes';
 import { t } from '../../../../i18n';
-import { useNow } from '../../../../services';
+import { useDoubleTapGuard, useNow } from '../../../../services';
+import { AvailabilityChoice } from '../AvailabilityChoice';
+import { InvitationAnswers } from '../InvitationAnswers';
 import { HangCard } from './HangCard';
 
 const PERIODS: HangPeriod[] = ['upcoming', 'past'];
@@ -26,10 +28,18 @@ export function HangsByPeriod({
 }: HangsByPeriodProps): ReactElement {
   const stack = useStack();
   const now = useNow();
+  const guard = useDoubleTapGuard();
   const start = {
     label: t('board.start'),
     onPress: () => stack.navigate('CreateHang', { communityId }),
   };
+
+  /** The keys stop a recycled card from showing another hang's answer as under way. */
+  function answersFor(hang: HangSummary): ReactElement | null {
+    if (hang.can.accept) return <InvitationAnswers key={hang.id} hang={hang} guard={guard} small />;
+    if (hang.can.setAvailability) return <AvailabilityChoice key={hang.id} hang={hang} now={now} />;
+    return null;
+  }
 
   return (
     <ListView
@@ -42,7 +52,11 @@ export function HangsByPeriod({
           onChange={onPeriodChange}
         />
       }
-      renderItem={(hang) => <HangCard hang={hang} now={now} detailed />}
+      renderItem={(hang) => (
+        <HangCard hang={hang} now={now} showsPlace>
+          {answersFor(hang)}
+        </HangCard>
+      )}
       empty={
         <EmptyState
           icon={CalendarHeart}

@@ -10,9 +10,10 @@ import { t } from '../../../../i18n';
 import { dayAndTimeInline } from '../../../../utils/time';
 import { dotted } from '../../../../utils/words';
 import { useMyHangs } from '../../hooks/useHangLists';
+import { isGoing } from '../../status';
 
 function summarize(upcoming: HangSummary[], now: Date): string {
-  const next = upcoming.find((hang) => hang.myState === 'joined');
+  const next = upcoming.find(isGoing);
   const invitations = upcoming.filter((hang) => hang.myState === 'invited').length;
   const summary = dotted(
     invitations > 0 && t('board.invitations', { count: invitations }),

@@ -6,24 +6,23 @@ import { Button, HStack } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
 import { t } from '../../../../i18n';
 import { useAsk } from '../../../../services';
-import { useHangCommand } from '../../hooks/useHangActions';
-import { isOver } from '../../wording';
+import { useHangCommand } from '../../hooks/useHangAction';
+import { useHostAgain } from '../../hooks/useHostAgain';
+import { isOver } from '../../status';
 
 const COMMANDS = {
   closeHang: 'close',
-  cancelHang: 'cancel',
   leaveHang: 'leave',
   leaveWaitlist: 'leave',
   withdrawRequest: 'leave',
 } as const;
 
-function AskFirstButton({
-  hangId,
-  action,
-}: {
+interface AskFirstButtonProps {
   hangId: string;
   action: keyof typeof COMMANDS;
-}): ReactElement {
+}
+
+function AskFirstButton({ hangId, action }: AskFirstButtonProps): ReactElement {
   const ask = useAsk();
   const command = useHangCommand(hangId, COMMANDS[action]);
   return (
@@ -37,20 +36,36 @@ function AskFirstButton({
   );
 }
 
-export function QuietActions({ hang }: { hang: Hang }): ReactElement {
-  const { id, can, myState } = hang;
+function LeaveButton({ hang }: { hang: Hang }): ReactElement | null {
+  const { id, myState, can } = hang;
+  const decline = useHangCommand(id, 'leave');
+
+  if (myState === 'joined') return <AskFirstButton hangId={id} action="leaveHang" />;
+  if (myState === 'waitlisted') return <AskFirstButton hangId={id} action="leaveWaitlist" />;
+  if (myState === 'requested') return <AskFirstButton hangId={id} action="withdrawRequest" />;
+  // An invitation that can be accepted has its "Can't make it" beside Accept.
+  if (can.accept) return null;
+  return (
+    <Button
+      small
+      variant="tertiary"
+      label={t('hangs.cantMakeIt')}
+      busy={decline.isPending}
+      onPress={decline.mutate}
+    />
+  );
+}
+
+export function SecondaryActions({ hang }: { hang: Hang }): ReactElement {
+  const { id, can } = hang;
   const stack = useStack();
+  const hostAgain = useHostAgain(hang);
   const reopen = useHangCommand(id, 'reopen');
 
   return (
     <HStack wrap style={styles.actions}>
       {can.hostAgain && !isOver(hang) && (
-        <Button
-          small
-          variant="tertiary"
-          label={t('hangs.hostAgain')}
-          onPress={() => stack.navigate('CreateHang', { againFromId: id })}
-        />
+        <Button small variant="tertiary" label={t('hangs.hostAgain')} onPress={hostAgain} />
       )}
       {can.reopen && (
         <Button
@@ -62,14 +77,15 @@ export function QuietActions({ hang }: { hang: Hang }): ReactElement {
         />
       )}
       {can.close && <AskFirstButton hangId={id} action="closeHang" />}
-      {can.cancel && <AskFirstButton hangId={id} action="cancelHang" />}
-      {can.leave && myState === 'joined' && <AskFirstButton hangId={id} action="leaveHang" />}
-      {can.leave && myState === 'waitlisted' && (
-        <AskFirstButton hangId={id} action="leaveWaitlist" />
+      {can.cancel && (
+        <Button
+          small
+          variant="tertiaryDanger"
+          label={t('hangs.cancelHang')}
+          onPress={() => stack.navigate('CancelHang', { hangId: id })}
+        />
       )}
-      {can.leave && myState === 'requested' && (
-        <AskFirstButton hangId={id} action="withdrawRequest" />
-      )}
+      {can.leave && <LeaveButton hang={hang} />}
     </HStack>
   );
 }

@@ -7,9 +7,16 @@ import { Button, Text } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
 import { colors } from '../../../../core/theme';
 import { t } from '../../../../i18n';
-import { useAskToJoin, useHangCommand } from '../../hooks/useHangActions';
-import { isOver } from '../../wording';
+import type { DoubleTapGuard } from '../../../../services';
+import { useAskToJoin } from '../../hooks/useGuestActions';
+import { useHangCommand } from '../../hooks/useHangAction';
+import { useHostAgain } from '../../hooks/useHostAgain';
+import { isGoing, isOver } from '../../status';
 import { InvitationAnswers } from '../InvitationAnswers';
+
+function hasChatToOpen({ chatId, can }: Hang): boolean {
+  return chatId !== null || can.openChat;
+}
 
 function AskButton({ hang }: { hang: Hang }): ReactElement {
   const askToJoin = useAskToJoin(hang.id);
@@ -19,7 +26,7 @@ function AskButton({ hang }: { hang: Hang }): ReactElement {
 function GroupChatButton({ hang }: { hang: Hang }): ReactElement {
   const stack = useStack();
   const createChat = useHangCommand(hang.id, 'chat');
-  const isReady = hang.chatId !== null || hang.can.openChat;
+  const isReady = hasChatToOpen(hang);
   const missing = GROUP_CHAT_MIN_PEOPLE - hang.joinedCount;
 
   function enter({ chatId }: Hang): void {
@@ -45,32 +52,32 @@ function GroupChatButton({ hang }: { hang: Hang }): ReactElement {
   );
 }
 
-function Afterwards({ hang }: { hang: Hang }): ReactElement {
-  const stack = useStack();
+function PastHangButtons({ hang }: { hang: Hang }): ReactElement {
+  const hostAgain = useHostAgain(hang);
   return (
     <>
       {hang.can.hostAgain && (
         <Button
-          variant={hang.chatId ? 'secondary' : 'primary'}
+          variant={hasChatToOpen(hang) ? 'secondary' : 'primary'}
           icon={Repeat}
           label={t('hangs.hostAgain')}
-          onPress={() => stack.navigate('CreateHang', { againFromId: hang.id })}
+          onPress={hostAgain}
         />
       )}
-      {hang.chatId !== null && <GroupChatButton hang={hang} />}
+      {hasChatToOpen(hang) && <GroupChatButton hang={hang} />}
     </>
   );
 }
 
-/** What the screen's footer holds, or null if this viewer has nothing to do. */
-export function mainActionFor(hang: Hang): ReactElement | null {
+/** What the screen's footer holds, or null if it has nothing for this viewer. */
+export function primaryActionFor(hang: Hang, guard: DoubleTapGuard): ReactElement | null {
   if (isOver(hang)) {
-    return hang.chatId !== null || hang.can.hostAgain ? <Afterwards hang={hang} /> : null;
+    return hasChatToOpen(hang) || hang.can.hostAgain ? <PastHangButtons hang={hang} /> : null;
   }
+  if (hang.can.accept) return <InvitationAnswers hang={hang} guard={guard} />;
   if (hang.can.ask) return <AskButton hang={hang} />;
-  if (hang.can.accept) return <InvitationAnswers hangId={hang.id} />;
   if (hang.myState === 'requested') {
     return <Button disabled icon={Check} label={t('hangs.requested')} />;
   }
-  return hang.myState === 'joined' ? <GroupChatButton hang={hang} /> : null;
+  return isGoing(hang) ? <GroupChatButton hang={hang} /> : null;
 }

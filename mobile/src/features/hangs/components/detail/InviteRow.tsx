@@ -1,12 +1,12 @@
 import type { Person } from '@stoopside/contract';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../../components/ui';
+import { LinkRow } from '../../../../components/ui';
 import { t } from '../../../../i18n';
 import { InvitePicker } from '../../../crew';
-import { useInvite } from '../../hooks/useHangActions';
+import { useInvite } from '../../hooks/useHostActions';
 
-export function InviteButton({ hangId }: { hangId: string }): ReactElement {
+export function InviteRow({ hangId }: { hangId: string }): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   const invite = useInvite(hangId);
 
@@ -22,12 +22,7 @@ export function InviteButton({ hangId }: { hangId: string }): ReactElement {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        icon={UserPlus}
-        label={t('crew.invite')}
-        onPress={() => setIsPicking(true)}
-      />
+      <LinkRow icon={UserPlus} title={t('crew.invite')} onPress={() => setIsPicking(true)} />
       {isPicking && (
         <InvitePicker
           hangId={hangId}

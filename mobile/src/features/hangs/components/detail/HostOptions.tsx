@@ -1,0 +1,66 @@
+import type { Hang } from '@stoopside/contract';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { Group, IconTile, LinkRow, SwitchRow } from '../../../../components/ui';
+import { useStack } from '../../../../core/routes';
+import { t } from '../../../../i18n';
+import { useAsk } from '../../../../services';
+import { useAddHangDocument } from '../../../files';
+import { useOpenToCommunity, useSetWeekly } from '../../hooks/useHostActions';
+import { InviteRow } from './InviteRow';
+
+function OpenToCommunityRow({ hang }: { hang: Hang }): ReactElement {
+  const ask = useAsk();
+  const open = useOpenToCommunity(hang.id);
+  const name = hang.community?.name ?? '';
+
+  return (
+    <LinkRow
+      icon={DoorOpen}
+      title={t('hosting.openTo', { community: name })}
+      detail={t('hosting.openToHint')}
+      busy={open.isPending}
+      onPress={() => ask('openToCommunity', { name, onYes: open.mutate })}
+    />
+  );
+}
+
+function WeeklySwitch({ hang }: { hang: Hang }): ReactElement {
+  const setWeekly = useSetWeekly(hang.id);
+  return (
+    <SwitchRow
+      title={t('hangForm.weekly')}
+      leading={<IconTile icon={Repeat} size={36} tone="warm" />}
+      value={setWeekly.isPending ? setWeekly.variables : hang.weekly}
+      disabled={setWeekly.isPending}
+      onChange={(isWeekly) => setWeekly.mutate(isWeekly)}
+    />
+  );
+}
+
+export function HostOptions({ hang }: { hang: Hang }): ReactElement {
+  const { id: hangId, can } = hang;
+  const stack = useStack();
+  const documents = useAddHangDocument(hang);
+
+  return (
+    <Group>
+      {can.invite && <InviteRow hangId={hangId} />}
+      {can.announce && (
+        <LinkRow
+          icon={Megaphone}
+          title={t('tellGuests.title')}
+          onPress={() => stack.navigate('TellGuests', { hangId })}
+        />
+      )}
+      {documents.canAdd && (
+        <LinkRow icon={Paperclip} title={t('files.addDocument')} onPress={documents.add} />
+      )}
+      {can.openToCommunity && <OpenToCommunityRow hang={hang} />}
+      {(can.startWeekly || can.stopWeekly) && <WeeklySwitch hang={hang} />}
+    </Group>
+  );
+}
