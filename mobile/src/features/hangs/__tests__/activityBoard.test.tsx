@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@stoopside/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import {
   chooseSegment,
@@ -16,6 +15,7 @@ import {
   shown,
   tap,
 } from '@stoopside/dev/app';
+import { stored } from '@stoopside/dev/app/storage';
 import {
   COFFEE,
   localTime,
@@ -63,10 +63,6 @@ describe('the board', () => {
 });
 
 describe('Nearby', () => {
-  async function storedText() {
-    return String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-  }
-
   /** Makes the phone slow to find itself. It does so once the function returned is called. */
   function delayPosition() {
     let finish;
@@ -110,18 +106,41 @@ describe('Nearby', () => {
     await tap(COFFEE);
     await tap('Ask to join');
     await shown('Requested');
-    expect(screen.getByText(/^You'll see where it is once you have a seat/)).toBeOnTheScreen();
+    expect(screen.getByText("Shared once you're in")).toBeOnTheScreen();
 
     await host.decide(hang.id, outsider.id, 'approve');
 
     expect(await shown('Flat 4B')).toBeOnTheScreen();
   });
 
+  it('drops a cancelled hang within a minute', async () => {
+    const { community, hang, host } = await createHang();
+    const phone = await openApp(await createUser(), { at: metersNorthOf(community, 1500) });
+    await shown(COFFEE);
+    await host.cancelHang(hang.id);
+
+    passTime(phone, MINUTE_MS);
+
+    expect(await shown('No open hangs within 5 km right now.')).toBeOnTheScreen();
+  });
+
+  it('shows an outsider within a minute that the hang on screen was closed', async () => {
+    const { community, hang, host, guests } = await createHang({ guests: 3 });
+    const phone = await openApp(await createUser(), { at: metersNorthOf(community, 1500) });
+    await tap(COFFEE);
+    await shown(guests[2].name);
+    await host.closeHang(hang.id);
+
+    passTime(phone, MINUTE_MS);
+
+    expect(await shown('This hang is closed')).toBeOnTheScreen();
+  });
+
   it('opens a stored card that is tapped before the phone has found itself', async () => {
     const { community } = await createHang();
     const outsider = await createUser();
     const phone = await openApp(outsider, { at: metersNorthOf(community, 1500) });
-    await eventually(async () => expect(await storedText()).toContain(COFFEE));
+    await stored(COFFEE);
     const findPosition = delayPosition();
     phone.restart();
 

@@ -1,4 +1,5 @@
 /** Steps that the tests of hangs, Updates and the Crew share. */
+import type { HangSummary } from '@stoopside/contract';
 import { act } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import type { TestUser } from '@stoopside/dev/testing';
@@ -41,6 +42,22 @@ export async function openMyHang(user: TestUser): Promise<Phone> {
   await tap(COFFEE);
   await shown(/^Hosted by/);
   return phone;
+}
+
+export async function openPastHang(user: TestUser): Promise<Phone> {
+  const phone = await openAppNow(user);
+  await tap('My hangs');
+  await tap('Past');
+  await tap(COFFEE);
+  await shown(/^Hosted by/);
+  return phone;
+}
+
+/** Posts the form on screen, and returns the host's upcoming hangs. */
+export async function postAndRead(host: TestUser): Promise<HangSummary[]> {
+  await tap(/^Post (hang|and invite)/);
+  await shown(/^Hosted by you/);
+  return host.list('/me/hangs');
 }
 
 /** The card or row with this title, as it is now. */

@@ -2,7 +2,14 @@ import { DAY_MS, startTimeProblem } from '@stoopside/contract';
 import { format } from 'date-fns/format';
 import { subWeeks } from 'date-fns/subWeeks';
 import fc from 'fast-check';
-import { nextWeeklyStart, quickStartsAt, quickStartTime } from '../startTimes';
+import {
+  anotherTimeOption,
+  firstTimeOptions,
+  nextWeeklyStart,
+  quickStartsAt,
+  quickStartValue,
+  resolveStart,
+} from '../startTimes';
 
 // Auckland's clocks go back on 4 April 2027, and forward on 26 September.
 const SEEDED = { seed: 2718, numRuns: 300 };
@@ -59,13 +66,19 @@ describe('the start that "Host again" offers', () => {
 });
 
 describe('the quick choices of a start', () => {
+  function timeOf(choice, now, planned) {
+    return resolveStart(quickStartValue(choice, now, planned), now);
+  }
+
   it('can all be posted, at any time of day', () => {
-    const property = fc.property(anyMoment, (now) => {
-      for (const choice of quickStartsAt(now)) {
-        expect(startTimeProblem(quickStartTime(choice, now), now)).toBeNull();
+    const planned = fc.option(anyMoment, { nil: undefined });
+    const property = fc.property(anyMoment, planned, (now, planned) => {
+      for (const choice of quickStartsAt(now, planned)) {
+        expect(startTimeProblem(timeOf(choice, now, planned), now)).toBeNull();
       }
     });
-    fc.assert(property, { ...SEEDED, examples: [[new Date('2027-04-04T02:30+12:00')]] });
+    const repeatedHour = new Date('2027-04-04T02:30+12:00');
+    fc.assert(property, { ...SEEDED, examples: [[repeatedHour, undefined]] });
   });
 
   it.each([
@@ -73,6 +86,30 @@ describe('the quick choices of a start', () => {
     ['2027-06-01T18:00', 'tomorrow', '2027-06-02T09:00'],
   ])('at %s include %s, which is %s', (now, choice, start) => {
     expect(quickStartsAt(new Date(now))).toContain(choice);
-    expect(quickStartTime(choice, new Date(now))).toEqual(new Date(start));
+    expect(timeOf(choice, new Date(now))).toEqual(new Date(start));
+  });
+
+  it.each([
+    ['2027-06-05T22:00', 'tomorrow', '2027-06-02T22:00'],
+    ['2027-06-05T21:30', 'tonight', '2027-06-01T21:30'],
+    ['2027-06-05T08:00', 'tonight', '2027-06-01T19:00'],
+  ])('move a hang planned for %s to %s at %s', (planned, choice, start) => {
+    expect(timeOf(choice, new Date('2027-06-01T12:00'), new Date(planned))).toEqual(
+      new Date(start),
+    );
+  });
+});
+
+describe('the times that "Find a time" suggests', () => {
+  it('are three different ones that can be posted', () => {
+    const offsets = fc.integer({ min: 0, max: 14 * DAY_MS });
+    const property = fc.property(anyMoment, offsets, (now, offsetMs) => {
+      const firstTwo = firstTimeOptions(new Date(now.getTime() + offsetMs).toISOString(), now);
+      const times = new Set([...firstTwo, anotherTimeOption(firstTwo, now)]);
+
+      const problems = [...times].map((time) => startTimeProblem(new Date(time), now));
+      expect(problems).toEqual([null, null, null]);
+    });
+    fc.assert(property, SEEDED);
   });
 });

@@ -1,0 +1,124 @@
+import { eventually, postHang, screen, setSwitch, shown, tap } from '@stoopside/dev/app';
+import { createCrew, planWithCrew } from './crewSteps';
+import { COFFEE, localTime, openAppNow, openMyHang, postAndRead, row, travelTo } from './hangSteps';
+
+const THURSDAY = localTime('2027-06-03T19:00');
+const FRIDAY = localTime('2027-06-04T19:00');
+
+beforeEach(() => travelTo('2027-06-01T15:00'));
+
+async function offerThursdayOrFriday() {
+  const { community, host, crew } = await createCrew();
+  const hang = await postHang(host, community, {
+    inviteOnly: true,
+    inviteeIds: crew.map(({ id }) => id),
+    timeOptions: [THURSDAY, FRIDAY],
+    startsAt: FRIDAY,
+  });
+  return { hang, host, crew };
+}
+
+function tick(guest, hang, times) {
+  return guest.call('PUT', `/hangs/${hang.id}/availability`, { times });
+}
+
+describe('the form', () => {
+  it('posts the three times that the host offers', async () => {
+    const { host } = await createCrew();
+    const phone = await planWithCrew(host);
+    phone.pickedTime = new Date('2027-06-06T11:00');
+
+    await setSwitch('Find a time', true);
+    await tap('Add a time');
+    await tap('Change Tomorrow, 7:00 PM');
+
+    const [{ timeOptions }] = await postAndRead(host);
+    expect(timeOptions.map(({ startsAt }) => startsAt)).toEqual([
+      THURSDAY,
+      FRIDAY,
+      localTime('2027-06-06T11:00'),
+    ]);
+  });
+
+  it('goes back to one time when the hang stops being private', async () => {
+    const { host } = await createCrew();
+    await planWithCrew(host);
+    await setSwitch('Find a time', true);
+
+    await tap('The community');
+
+    expect(await postAndRead(host)).toMatchObject([{ timeOptions: null }]);
+  });
+});
+
+describe('a guest', () => {
+  it('reads "Finding a time" on the board', async () => {
+    const { crew } = await offerThursdayOrFriday();
+
+    await openAppNow(crew[0]);
+
+    await eventually(() => expect(row(COFFEE)).toHaveTextContent(/Finding a time/));
+  });
+
+  it('answers in two taps, and sees who else can', async () => {
+    const { hang, crew } = await offerThursdayOrFriday();
+    await tick(crew[1], hang, [THURSDAY]);
+    await openAppNow(crew[0]);
+
+    await tap('1 invitation');
+    await tap('Thu, 7:00 PM');
+
+    expect(await shown('2 can: Ben, You')).toBeOnTheScreen();
+  });
+
+  it('keeps both of two quick ticks', async () => {
+    const { crew } = await offerThursdayOrFriday();
+    await openMyHang(crew[0]);
+
+    await tap('Thu, 7:00 PM');
+    await tap('Fri, 7:00 PM');
+
+    await eventually(() => expect(screen.getAllByText('1 can: You')).toHaveLength(2));
+  });
+
+  it('can answer that none of the times works', async () => {
+    const { hang, host, crew } = await offerThursdayOrFriday();
+    await openMyHang(crew[0]);
+
+    await tap('None of these work');
+
+    await shown(`${host.name} has your answer`);
+    expect(await crew[0].getHang(hang.id)).toMatchObject({ myTimes: [] });
+  });
+});
+
+describe('the host', () => {
+  it('sees the best time', async () => {
+    const { hang, host, crew } = await offerThursdayOrFriday();
+    await openMyHang(host);
+
+    await tick(crew[0], hang, [THURSDAY, FRIDAY]);
+    await tick(crew[1], hang, [FRIDAY]);
+
+    expect(await shown('Best time · 2 can: Ana, Ben')).toBeOnTheScreen();
+  });
+
+  it('picks in one tap, which seats those who can come', async () => {
+    const { hang, host, crew } = await offerThursdayOrFriday();
+    await tick(crew[0], hang, [THURSDAY]);
+    await openMyHang(host);
+
+    await tap('Pick Thu, 7:00 PM');
+
+    expect(await shown('2 joined')).toBeOnTheScreen();
+  });
+
+  it('is offered no calendar entry before the pick', async () => {
+    const { host } = await offerThursdayOrFriday();
+
+    await openMyHang(host);
+
+    await shown('Finding a time');
+    expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
+  });
+});
