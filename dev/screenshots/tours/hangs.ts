@@ -21,8 +21,11 @@ async function browse(sam: Visitor): Promise<void> {
   await sam.picture('hangs-updates');
   await sam.tap(/^Back$/, 'New hang');
   await sam.picture('hangs-create');
-  await sam.scrollTo('Invite your Crew');
+  await sam.tap('Limit the group: more');
+  await sam.scrollTo('Every week');
   await sam.picture('hangs-create-end');
+  await sam.tap('Post hang');
+  await sam.picture('hangs-detail-posted');
 
   await sam.tap(/^Back$/, 'My hangs');
   await sam.picture('hangs-mine');
@@ -59,6 +62,8 @@ export async function tourHangs(stage: Stage, { people, hangs }: Neighbourhood):
   await sam.tap('Close hang');
   await sam.page.getByText('This hang is closed').scrollIntoViewIfNeeded();
   await sam.picture('hangs-detail-closed');
+  await sam.tap('Cancel hang');
+  await sam.type('Reason', 'The lounge is being painted.');
   await sam.tap('Cancel hang');
   await sam.picture('hangs-detail-cancelled');
 }

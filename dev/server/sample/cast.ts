@@ -23,7 +23,7 @@ export async function createPeople(context: Context, url: string): Promise<Peopl
   return people as People;
 }
 
-async function found(
+async function createPlace(
   admin: TestUser,
   members: TestUser[],
   fields: Partial<NewCommunity>,
@@ -45,29 +45,29 @@ export async function createPlaces({
   zoe,
 }: People): Promise<Places> {
   return {
-    maple: await found(sam, [maya, priya, leo, zoe], {
+    maple: await createPlace(sam, [maya, priya, leo, zoe], {
       name: 'Maple Court',
       ...MAPLE_COURT_POSITION,
     }),
-    foundry: await found(noor, [sam, kai, maya], {
+    foundry: await createPlace(noor, [sam, kai, maya], {
       name: 'The Foundry',
       placeType: 'coworking',
       lat: 40.6812,
       lng: -73.9645,
     }),
-    parkside: await found(theo, [kai], {
+    parkside: await createPlace(theo, [kai], {
       name: 'Parkside Lofts',
       joinPolicy: 'link_or_place',
       lat: 40.6735,
       lng: -73.9712,
     }),
-    gym: await found(zoe, [priya, theo], {
+    gym: await createPlace(zoe, [priya, theo], {
       name: 'Ironworks Gym',
       placeType: 'gym',
       lat: 40.6826,
       lng: -73.9722,
     }),
-    office: await found(leo, [], {
+    office: await createPlace(leo, [], {
       name: 'Atlas Print Co.',
       placeType: 'office',
       joinPolicy: 'link_or_place',

@@ -4,7 +4,7 @@ import type { TestUser } from '../../testing/client/user';
 import type { People, Places } from './cast';
 
 export type Hangs = Record<
-  'games' | 'coffee' | 'drinks' | 'walk' | 'climbing' | 'pastGames',
+  'games' | 'coffee' | 'drinks' | 'walk' | 'climbing' | 'chess' | 'dinner' | 'pastGames',
   string
 >;
 
@@ -17,18 +17,50 @@ interface Plan extends Partial<NewHang> {
 
 const HALF_HOUR_MS = 30 * MINUTE_MS;
 
-async function hold({ host, community, guests, startsInMs, ...fields }: Plan): Promise<string> {
-  const posted = { ...fields, communityId: community.id, startsAt: new Date().toISOString() };
-  const { id } = await host.call<{ id: string }>('POST', '/hangs', posted);
+function halfHourIn(ms: number): Date {
+  return new Date(Math.round((Date.now() + ms) / HALF_HOUR_MS) * HALF_HOUR_MS);
+}
+
+async function postHang({ host, community, guests, startsInMs, ...fields }: Plan): Promise<string> {
+  const isPast = startsInMs < 0;
+  const startsAt = halfHourIn(startsInMs);
+  const { id } = await host.call<{ id: string }>('POST', '/hangs', {
+    ...fields,
+    communityId: community.id,
+    // The API refuses a start in the past, so that is set afterwards.
+    startsAt: (isPast ? new Date() : startsAt).toISOString(),
+  });
   for (const guest of guests) {
     await guest.askToJoin(id, { lat: community.lat, lng: community.lng });
     await host.decide(id, guest.id, 'approve');
   }
 
-  // The API rightly refuses a start in the past.
-  const startsAt = new Date(Math.round((Date.now() + startsInMs) / HALF_HOUR_MS) * HALF_HOUR_MS);
-  await Hang.update({ startsAt }, { where: { id } });
-  if (startsInMs < 0) await Update.destroy({ where: { hangId: id } });
+  if (isPast) {
+    await Hang.update({ startsAt, createdAt: startsAt }, { where: { id } });
+    await Update.destroy({ where: { hangId: id } });
+  }
+  return id;
+}
+
+/** A private hang that is finding a time. Two of the four invited have answered. */
+async function planDinner(
+  { sam, maya, priya, leo, noor }: People,
+  places: Places,
+): Promise<string> {
+  const offsets = [2, 3, 5].map((days) => days * DAY_MS + 5 * HOUR_MS);
+  const timeOptions = offsets.map((ms) => halfHourIn(ms).toISOString());
+  const { id } = await sam.call<{ id: string }>('POST', '/hangs', {
+    communityId: places.maple.id,
+    type: 'other',
+    title: 'Dinner at mine',
+    placeText: 'Flat 4A',
+    inviteOnly: true,
+    inviteeIds: [maya.id, priya.id, leo.id, noor.id],
+    timeOptions,
+    startsAt: timeOptions.at(-1),
+  });
+  await leo.call('PUT', `/hangs/${id}/availability`, { times: timeOptions.slice(0, 2) });
+  await noor.call('PUT', `/hangs/${id}/availability`, { times: timeOptions.slice(1) });
   return id;
 }
 
@@ -36,7 +68,7 @@ async function createPastHangs(
   { sam, maya, priya, leo, noor, theo, kai }: People,
   places: Places,
 ): Promise<string> {
-  await hold({
+  await postHang({
     host: noor,
     community: places.foundry,
     guests: [sam, maya],
@@ -44,7 +76,7 @@ async function createPastHangs(
     type: 'drinks',
     title: 'End-of-month drinks',
   });
-  await hold({
+  await postHang({
     host: theo,
     community: places.parkside,
     guests: [sam, kai, leo],
@@ -52,7 +84,7 @@ async function createPastHangs(
     type: 'walk',
     title: 'Park walk',
   });
-  return hold({
+  return postHang({
     host: sam,
     community: places.maple,
     guests: [priya, leo, noor],
@@ -67,7 +99,7 @@ export async function createHangs(people: People, places: Places): Promise<Hangs
   const { sam, maya, priya, leo, noor, theo, kai, zoe } = people;
   const hangs = {
     pastGames: await createPastHangs(people, places),
-    games: await hold({
+    games: await postHang({
       host: sam,
       community: places.maple,
       guests: [priya, leo],
@@ -77,7 +109,7 @@ export async function createHangs(people: People, places: Places): Promise<Hangs
       placeText: 'Ground-floor lounge',
       cap: 5,
     }),
-    coffee: await hold({
+    coffee: await postHang({
       host: maya,
       community: places.maple,
       guests: [leo],
@@ -87,7 +119,7 @@ export async function createHangs(people: People, places: Places): Promise<Hangs
       placeText: 'Front steps',
       note: "I'll bring a full pot. You bring a mug.",
     }),
-    drinks: await hold({
+    drinks: await postHang({
       host: noor,
       community: places.foundry,
       guests: [kai, maya, sam],
@@ -96,7 +128,7 @@ export async function createHangs(people: People, places: Places): Promise<Hangs
       title: 'Rooftop drinks',
       placeText: 'Roof terrace',
     }),
-    walk: await hold({
+    walk: await postHang({
       host: theo,
       community: places.parkside,
       guests: [priya],
@@ -107,7 +139,7 @@ export async function createHangs(people: People, places: Places): Promise<Hangs
       note: 'About an hour, at beagle speed.',
       cap: 6,
     }),
-    climbing: await hold({
+    climbing: await postHang({
       host: zoe,
       community: places.gym,
       guests: [],
@@ -118,8 +150,23 @@ export async function createHangs(people: People, places: Places): Promise<Hangs
       cap: 4,
       showNearby: false,
     }),
+    chess: await postHang({
+      host: leo,
+      community: places.maple,
+      guests: [maya],
+      startsInMs: 3 * DAY_MS + 4 * HOUR_MS,
+      type: 'game',
+      title: 'Chess in the lobby',
+      placeText: 'The table by the post boxes',
+      weekly: true,
+      showNearby: false,
+    }),
+    dinner: await planDinner(people, places),
   };
 
+  await noor.call('POST', `/hangs/${hangs.drinks}/announcements`, {
+    text: 'Take the lift to 6, then the stairs on your left.',
+  });
   await sam.call('PUT', '/updates/read');
   await sam.askToJoin(hangs.coffee);
   await zoe.inviteToHang(hangs.climbing, [sam.id]);

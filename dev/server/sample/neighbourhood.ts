@@ -10,7 +10,7 @@ export interface Neighbourhood {
   hangs: Hangs;
 }
 
-async function talk({
+async function fillChats({
   people: { sam, maya, priya, leo, noor },
   places,
   hangs,
@@ -21,7 +21,8 @@ async function talk({
   await leo.say(building, 'Has anyone seen a parcel for 1B?');
   await sam.say(building, "It's behind the big fern in the lobby.");
   const recycling = buildDocument('docx', 'Paper on Mondays. Glass and metal on Thursdays.');
-  await maya.say(building, await maya.upload('Recycling days.docx', recycling));
+  const notice = await maya.say(building, await maya.upload('Recycling days.docx', recycling));
+  await sam.call('PUT', `/messages/${notice.id}/pin`);
 
   const direct = await maya.openDirectChat(sam.id);
   await maya.say(direct.id, 'Thanks for watering the plants!');
@@ -46,7 +47,7 @@ export async function seedNeighbourhood(context: Context, url: string): Promise<
 
   const { sam, leo, maya, noor, priya } = people;
   for (const friend of [leo, maya, noor, priya]) await sam.addToCrew(friend.id);
-  await talk(neighbourhood);
+  await fillChats(neighbourhood);
   await context.background.settled();
   return neighbourhood;
 }
