@@ -5,6 +5,7 @@ import { tourChats } from './chats';
 import { tourCommunities } from './communities';
 import { tourCrew } from './crew';
 import { tourHangs } from './hangs';
+import { tourPlanning } from './hangsPlanning';
 import { tourLongText } from './longText';
 import { tourNewcomer } from './newcomer';
 
@@ -12,6 +13,7 @@ export const TOURS: Record<string, (stage: Stage, neighbourhood: Neighbourhood) 
   {
     newcomer: tourNewcomer,
     hangs: tourHangs,
+    planning: tourPlanning,
     chats: tourChats,
     crew: tourCrew,
     communities: tourCommunities,

@@ -20,11 +20,13 @@ import {
 } from '../features/communities';
 import { FilesScreen } from '../features/files';
 import {
+  CancelHangScreen,
   CommunityHangs,
   CreateHangScreen,
   EditHangScreen,
   HangScreen,
   MyHangsScreen,
+  TellGuestsScreen,
 } from '../features/hangs';
 import {
   DeleteAccountScreen,
@@ -65,6 +67,8 @@ const signedInScreens = (
     <Stack.Screen name="Hang" component={HangScreen} />
     <Stack.Screen name="CreateHang" component={CreateHangScreen} />
     <Stack.Screen name="EditHang" component={EditHangScreen} />
+    <Stack.Screen name="TellGuests" component={TellGuestsScreen} />
+    <Stack.Screen name="CancelHang" component={CancelHangScreen} />
     <Stack.Screen name="MyHangs" component={MyHangsScreen} />
     <Stack.Screen name="Updates" component={UpdatesScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
