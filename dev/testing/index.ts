@@ -4,6 +4,7 @@ export * from './client/socket';
 export * from './client/user';
 export * from './documents';
 export * from './factories/communities';
+export * from './factories/files';
 export * from './factories/hangs';
 export * from './factories/people';
 export * from './observe';
