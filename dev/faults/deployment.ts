@@ -8,7 +8,7 @@ import { createThrowawayDatabase } from '../server/databases';
 import { HttpClient } from '../testing/client/http';
 import { TestUser } from '../testing/client/user';
 import { buildProductionServer, startProductionServer } from './productionServer';
-import type { ServerProcess, Settings } from './productionServer';
+import type { Command, ServerProcess, Settings } from './productionServer';
 import { startDatabaseProxy, type Proxy } from './proxy';
 import { startSmtpInbox, type SmtpInbox } from './smtpInbox';
 
@@ -18,7 +18,7 @@ export interface Deployment {
   databaseUrl: string;
   /** Stands between a process and the database, which starts empty. */
   databaseProxy: Proxy;
-  start: (overrides?: Settings) => Promise<ServerProcess>;
+  start: (overrides?: Settings, command?: Command) => Promise<ServerProcess>;
   /** A new person, signed in with a mailed code. */
   signUp: (server: ServerProcess, name?: string) => Promise<TestUser>;
   killAll: () => Promise<void>;
@@ -33,8 +33,8 @@ export async function openDeployment(): Promise<Deployment> {
   const filesDir = await mkdtemp(join(tmpdir(), 'stoopside-files-'));
   const starts: Promise<ServerProcess>[] = [];
 
-  function start(overrides: Settings = {}): Promise<ServerProcess> {
-    const starting = startProductionServer({
+  function start(overrides: Settings = {}, command?: Command): Promise<ServerProcess> {
+    const settings = {
       DATABASE_URL: databaseProxy.url,
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Stoopside <hello@stoopside.test>',
@@ -42,7 +42,8 @@ export async function openDeployment(): Promise<Deployment> {
       PUBLIC_URL: 'https://stoopside.test',
       FILES_DIR: filesDir,
       ...overrides,
-    });
+    };
+    const starting = startProductionServer(settings, command);
     starts.push(starting);
     return starting;
   }

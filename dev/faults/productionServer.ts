@@ -10,7 +10,7 @@ import { promisify } from 'node:util';
 const ROOT = resolve(import.meta.dirname, '../..');
 // Under the server's folder, so that the build finds its packages; not in dist/, which is shipped.
 const BUILD_DIR = join(ROOT, 'server/node_modules/.cache');
-const ENTRY = join(BUILD_DIR, 'main.mjs');
+export const ENTRY = join(BUILD_DIR, 'main.mjs');
 export const OPERATOR_ENTRY = join(BUILD_DIR, 'operator.mjs');
 
 export type Settings = Record<string, string | undefined>;
@@ -67,9 +67,14 @@ export async function buildProductionServer(): Promise<void> {
   await rmdir(draft);
 }
 
+export type Command = [program: string, ...args: string[]];
+
 /** Gives the process these settings and no others. Rejects with an EarlyExit if it does not start. */
-export async function startProductionServer(settings: Settings): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--enable-source-maps', ENTRY], {
+export async function startProductionServer(
+  settings: Settings,
+  [program, ...args]: Command = [process.execPath, '--enable-source-maps', ENTRY],
+): Promise<ServerProcess> {
+  const child = spawn(program, args, {
     env: { NODE_ENV: 'production', HOST: '127.0.0.1', PORT: '0', ...settings },
   });
   const exited = once(child, 'close').then(() => child.exitCode);

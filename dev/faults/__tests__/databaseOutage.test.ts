@@ -1,51 +1,48 @@
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openDeployment } from '../deployment';
 import { createNeighbours } from '../neighbours';
+import { startDatabaseProxy } from '../proxy';
 
 const deployment = await openDeployment();
 afterAll(deployment.close);
 const { databaseProxy } = deployment;
+// Each outage ends before its tests do, so these two are sound whenever a test begins.
 const [first, second] = await Promise.all([deployment.start(), deployment.start()]);
-const { host, member, chatId } = await createNeighbours(deployment, first, second);
 
-const PATIENCE = { timeout: 20_000 };
+const RECOVERY_TIMEOUT = { timeout: 20_000 };
 
-function countInLogs(words: string) {
-  return [first, second].map(({ output }) => output.filter((line) => line.includes(words)).length);
+function countRecoveries() {
+  return [first, second].map(
+    ({ output }) => output.filter((line) => line.includes('database link restored')).length,
+  );
 }
 
 /** Takes the database away, tries the server meanwhile, and waits until both processes are back. */
-async function goThroughOutage(kind: 'cut' | 'silence', round: number) {
+async function goThroughOutage(kind: 'cut' | 'silence') {
+  const { host, member, chatId } = await createNeighbours(deployment, first, second);
   const sockets = await Promise.all([host.connect(), member.connect()]);
+  const callers = [host, member, host, member, host, member];
+  const recoveries = countRecoveries().map((count) => count + 1);
   // Fills the pools with connections that the outage will leave dead.
-  await Promise.all([host, member, host, member, host, member].map((user) => user.get('/chats')));
+  await Promise.all(callers.map((user) => user.get('/chats')));
 
   databaseProxy[kind]();
   const [ack, ...replies] = await Promise.all([
     sockets[0].send({ chatId, text: 'Anyone there?' }),
     host.fetch('GET', '/health'),
-    member.fetch('PATCH', '/me', { bio: 'Third floor' }),
+    member.fetch('PATCH', '/me', { bio: 'Keeps bees' }),
     member.fetch('POST', '/auth/code/request', { email: member.email }),
   ]);
   databaseProxy.restore();
 
-  await vi.waitFor(
-    () => expect(countInLogs('database link restored')).toEqual([round, round]),
-    PATIENCE,
-  );
-  return { sockets, ack, replies };
+  await vi.waitFor(() => expect(countRecoveries()).toEqual(recoveries), RECOVERY_TIMEOUT);
+  return { callers, chatId, sockets, ack, replies };
 }
 
-// The same two processes live through all four.
-describe.each([
-  ['cut', 1],
-  ['silence', 2],
-  ['cut', 3],
-  ['silence', 4],
-] as const)('a database outage by %s (round %i)', (kind, round) => {
+describe.each(['cut', 'silence'] as const)('a database outage by %s', (kind) => {
   let outage: Awaited<ReturnType<typeof goThroughOutage>>;
   beforeAll(async () => {
-    outage = await goThroughOutage(kind, round);
+    outage = await goThroughOutage(kind);
   });
 
   it('answers requests with a 503 while it lasts', () => {
@@ -57,21 +54,20 @@ describe.each([
   });
 
   it('answers every request afterwards', async () => {
-    const users = [host, member, host, member, host, member];
+    const replies = await Promise.all(outage.callers.map((user) => user.fetch('GET', '/chats')));
 
-    const replies = await Promise.all(users.map((user) => user.fetch('GET', '/chats')));
-
-    expect(replies.map((reply) => reply.status)).toEqual(users.map(() => 200));
+    expect(replies.map((reply) => reply.status)).toEqual(outage.callers.map(() => 200));
   });
 
   it('tells connected phones to catch up afterwards', async () => {
     for (const socket of outage.sockets) {
-      await expect.poll(() => socket.heard('events:missed'), PATIENCE).not.toEqual([]);
+      await expect.poll(() => socket.heard('events:missed'), RECOVERY_TIMEOUT).not.toEqual([]);
     }
   });
 
-  it('delivers between the processes afterwards, each message once', async () => {
-    const [sender, reader] = outage.sockets;
+  it('delivers each message once between the processes, after a second one too', async () => {
+    const { chatId, sockets } = await goThroughOutage(kind);
+    const [sender, reader] = sockets;
 
     await sender.send({ chatId, text: 'Back' });
     await sender.send({ chatId, text: 'again' });
@@ -81,19 +77,34 @@ describe.each([
   });
 });
 
-it('closes a socket whose sign-out it missed while it was cut off', async () => {
-  const unaffected = await deployment.start({ DATABASE_URL: deployment.databaseUrl });
-  const socket = await host.connect();
+describe('a process that is cut off alone', () => {
+  async function startBehindOwnProxy() {
+    const proxy = await startDatabaseProxy(deployment.databaseUrl);
+    const server = await deployment.start({ DATABASE_URL: proxy.url });
+    onTestFinished(async () => {
+      await server.stop();
+      await proxy.close();
+    });
+    return { proxy, server };
+  }
 
-  databaseProxy.cut();
-  await host.at(unaffected.url).call('DELETE', '/auth/session');
-  databaseProxy.restore();
+  it('closes a socket whose sign-out it missed', async () => {
+    const { proxy, server } = await startBehindOwnProxy();
+    const user = await deployment.signUp(server);
+    const socket = await user.connect();
 
-  expect(await socket.closed).toBe('io server disconnect');
-});
+    proxy.cut();
+    await user.at(first.url).call('DELETE', '/auth/session');
+    proxy.restore();
 
-it('shuts down cleanly while the database is away', async () => {
-  databaseProxy.cut();
+    expect(await socket.closed).toBe('io server disconnect');
+  });
 
-  expect(await first.stop('SIGTERM')).toBe(0);
+  it('shuts down cleanly', async () => {
+    const { proxy, server } = await startBehindOwnProxy();
+
+    proxy.cut();
+
+    expect(await server.stop('SIGTERM')).toBe(0);
+  });
 });

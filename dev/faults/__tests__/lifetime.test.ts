@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { copyFile, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
 import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { io } from 'socket.io-client';
 import { afterAll, afterEach, describe, expect, it, onTestFinished } from 'vitest';
 import { openDeployment } from '../deployment';
 import { createNeighbours } from '../neighbours';
+import { ENTRY } from '../productionServer';
 import { startProxy } from '../proxy';
 
 const deployment = await openDeployment();
@@ -13,6 +17,16 @@ afterEach(async () => {
   deployment.databaseProxy.restore();
 });
 afterAll(deployment.close);
+
+/** A folder with the project's package.json, and the build where `npm start` expects it. */
+async function createBuiltProject() {
+  const project = await mkdtemp(join(tmpdir(), 'stoopside-project-'));
+  onTestFinished(() => rm(project, { recursive: true }));
+  await copyFile(new URL('../../../package.json', import.meta.url), join(project, 'package.json'));
+  await mkdir(join(project, 'server/dist'), { recursive: true });
+  await symlink(ENTRY, join(project, 'server/dist/main.js'));
+  return project;
+}
 
 describe('starting', () => {
   it('stops at a bad setting, and names it', async () => {
@@ -68,6 +82,14 @@ describe('on SIGTERM', () => {
     expect(reply.statusCode).toBe(200);
     expect(await exited).toBe(0);
     expect((await deployment.inbox.take(host.email)).subject).toContain('asked to join');
+  });
+
+  it('stops cleanly when the signal goes to `npm start`', async () => {
+    const command = ['npm', 'start', '--no-update-notifier', '--prefix', await createBuiltProject()];
+    const npm = await deployment.start({ PATH: process.env.PATH }, command);
+
+    expect(await npm.stop('SIGTERM')).toBe(0);
+    expect(npm.output).toContainEqual(expect.stringContaining('"msg":"stopped"'));
   });
 
   it('does not wait for a phone that has gone silent', async () => {

@@ -98,6 +98,14 @@ describe('a refusal', () => {
 });
 
 describe('the headers', () => {
+  it("give the server's time", async () => {
+    server.clock.freeze('2030-05-01T10:00:00Z');
+
+    const { headers } = await user.fetch('GET', '/health');
+
+    expect(headers.get('Date')).toBe('Wed, 01 May 2030 10:00:00 GMT');
+  });
+
   it.each(['/health', '/me', '/nowhere', '/i/AAAAAAAAAA'])('protect %s', async (path) => {
     const { headers } = await user.fetch('GET', path);
 
