@@ -11,6 +11,7 @@ export function limitWrites(limits: RateLimits): Router {
 
   // These have limits of their own.
   router.post(['/hangs', '/hangs/:id/requests', '/communities', '/reports', '/files'], exempt);
+  router.put('/me/photo', exempt);
   // The app sends these by itself.
   router.put(['/chats/:id/read', '/updates/read'], exempt);
   router.delete('/auth/session', exempt);
