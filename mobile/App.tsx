@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary, ToastHost } from './src/components/ui';
 import { watchInviteLinks } from './src/features/communities';
+import { watchIncomingDocuments } from './src/features/files';
 import { SessionProvider } from './src/features/session';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { watchConnectivity } from './src/services';
@@ -17,6 +18,7 @@ interface AppProps {
 
 export function App({ apiUrl, device }: AppProps): ReactElement {
   useEffect(() => watchConnectivity(), []);
+  useEffect(() => watchIncomingDocuments(device.files), [device]);
   useEffect(() => watchInviteLinks(), []);
 
   return (

@@ -9,6 +9,8 @@ import {
 } from 'node:net';
 import { Transform } from 'node:stream';
 
+const REQUEST_LINE = /(GET|POST|PUT|PATCH|DELETE) \/(?!socket\.io)[^?\s]*/g;
+
 export interface Proxy {
   port: number;
   /** Closes every connection, new ones too, as a restart of the other side does. */
@@ -27,6 +29,8 @@ export interface Proxy {
   /** Whether a client has sent this text through. */
   hasCarried: (text: string) => boolean;
   timesCarried: (text: string) => number;
+  /** The method and path of each HTTP request that a client has sent. */
+  requests: () => string[];
   close: () => Promise<void>;
 }
 
@@ -102,6 +106,7 @@ export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
     },
     hasCarried: (text) => Buffer.concat(carried).includes(text),
     timesCarried: (text) => Buffer.concat(carried).toString().split(text).length - 1,
+    requests: () => Buffer.concat(carried).toString().match(REQUEST_LINE) ?? [],
     async close() {
       cut();
       await once(server.close(), 'close');

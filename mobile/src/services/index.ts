@@ -11,5 +11,6 @@ export { useDoubleTapGuard, type DoubleTapGuard } from './hooks/useDoubleTapGuar
 export { useNow } from './hooks/useNow';
 export { usePagedList } from './hooks/usePagedList';
 export { useRefresh, useRefreshOnReturn } from './hooks/useRefresh';
+export { useShowMore } from './hooks/useShowMore';
 export { useStandingError } from './hooks/useStandingError';
 export { createServices, ServicesContext, useServices, type Services } from './services';

@@ -52,6 +52,7 @@ function rankOf(queryKey: QueryKey): number {
     keys.communityHangs(id, 'upcoming'),
     keys.communityHangs(id, 'past'),
     keys.history(id),
+    keys.myFiles({}),
     keys.hang(id),
   ];
   return keptOffline.findIndex((key) => isSameKey(key, queryKey));
