@@ -6,7 +6,7 @@ import {
 } from '@stoopside/contract';
 import type { Context } from '../context';
 import type { Hang } from '../db/models';
-import { selectRows } from '../db/sql';
+import { selectIds, selectRows } from '../db/sql';
 import { Refusal } from '../refusal';
 import { participantInvolved } from './hangStates';
 import { userAdmissibleIn, userAdmissibleTo } from './hangVisibility';
@@ -42,6 +42,15 @@ export function userInvitableIn(user: string, communityId: string, hostId: strin
 export function userInvitableTo(user: string, hang: string): string {
   return `(${userInvitableIn(user, `${hang}.community_id`, `${hang}.host_id`)}
     AND NOT ${userInvolvedIn(user, hang)} AND NOT ${userAtLimitOfHang(user, hang)})`;
+}
+
+export function listInvitable(context: Context, hang: Hang, userIds: string[]): Promise<string[]> {
+  return selectIds(
+    context.db,
+    `SELECT u.id FROM users u, hangs h
+     WHERE u.id = ANY($userIds) AND h.id = $hangId AND ${userInvitableTo('u', 'h')}`,
+    { hangId: hang.id, userIds, now: context.clock.now() },
+  );
 }
 
 interface Eligibility {
@@ -106,6 +115,6 @@ export async function assertInvitable(
     first ??= refusal;
     reasons[userId] = refusal.message;
   }
-  if (first)
-    throw new Refusal(first.code, first.message, { inviteeIds: first.message, ...reasons });
+  if (!first) return;
+  throw new Refusal(first.code, first.message, { inviteeIds: first.message, ...reasons });
 }

@@ -25,12 +25,8 @@ export function participantInvolved(participant: string): string {
   return `${participant}.state IN ('${INVOLVED_STATES.join("', '")}')`;
 }
 
-export function participantBarsInvitation(participant: string): string {
-  return `(${participantInvolved(participant)} OR ${participant}.invited_at IS NOT NULL)`;
-}
-
 /** A hang that started at or before this time has expired. */
-export function expiryCutoff(now: Date): Date {
+function expiryCutoff(now: Date): Date {
   return shiftTime(now, -HANG_LIFETIME_MS);
 }
 

@@ -1,6 +1,6 @@
 import { linkPath } from '@stoopside/contract';
 import type { Arrival, Guest, HangStatus, HangSummary, HangType } from '@stoopside/contract';
-import type { LeftReason, ParticipantState, TimeOption } from '@stoopside/contract';
+import type { Confirmation, LeftReason, ParticipantState, TimeOption } from '@stoopside/contract';
 import type { Context } from '../context';
 import { allowedActions, type HangFacts } from '../policies/hangActions';
 import { PENDING_STATES, saidTheyCannotCome, statusAt, timesOnOffer } from '../policies/hangStates';
@@ -9,6 +9,15 @@ import { presentPerson, type PersonRow } from './people';
 interface CardPerson extends PersonRow {
   arrival: Arrival | null;
   availableTimes: string[] | null;
+}
+
+interface ViewerPart {
+  state: ParticipantState;
+  leftReason: LeftReason | null;
+  confirmation: Confirmation | null;
+  /** They were invited, and the host has not taken it back. */
+  wasInvited: boolean;
+  waitlistPlace: number | null;
 }
 
 /** A hang as one viewer's query finds it. Its times are text, with an offset. */
@@ -34,11 +43,7 @@ export interface HangRow {
   isHost: boolean;
   isMember: boolean;
   seesPlace: boolean;
-  myState: ParticipantState | null;
-  myLeftReason: LeftReason | null;
-  myWaitlistPlace: number;
-  wasInvited: boolean;
-  isAskedToConfirm: boolean;
+  me: ViewerPart | null;
   joinedCount: number;
   crewCount: number;
   requestCount: number;
@@ -50,8 +55,10 @@ export interface HangRow {
 export function readFacts(row: HangRow, now: Date): HangFacts {
   const startsAt = new Date(row.startsAt);
   const status = statusAt({ status: row.status, startsAt }, now);
-  const isPending = row.myState !== null && PENDING_STATES.includes(row.myState);
-  const myState = status === 'expired' && isPending ? 'left' : row.myState;
+  const { me } = row;
+  const hasLapsed = status === 'expired' && me !== null && PENDING_STATES.includes(me.state);
+  const myState = hasLapsed ? 'left' : (me?.state ?? null);
+  const mayChangeMind = me !== null && me.wasInvited && saidTheyCannotCome(me.leftReason);
   return {
     status,
     msUntilStart: startsAt.getTime() - now.getTime(),
@@ -63,9 +70,8 @@ export function readFacts(row: HangRow, now: Date): HangFacts {
     isHost: row.isHost,
     isMember: row.isMember,
     myState,
-    holdsInvitation:
-      myState === 'invited' || (row.wasInvited && saidTheyCannotCome(row.myLeftReason)),
-    isAskedToConfirm: row.isAskedToConfirm,
+    holdsInvitation: myState === 'invited' || mayChangeMind,
+    isAskedToConfirm: me?.confirmation === 'asked',
   };
 }
 
@@ -95,6 +101,7 @@ export function presentHangSummary(context: Context, row: HangRow, now: Date): H
   const hasSeat = myState === 'joined';
   // With the host's name, the community too can say where someone lives.
   const seesCommunity = row.isMember || row.seesPlace;
+  const { me } = row;
   const [host] = row.people;
   const seated = facts.isFindingTime ? [host] : row.people;
   const requestCount = status === 'expired' ? 0 : row.requestCount;
@@ -128,8 +135,8 @@ export function presentHangSummary(context: Context, row: HangRow, now: Date): H
     ),
     requestCount: row.isHost ? requestCount : null,
     myState,
-    myLeftReason: myState === row.myState ? row.myLeftReason : 'expired',
-    myWaitlistPlace: myState === 'waitlisted' ? row.myWaitlistPlace : null,
+    myLeftReason: me && (myState === me.state ? me.leftReason : 'expired'),
+    myWaitlistPlace: me && (myState === 'waitlisted' ? me.waitlistPlace : null),
     can: allowedActions(facts),
   };
 }

@@ -1,4 +1,4 @@
-import { createHang, type HangOverrides } from '@stoopside/dev/testing';
+import { createHang, postHang, type HangOverrides } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { createPrivateHang, goToExpiry, goToStart, idsOf, updateKindsAbout } from './setups';
@@ -110,6 +110,17 @@ describe('the next week of a private hang', () => {
     const { hang, host } = await createPrivateHang({ weekly: true });
 
     expect(await finishWeek(host, hang)).toMatchObject({ inviteOnly: true });
+  });
+
+  it('passes over someone at the daily limit of invitations, who stays on the list', async () => {
+    const { hang, host, invitees, community } = await createPrivateHang({ weekly: true });
+    const inviteeIds = idsOf(invitees);
+    await Promise.all([1, 2, 3, 4].map(() => postHang(host, community, { inviteeIds })));
+
+    const second = await skipWeek(host, hang);
+    const third = await finishWeek(host, second);
+
+    expect([idsOf(second.invited), idsOf(third.invited)]).toEqual([[], inviteeIds]);
   });
 
   it('invites everyone who is still on its list', async () => {

@@ -3,7 +3,7 @@ import type {
   Hang as HangReply,
   HostDecision,
   ParticipantState,
-  UpdateKind,
+  HangUpdateKind,
 } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import type { HangParticipant } from '../../../db/models';
@@ -19,7 +19,7 @@ import { findParticipant, moveTo, settleSeats, type ParticipantFields } from './
 
 interface Outcome {
   state: ParticipantState;
-  news: UpdateKind;
+  news: HangUpdateKind;
   fields?: ParticipantFields;
 }
 

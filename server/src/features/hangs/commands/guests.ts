@@ -4,7 +4,7 @@ import type {
   Hang as HangReply,
   LeftReason,
   ParticipantState,
-  UpdateKind,
+  HangUpdateKind,
 } from '@stoopside/contract';
 import type { Context } from '../../../context';
 import { HangParticipant } from '../../../db/models';
@@ -39,7 +39,10 @@ export async function askToJoin(
 }
 
 /** What is recorded, and what the host is told, when someone gives up this state. */
-function describeLeaving(state: ParticipantState): { leftReason: LeftReason; kind: UpdateKind } {
+function describeLeaving(state: ParticipantState): {
+  leftReason: LeftReason;
+  kind: HangUpdateKind;
+} {
   if (state === 'joined') return { leftReason: 'gave_up_seat', kind: 'guest_left' };
   if (state === 'invited') return { leftReason: 'said_no', kind: 'invitation_declined' };
   if (state === 'waitlisted') return { leftReason: 'left_waitlist', kind: 'waitlist_left' };

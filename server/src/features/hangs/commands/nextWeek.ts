@@ -8,8 +8,8 @@ import { Community, Hang, HangParticipant, HangSeries, User } from '../../../db/
 import { LOCKED } from '../../../db/locks';
 import { inTransaction } from '../../../db/transaction';
 import { findMembership } from '../../../policies/communities';
+import { listInvitable } from '../../../policies/hangInvitations';
 import { upcomingAt } from '../../../policies/hangStates';
-import { listAdmissible } from '../../../policies/hangVisibility';
 import { copyDocuments } from '../../files/hangDocuments';
 import { recordUpdates } from '../../updates/commands';
 import { hadSeat, listRegularIds } from '../queries/regulars';
@@ -67,7 +67,7 @@ async function postWeek(
     createdAt: context.clock.now(),
   });
   await moveTo(context, hang, [hostId], 'joined');
-  await sendInvitations(context, hang, await listAdmissible(context, hang, regularIds));
+  await sendInvitations(context, hang, await listInvitable(context, hang, regularIds));
   await copyDocuments(context, latestHang, hang);
   emitHangChanged(context, hang, EVERYONE);
   return hang;

@@ -52,33 +52,37 @@ export function selectVisibleHangs(
        h.host_id = $viewerId AS "isHost",
        ${hangInCommunityOf('h', '$viewerId')} AS "isMember",
        ${placeVisibleTo('h', '$viewerId')} AS "seesPlace",
-       me.state AS "myState", me.left_reason AS "myLeftReason",
-       me.invited_at IS NOT NULL AND NOT me.excluded AS "wasInvited",
-       (me.confirmation = 'asked') IS TRUE AS "isAskedToConfirm",
-       counts.*,
        (
-         SELECT json_agg(person) FROM (
-           SELECT u.id, u.display_name AS "displayName", u.photo_key AS "photoKey",
-             p.arrival, p.available_times AS "availableTimes"
-           FROM hang_participants p JOIN users u ON u.id = p.user_id
-           WHERE p.hang_id = h.id AND (p.state = 'joined' OR p.available_times IS NOT NULL)
-             AND NOT ${hiddenFrom('$viewerId', 'p.user_id')}
-           ORDER BY p.turn
-           LIMIT CASE WHEN h.time_options IS NULL THEN ${PEOPLE_ON_A_CARD} END
-         ) person
-       ) AS people,
+         SELECT json_build_object(
+           'state', state, 'leftReason', left_reason, 'confirmation', confirmation,
+           'wasInvited', invited_at IS NOT NULL AND NOT excluded,
+           'waitlistPlace', array_position(people.waitlist, user_id)
+         )
+         FROM hang_participants WHERE hang_id = h.id AND user_id = $viewerId
+       ) AS me,
+       people.joined AS "joinedCount", people.in_crew AS "crewCount",
+       people.requested AS "requestCount",
+       CASE WHEN h.time_options IS NULL THEN people.shown[:${PEOPLE_ON_A_CARD}] ELSE people.shown END AS people,
        ${paging.column}
-     FROM page h
-     LEFT JOIN hang_participants me ON me.hang_id = h.id AND me.user_id = $viewerId
-     CROSS JOIN LATERAL (
-       SELECT count(*) FILTER (WHERE state = 'joined') AS "joinedCount",
+     FROM page h, LATERAL (
+       SELECT count(*) FILTER (WHERE state = 'joined') AS joined,
          count(*) FILTER (WHERE state = 'joined' AND user_id IN (
            SELECT member_id FROM crew_links WHERE owner_id = $viewerId
-         )) AS "crewCount",
-         count(*) FILTER (WHERE state = 'requested') AS "requestCount",
-         count(*) FILTER (WHERE state = 'waitlisted' AND turn <= me.turn) AS "myWaitlistPlace"
-       FROM hang_participants WHERE hang_id = h.id
-     ) counts
+         )) AS in_crew,
+         count(*) FILTER (WHERE state = 'requested') AS requested,
+         array_agg(user_id) FILTER (WHERE state = 'waitlisted') AS waitlist,
+         array_agg((
+           SELECT person FROM (
+             SELECT id, display_name AS "displayName", photo_key AS "photoKey",
+               p.arrival, p.available_times AS "availableTimes"
+             FROM users WHERE id = p.user_id
+           ) person
+         )) FILTER (
+           WHERE (state = 'joined' OR available_times IS NOT NULL)
+             AND NOT ${hiddenFrom('$viewerId', 'p.user_id')}
+         ) AS shown
+       FROM (SELECT * FROM hang_participants WHERE hang_id = h.id ORDER BY turn) p
+     ) people
      ${paging.order}`,
     {
       viewerId,
