@@ -1,4 +1,4 @@
-/** The stretch of a chat that the phone holds, and how messages join it. */
+/** The part of a chat that the phone holds, and how messages join it. */
 import type { Message, MessagePage } from '@stoopside/contract';
 
 export interface History {
@@ -29,7 +29,21 @@ export function withOlderPage(history: History, { items, nextCursor }: MessagePa
   return { ...history, messages: merge(history.messages, items), hasOlder: nextCursor !== null };
 }
 
-/** Adds what the server gave for `since`. Any gap that is left among those is a true one. */
+/**
+ * Whether the server's messages from `syncedSeq` on include those that are held. After a backup is
+ * restored they may be gone, and their `seq` given to others.
+ */
+export function isContinuedBy({ messages, syncedSeq }: History, fetched: Message[]): boolean {
+  const fetchedIds = new Set(fetched.map(({ id }) => id));
+  return messages.every(({ id, seq }) => seq < syncedSeq || fetchedIds.has(id));
+}
+
+/** Whether another message is held under this one's `seq`, as after a restored backup. */
+export function conflictsWith({ messages }: History, message: Message): boolean {
+  return messages.some(({ id, seq }) => seq === message.seq && id !== message.id);
+}
+
+/** Adds what the server gave for `since`. A gap among those is a message hidden from the reader. */
 export function withCaughtUp(history: History, missed: Message[]): History {
   const syncedSeq = Math.max(history.syncedSeq, missed.at(-1)?.seq ?? 0);
   return { ...history, messages: merge(history.messages, missed), syncedSeq };
@@ -41,6 +55,11 @@ export function withLiveMessage(history: History, message: Message): History {
 
   const syncedSeq = message.seq === history.syncedSeq + 1 ? message.seq : history.syncedSeq;
   return { ...history, messages: merge(history.messages, [message]), syncedSeq };
+}
+
+export function withChangedMessage(history: History, changed: Message): History {
+  const messages = history.messages.map((held) => (held.id === changed.id ? changed : held));
+  return { ...history, messages };
 }
 
 /** The end of a history, without anything that came after a gap. */

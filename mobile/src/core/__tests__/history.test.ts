@@ -21,7 +21,7 @@ function pageBefore(chat, before) {
 }
 
 /** Everything that can happen to a history. Each takes a number, to use as it likes. */
-const happenings = {
+const STEPS = {
   hearLive: (history, chat, number) => withLiveMessage(history, chat[number % chat.length]),
   catchUp: (history, chat, upTo) =>
     withCaughtUp(
@@ -35,10 +35,10 @@ const happenings = {
 
 /** Checks histories that were opened at any moment, and have been through anything since. */
 function forAnyHistory(check) {
-  const steps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(happenings)), fc.nat(LAST_SEQ)));
+  const steps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(LAST_SEQ)));
   const property = fc.property(chats, fc.nat(LAST_SEQ), steps, (chat, openedAt, taken) => {
     let history = fromLatestPage(pageBefore(chat, openedAt + 1));
-    for (const [name, number] of taken) history = happenings[name](history, chat, number);
+    for (const [name, number] of taken) history = STEPS[name](history, chat, number);
     check(history, chat);
   });
   fc.assert(property, { seed: 2718, numRuns: 300 });
@@ -53,16 +53,16 @@ describe('a history', () => {
 
   it('misses nothing between its oldest message and where it is synced to', () => {
     forAnyHistory(({ messages, syncedSeq }, chat) => {
-      const isInStretch = ({ seq }) => seq >= messages[0]?.seq && seq <= syncedSeq;
+      const isInRange = ({ seq }) => seq >= messages[0]?.seq && seq <= syncedSeq;
 
-      expect(messages.filter(isInStretch)).toEqual(chat.filter(isInStretch));
+      expect(messages.filter(isInRange)).toEqual(chat.filter(isInRange));
     });
   });
 
   it('becomes the whole chat by catching up and scrolling back', () => {
     forAnyHistory((history, chat) => {
-      let whole = happenings.catchUp(history, chat, LAST_SEQ);
-      while (whole.hasOlder) whole = happenings.scrollBack(whole, chat);
+      let whole = STEPS.catchUp(history, chat, LAST_SEQ);
+      while (whole.hasOlder) whole = STEPS.scrollBack(whole, chat);
 
       expect(whole.messages).toEqual(chat);
     });

@@ -1,8 +1,12 @@
 export { Conversation } from './components/Conversation';
-export { useOfflineChats, useOpenDirectChat, useUnreadMessageCount } from './hooks/useChats';
+export { useOpenDirectChat, useUnreadMessageCount } from './hooks/useChats';
 export { ChatFilesScreen } from './screens/ChatFilesScreen';
+export { ChatPinsScreen } from './screens/ChatPinsScreen';
 export { ChatScreen } from './screens/ChatScreen';
 export { ChatsScreen } from './screens/ChatsScreen';
-export { clearUnsentWork, restoreOutbox } from './store/outbox';
+export { ChooseChatScreen } from './screens/ChooseChatScreen';
+export { clearUnsentWork, restoreUnsentWork } from './store/unsentWork';
 export { listenForMessages } from './sync/incoming';
 export { startSending } from './sync/outgoing';
+export { useChats as useOfflineChats } from './hooks/useChats';
+export { restoreUnsentWork as restoreOutbox } from './store/unsentWork';

@@ -1,13 +1,11 @@
 import { MAX_PAGE_SIZE } from '@stoopside/contract';
-import type { Attachment, Chat, MessagePage, Page } from '@stoopside/contract';
-import type { Transfer } from '../device/types';
+import type { Chat, ChatPage, Message, MessagePage, Page } from '@stoopside/contract';
 import type { Http } from './http';
-import { uploadForm } from './upload';
 
 export class ChatsApi {
   constructor(private readonly http: Http) {}
 
-  list(cursor?: string): Promise<Page<Chat>> {
+  list(cursor?: string): Promise<ChatPage> {
     return this.http.get('/chats', { cursor });
   }
 
@@ -17,6 +15,14 @@ export class ChatsApi {
 
   openDirect(userId: string): Promise<Chat> {
     return this.http.post('/chats/direct', { userId });
+  }
+
+  mute(id: string): Promise<Chat> {
+    return this.http.put(`/chats/${id}/mute`);
+  }
+
+  unmute(id: string): Promise<Chat> {
+    return this.http.delete(`/chats/${id}/mute`);
   }
 
   /** Without `before`, the latest page. */
@@ -32,15 +38,23 @@ export class ChatsApi {
     return this.http.put(`/chats/${id}/read`, { seq });
   }
 
+  deleteMessage(messageId: string): Promise<Message> {
+    return this.http.delete(`/messages/${messageId}`);
+  }
+
+  pins(id: string): Promise<Page<Message>> {
+    return this.http.get(`/chats/${id}/pins`);
+  }
+
+  pin(messageId: string): Promise<Page<Message>> {
+    return this.http.put(`/messages/${messageId}/pin`);
+  }
+
+  unpin(messageId: string): Promise<Page<Message>> {
+    return this.http.delete(`/messages/${messageId}/pin`);
+  }
+
   files(id: string, cursor?: string): Promise<MessagePage> {
     return this.http.get(`/chats/${id}/files`, { cursor });
-  }
-
-  upload(form: FormData, transfer: Transfer): Promise<Attachment> {
-    return uploadForm(this.http, { method: 'POST', url: '/files', form, ...transfer });
-  }
-
-  fileUrl(key: string): string {
-    return `${this.http.baseUrl}/files/${key}`;
   }
 }

@@ -1,61 +1,71 @@
 import type { Chat } from '@stoopside/contract';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Badge,
-  VStack,
   CountBadge,
-  IconTile,
   HStack,
+  IconTile,
   Row,
   Text,
+  VStack,
 } from '../../../components/ui';
-import { useStack } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
 import { colors, hangIcon, placeIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { rowStamp } from '../../../utils/time';
 import { dotted, withUnread } from '../../../utils/words';
 import { useUnsentIn } from '../store/outbox';
+import { chatDate, summarize } from '../wording';
 
-function ChatMark({ chat }: { chat: Chat }): ReactElement {
+interface ChatRowProps {
+  chat: Chat;
+  now: Date;
+  onPress: (chatId: string) => void;
+}
+
+function ChatIcon({ chat }: { chat: Chat }): ReactElement {
+  if (chat.unavailable) return <IconTile icon={EyeOff} tone="neutral" round />;
   if (chat.hang) return <IconTile {...hangIcon(chat.hang.type)} />;
   if (chat.community) return <IconTile {...placeIcon(chat.community.placeType)} />;
-  if (chat.person && !chat.unavailable) return <Avatar person={chat.person} />;
-  return <IconTile icon={EyeOff} tone="neutral" round />;
+  if (chat.person) return <Avatar person={chat.person} />;
+  // A kind of chat that is newer than this app.
+  return <IconTile icon={MessageCircle} tone="neutral" />;
 }
 
 function preview({ lastMessage, kind, unavailable }: Chat): string | undefined {
   if (unavailable) return undefined;
   if (!lastMessage) return t('chat.empty');
 
-  const { sender, text, attachment } = lastMessage;
-  const words = (text ?? attachment?.name ?? '').replace(/\s+/g, ' ');
-  if (isMe(sender.id)) return `${t('common.you')}: ${words}`;
-  return kind === 'direct' ? words : `${sender.displayName}: ${words}`;
+  const { sender } = lastMessage;
+  const words = summarize(lastMessage);
+  if (isMe(sender.id)) return t('chat.preview', { name: t('common.you'), words });
+  return kind === 'direct' ? words : t('chat.preview', { name: sender.displayName, words });
 }
 
-export const ChatRow = memo(function ChatRow({
-  chat,
-  now,
-}: {
-  chat: Chat;
-  now: Date;
-}): ReactElement {
-  const stack = useStack();
+export const ChatRow = memo(function ChatRow({ chat, now, onPress }: ChatRowProps): ReactElement {
+  const date = chatDate(chat, now);
   const detail = preview(chat);
-  const hasFailure = useUnsentIn(chat.id).some(({ isStopped }) => isStopped);
-  const warning = hasFailure ? t('chat.notSent') : undefined;
+  const hasNotSent = useUnsentIn(chat.id).some(({ isStopped }) => isStopped);
   return (
     <Row
       compact
       title={chat.title}
+      titleSuffix={date}
       detail={detail}
       detailColor={chat.unreadCount > 0 ? colors.text : undefined}
-      aria-label={dotted(withUnread(chat.title, chat.unreadCount), detail, warning)}
-      leading={<ChatMark chat={chat} />}
+      aria-label={dotted(
+        withUnread(chat.title, chat.unreadCount),
+        date,
+        detail,
+        chat.muted && t('chat.muted'),
+        hasNotSent && t('chat.notSent'),
+      )}
+      leading={<ChatIcon chat={chat} />}
       trailing={
         <VStack gap="xs" style={styles.marks}>
           {chat.lastMessage && (
@@ -64,12 +74,13 @@ export const ChatRow = memo(function ChatRow({
             </Text>
           )}
           <HStack gap="xs">
-            {warning !== undefined && <Badge tone="danger" label={warning} />}
+            {chat.muted && <BellOff size={16} color={colors.textTertiary} />}
+            {hasNotSent && <Badge tone="danger" label={t('chat.notSent')} />}
             <CountBadge count={chat.unreadCount} />
           </HStack>
         </VStack>
       }
-      onPress={() => stack.navigate('Chat', { chatId: chat.id })}
+      onPress={() => onPress(chat.id)}
     />
   );
 });

@@ -1,4 +1,6 @@
 import type { Chat } from '@stoopside/contract';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { IconButton, ScreenHeader } from '../../../components/ui';
@@ -7,6 +9,7 @@ import { t } from '../../../i18n';
 import { useNow } from '../../../services';
 import { dayAndTime } from '../../../utils/time';
 import { dotted } from '../../../utils/words';
+import { useSetMuted } from '../hooks/useChats';
 
 function subtitleOf({ hang, community }: Chat, now: Date): string | undefined {
   if (community) return t('chat.communityChat');
@@ -14,6 +17,18 @@ function subtitleOf({ hang, community }: Chat, now: Date): string | undefined {
   const when =
     hang.status === 'cancelled' ? t('hangs.statuses.cancelled') : dayAndTime(hang.startsAt, now);
   return dotted(when, t('chat.people', { count: hang.joinedCount }));
+}
+
+function MuteButton({ chat: { id, muted } }: { chat: Chat }): ReactElement {
+  const setMuted = useSetMuted(id);
+  return (
+    <IconButton
+      icon={muted ? BellOff : Bell}
+      label={muted ? t('chat.unmute') : t('chat.mute')}
+      busy={setMuted.isPending}
+      onPress={() => setMuted.mutate(!muted)}
+    />
+  );
 }
 
 /** Its title leads to the hang, the community or the person that the chat belongs to. */
@@ -31,6 +46,8 @@ export function ChatTitleBar({ chat }: { chat: Chat }): ReactElement {
 
   return (
     <ScreenHeader title={chat.title} subtitle={subtitleOf(chat, now)} onTitlePress={openSubject}>
+      {/* A community's chat sends no alerts, so there is nothing to mute. */}
+      {!chat.community && <MuteButton chat={chat} />}
       <IconButton
         icon={FolderOpen}
         label={t('files.title')}

@@ -9,25 +9,36 @@ import { colors, space, TOUCH_TARGET, typography } from '../../../core/theme';
 import { showToast } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { useAttach } from '../hooks/useAttach';
-import { useDrafts } from '../store/drafts';
-import { queueMessage } from '../store/outbox';
+import { addToDraft, changeDraft, clearDraft, useDraft } from '../store/drafts';
+import { isOutboxFull, queueMessage } from '../store/outbox';
+import { DraftFiles } from './DraftFiles';
 
-export function Composer({ chatId }: { chatId: string }): ReactElement {
+interface ComposerProps {
+  chatId: string;
+  /** Otherwise picked files wait in the composer until Send. */
+  sendsFilesAtOnce: boolean;
+}
+
+export function Composer({ chatId, sendsFilesAtOnce }: ComposerProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const attach = useAttach(chatId);
+  const { text: typed, files } = useDraft(chatId);
+  const { data: text, error } = messageTextSchema.safeParse(typed);
+  const canSend = !error && (Boolean(text) || files.length > 0);
+
+  const attach = useAttach((picked) => {
+    if (sendsFilesAtOnce) picked.forEach((file) => queueMessage(chatId, { file }));
+    else addToDraft(chatId, picked);
+  });
   const refusals = attach.data ?? [];
-  const draft = useDrafts((drafts) => drafts[chatId] ?? '');
-  const { data: text, error } = messageTextSchema.safeParse(draft);
 
-  function setDraft(typed: string): void {
-    useDrafts.setState({ [chatId]: typed });
-  }
-
+  /** Each file is a message of its own, and the text is the last one's caption. */
   function send(): void {
-    if (!text) return;
-    if (queueMessage(chatId, { text })) setDraft('');
-    else showToast({ tone: 'danger', message: t('chat.outboxFull') });
+    if (isOutboxFull()) return showToast({ tone: 'danger', message: t('chat.outboxFull') });
+
+    for (const file of files.slice(0, -1)) queueMessage(chatId, { file });
+    queueMessage(chatId, { file: files.at(-1), text: text ?? undefined });
+    clearDraft(chatId);
   }
 
   return (
@@ -45,6 +56,9 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
           />
         </ScrollView>
       )}
+      {files.length > 0 && (
+        <DraftFiles files={files} onChange={(left) => changeDraft(chatId, { files: left })} />
+      )}
       <Field error={error?.issues[0]?.message}>
         <HStack gap="xs" style={styles.controls}>
           <IconButton
@@ -56,18 +70,18 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
           <TextInput
             multiline
             aria-label={t('chat.message')}
-            placeholder={t('chat.message')}
+            placeholder={files.length > 0 ? t('chat.caption') : t('chat.message')}
             placeholderTextColor={colors.textTertiary}
-            value={draft}
-            onChangeText={setDraft}
+            value={typed}
+            onChangeText={(changed) => changeDraft(chatId, { text: changed })}
             // iOS measures a cleared field by the text that it last held.
-            style={[styles.input, draft === '' && { height: TOUCH_TARGET * fontScale }]}
+            style={[styles.input, typed === '' && { height: TOUCH_TARGET * fontScale }]}
           />
           <IconButton
             icon={Send}
-            variant={text ? 'primary' : 'plain'}
+            variant={canSend ? 'primary' : 'plain'}
             label={t('chat.send')}
-            disabled={!text}
+            disabled={!canSend}
             onPress={send}
           />
         </HStack>
@@ -78,6 +92,8 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   composer: {
+    // With the keyboard open on a small phone, the lists above the text box give way.
+    flexShrink: 1,
     gap: space.sm,
     padding: space.sm,
     borderTopWidth: 1,

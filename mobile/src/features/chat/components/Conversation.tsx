@@ -3,45 +3,53 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { VStack, EmptyState, NotLoaded } from '../../../components/ui';
+import { EmptyState, NotLoaded, VStack } from '../../../components/ui';
 import { isRefusal } from '../../../core/errors';
 import { useStack, type ReportLocation } from '../../../core/routes';
-import { isMe } from '../../../core/signIn';
 import { t } from '../../../i18n';
+import { useChat } from '../hooks/useChats';
 import { useHistory } from '../hooks/useHistory';
-import { useMarkRead } from '../hooks/useMarkRead';
+import { usePins } from '../hooks/usePins';
 import { useUnsentIn } from '../store/outbox';
-import { buildTimeline, isSent } from '../timeline';
+import { buildTimeline } from '../timeline';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Composer } from './Composer';
+import { HistoryStart } from './HistoryStart';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
+import { PinBar } from './PinBar';
+import { ReadOnlyBar } from './ReadOnlyBar';
 
-/** The messages and the composer, the same for every kind of chat. */
+/** The pins, the messages and the composer, the same for every kind of chat. */
 export function Conversation({
   chatId,
   communityId,
   hangId,
 }: { chatId: string } & ReportLocation): ReactElement {
   const stack = useStack();
+  const chat = useChat(chatId).data;
+  const pins = usePins(chatId).data ?? [];
   const history = useHistory(chatId);
   const messages = history.data?.messages;
   const unsent = useUnsentIn(chatId);
   const timeline = useMemo(() => buildTimeline(messages ?? [], unsent), [messages, unsent]);
-  const [pressed, setPressed] = useState<Message | null>(null);
+  const [pressedId, setPressedId] = useState<string | null>(null);
+  const showActions = useCallback((message: Message) => setPressedId(message.id), []);
   const openSender = useCallback(
     (userId: string) => stack.navigate('Person', { userId, communityId, hangId }),
     [stack, communityId, hangId],
   );
-  useMarkRead(chatId, timeline.filter(isSent).find(({ sender }) => !isMe(sender.id))?.seq);
 
   const hasAccess = !isRefusal(history.error);
-  const isBlank = hasAccess && timeline.length === 0;
+  const canSend = chat?.can.send ?? true;
+  const earlierMessagesHidden = chat?.earlierMessagesHidden ?? false;
+  const pressed = messages?.find(({ id }) => id === pressedId);
   // A block or an admin may hide the message while its actions are on show.
-  if (pressed && !messages?.some(({ id }) => id === pressed.id)) setPressed(null);
+  if (pressedId && !pressed) setPressedId(null);
 
   return (
     <AboveKeyboard>
+      {hasAccess && <PinBar pins={pins} />}
       <VStack fill>
         {!hasAccess && (
           <EmptyState
@@ -50,13 +58,13 @@ export function Conversation({
             message={t('chat.accessEndedHint')}
           />
         )}
-        {isBlank && (
+        {hasAccess && timeline.length === 0 && (
           <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
             {messages ? (
               <EmptyState
                 icon={MessageCircle}
                 title={t('chat.empty')}
-                message={t('chat.emptyHint')}
+                message={earlierMessagesHidden ? t('chat.startsAtJoining') : t('chat.emptyHint')}
               />
             ) : (
               <NotLoaded source={history} />
@@ -65,16 +73,27 @@ export function Conversation({
         )}
         {timeline.length > 0 && (
           <MessageList
+            chatId={chatId}
             timeline={timeline}
-            isLoadingOlder={history.isLoadingOlder}
+            start={<HistoryStart history={history} earlierMessagesHidden={earlierMessagesHidden} />}
             onReachOldest={history.loadOlder}
             onOpenSender={openSender}
-            onLongPress={setPressed}
+            onLongPress={showActions}
           />
         )}
       </VStack>
-      {hasAccess && <Composer chatId={chatId} />}
-      {pressed && <MessageActions message={pressed} onClose={() => setPressed(null)} />}
+      {hasAccess && canSend && (
+        <Composer chatId={chatId} sendsFilesAtOnce={chat?.kind === 'direct'} />
+      )}
+      {hasAccess && !canSend && <ReadOnlyBar />}
+      {pressed && (
+        <MessageActions
+          message={pressed}
+          chat={chat}
+          isPinned={pins.some(({ id }) => id === pressed.id)}
+          onClose={() => setPressedId(null)}
+        />
+      )}
     </AboveKeyboard>
   );
 }

@@ -1,15 +1,30 @@
-import type { Attachment, Message } from '@stoopside/contract';
+import { isHome, type Attachment, type Chat, type Message } from '@stoopside/contract';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
+import Forward from 'lucide-react-native/icons/forward';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { VStack, LinkRow, Sheet } from '../../../components/ui';
+import { LinkRow, Sheet, VStack } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { isMe } from '../../../core/signIn';
 import { showFailure } from '../../../core/toasts';
 import { t } from '../../../i18n';
+import { useAsk } from '../../../services';
 import { useOpenableFile } from '../../files';
+import { useDeleteMessage } from '../hooks/useHistory';
+import { useSetPinned } from '../hooks/usePins';
+
+interface MessageActionsProps {
+  message: Message;
+  /** Until it has loaded, only what everyone may do is offered. */
+  chat: Chat | undefined;
+  isPinned: boolean;
+  onClose: () => void;
+}
 
 function ShareRow({
   attachment,
@@ -31,17 +46,44 @@ function ShareRow({
 /** What a long press on a message offers. */
 export function MessageActions({
   message,
+  chat,
+  isPinned,
   onClose,
-}: {
-  message: Message;
-  onClose: () => void;
-}): ReactElement {
+}: MessageActionsProps): ReactElement {
   const stack = useStack();
-  const { attachment, sender, text } = message;
+  const ask = useAsk();
+  const setPinned = useSetPinned(message);
+  const deleteMessage = useDeleteMessage(message);
+  const { attachment, deleted, sender, text } = message;
+  const isMine = isMe(sender.id);
+  const canPin = !deleted && chat?.can.pin;
+  const canDelete = !deleted && (isMine || chat?.can.deleteAny);
 
   function copy(words: string): void {
     onClose();
     setStringAsync(words).catch(showFailure);
+  }
+
+  function sendAgain(file: Attachment): void {
+    onClose();
+    stack.navigate('ChooseChat', { file });
+  }
+
+  function pin(): void {
+    onClose();
+    const isInHome = chat?.community && isHome(chat.community.placeType);
+    if (isInHome) ask('pinInHome', { onYes: () => setPinned.mutate(true) });
+    else setPinned.mutate(true);
+  }
+
+  function unpin(): void {
+    onClose();
+    setPinned.mutate(false);
+  }
+
+  function askToDelete(): void {
+    onClose();
+    ask('deleteMessage', { onYes: deleteMessage.mutate });
   }
 
   function report(): void {
@@ -57,7 +99,19 @@ export function MessageActions({
       <VStack>
         {text !== null && <LinkRow icon={Copy} title={t('chat.copy')} onPress={() => copy(text)} />}
         {attachment && <ShareRow attachment={attachment} onChosen={onClose} />}
-        {!isMe(sender.id) && (
+        {attachment && isMine && (
+          <LinkRow
+            icon={Forward}
+            title={t('files.sendToChat')}
+            onPress={() => sendAgain(attachment)}
+          />
+        )}
+        {canPin && !isPinned && <LinkRow icon={Pin} title={t('chat.pin')} onPress={pin} />}
+        {canPin && isPinned && <LinkRow icon={PinOff} title={t('chat.unpin')} onPress={unpin} />}
+        {canDelete && (
+          <LinkRow destructive icon={Trash} title={t('chat.deleteMessage')} onPress={askToDelete} />
+        )}
+        {!isMine && (
           <LinkRow destructive icon={Flag} title={t('safety.reportMessage')} onPress={report} />
         )}
       </VStack>

@@ -2,22 +2,26 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Message } from '@stoopside/contract';
 import { isSameDay } from 'date-fns/isSameDay';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { VStack, IconButton } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, VStack } from '../../../components/ui';
 import { colors, radius, shadows, space } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
 import { dayName } from '../../../utils/time';
 import { withUnread } from '../../../utils/words';
-import { isSent, keyOf, type TimelineEntry } from '../timeline';
+import { useMarkRead } from '../hooks/useMarkRead';
+import { countsAsUnread, isSent, keyOf, type TimelineEntry } from '../timeline';
 import { SentMessage } from './SentMessage';
 import { UnsentMessage } from './UnsentMessage';
 
 interface MessageListProps {
+  chatId: string;
   /** Newest first. */
   timeline: TimelineEntry[];
-  isLoadingOlder: boolean;
+  /** Drawn above the oldest message. */
+  start: ReactElement;
   onReachOldest: () => void;
   onOpenSender: (userId: string) => void;
   onLongPress: (message: Message) => void;
@@ -27,9 +31,17 @@ interface MessageListProps {
 const NEAR_NEWEST = 120;
 const FOLLOW_NEWEST = { autoscrollToTopThreshold: NEAR_NEWEST };
 
+// On Android an inverted list is turned half a circle, scroll bar and all. FlatList passes this to
+// put the bar back on the right; FlashList does not.
+const SCROLL_BAR_ON_RIGHT = { isInvertedVirtualizedList: true };
+
+/** With this many messages below it, a message has probably scrolled out of view. */
+const MESSAGES_IN_VIEW = 5;
+
 export function MessageList({
+  chatId,
   timeline,
-  isLoadingOlder,
+  start,
   onReachOldest,
   ...handlers
 }: MessageListProps): ReactElement {
@@ -37,24 +49,27 @@ export function MessageList({
   const now = useNow();
   /** The newest `seq` at the moment the reader scrolled away, or null while they are at the end. */
   const [seenSeq, setSeenSeq] = useState<number | null>(null);
-  const missedCount =
-    seenSeq === null ? 0 : timeline.filter((entry) => isSent(entry) && entry.seq > seenSeq).length;
+  const received = timeline.filter(isSent).filter(countsAsUnread);
+  const missedCount = seenSeq === null ? 0 : received.filter(({ seq }) => seq > seenSeq).length;
+  const newestSeen = received[missedCount];
+  useMarkRead(chatId, newestSeen?.seq);
 
+  const notSentIndex = timeline.findIndex((entry) => !isSent(entry) && entry.isStopped);
   const [newest] = timeline;
   const justWrittenId = newest && !isSent(newest) ? newest.clientId : undefined;
   useEffect(() => {
-    if (justWrittenId) list.current?.scrollToOffset({ offset: 0 });
+    if (justWrittenId) list.current?.scrollToOffset({ offset: 0, animated: true });
   }, [justWrittenId]);
 
-  function noteScroll(offset: number): void {
+  function trackScroll(offset: number): void {
     if (offset <= NEAR_NEWEST) setSeenSeq(null);
     else setSeenSeq((seq) => seq ?? timeline.find(isSent)?.seq ?? 0);
   }
 
   function renderEntry({ item, index }: { item: TimelineEntry; index: number }): ReactElement {
     if (!isSent(item)) return <UnsentMessage unsent={item} />;
-    const earlier = timeline[index + 1];
-    const continuesDay = earlier && isSent(earlier) && isSameDay(earlier.createdAt, item.createdAt);
+    const earlier = timeline.slice(index + 1).find(isSent);
+    const continuesDay = earlier && isSameDay(earlier.createdAt, item.createdAt);
     return (
       <SentMessage
         message={item}
@@ -69,25 +84,36 @@ export function MessageList({
       <FlashList
         ref={list}
         inverted
+        overrideProps={SCROLL_BAR_ON_RIGHT}
         aria-label={t('chat.messages')}
         data={timeline}
         keyExtractor={keyOf}
         getItemType={(entry) => (isSent(entry) && !entry.attachment ? 'text' : 'other')}
         renderItem={renderEntry}
         onEndReached={onReachOldest}
-        onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
-        ListFooterComponent={
-          isLoadingOlder ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-          ) : null
-        }
+        onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
+        ListFooterComponent={start}
         maintainVisibleContentPosition={FOLLOW_NEWEST}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {seenSeq === null && notSentIndex >= MESSAGES_IN_VIEW && (
+        <View style={[styles.floating, styles.notSent]}>
+          <Button
+            small
+            variant="tertiaryDanger"
+            icon={CircleAlert}
+            label={t('chat.notSent')}
+            accessibilityLabel={t('chat.showNotSent')}
+            onPress={() =>
+              void list.current?.scrollToIndex({ index: notSentIndex, animated: true })
+            }
+          />
+        </View>
+      )}
       {seenSeq !== null && (
-        <View style={styles.jump}>
+        <View style={[styles.floating, styles.jump]}>
           <IconButton
             icon={ChevronDown}
             variant="surface"
@@ -103,11 +129,12 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  jump: {
+  floating: {
     position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
     borderRadius: radius.round,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  notSent: { top: space.sm, alignSelf: 'center' },
+  jump: { right: space.lg, bottom: space.lg },
 });

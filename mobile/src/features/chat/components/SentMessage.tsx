@@ -7,8 +7,9 @@ import { colors, radius, space } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { clockTime } from '../../../utils/time';
 import { FileSummary, useOpenableFile } from '../../files';
-import { Balloon } from './Balloon';
-import { BalloonFootnote } from './BalloonFootnote';
+import { BubbleFooter } from './BubbleFooter';
+import { ChatBubble } from './ChatBubble';
+import { MessageText } from './MessageText';
 
 interface MessageProps {
   message: Message;
@@ -16,14 +17,13 @@ interface MessageProps {
   onLongPress: (message: Message) => void;
 }
 
-/** The sender's name above the content, unless it is one's own, and the time below it. */
-function Signed({
+function WithNameAndTime({
   message,
   onOpenSender,
   children,
 }: MessageProps & { children: ReactNode }): ReactElement {
   const { sender } = message;
-  const isOnGradient = isMe(sender.id) && !message.attachment;
+  const isOnGradient = isMe(sender.id) && !message.attachment && !message.deleted;
   return (
     <>
       {!isMe(sender.id) && (
@@ -71,14 +71,32 @@ function BesideAvatar({
 
 function TextMessage(props: MessageProps): ReactElement {
   const { message, onLongPress } = props;
+  const showActions = (): void => onLongPress(message);
   const isMine = isMe(message.sender.id);
   return (
     <BesideAvatar {...props}>
-      <Balloon look={isMine ? 'mine' : 'theirs'} onLongPress={() => onLongPress(message)}>
-        <Signed {...props}>
-          <Text color={isMine ? colors.onPrimary : colors.text}>{message.text}</Text>
-        </Signed>
-      </Balloon>
+      <ChatBubble variant={isMine ? 'mine' : 'theirs'} onLongPress={showActions}>
+        <WithNameAndTime {...props}>
+          <MessageText text={message.text} isOnGradient={isMine} onLongPress={showActions} />
+        </WithNameAndTime>
+      </ChatBubble>
+    </BesideAvatar>
+  );
+}
+
+/** Someone else's can still be long-pressed, since deleting is no way around a report. */
+function DeletedMessage(props: MessageProps): ReactElement {
+  const { message, onLongPress } = props;
+  const showActions = isMe(message.sender.id) ? undefined : (): void => onLongPress(message);
+  return (
+    <BesideAvatar {...props}>
+      <ChatBubble variant="deleted" onLongPress={showActions}>
+        <WithNameAndTime {...props}>
+          <Text color={colors.textTertiary} style={styles.deleted}>
+            {t('chat.deleted')}
+          </Text>
+        </WithNameAndTime>
+      </ChatBubble>
     </BesideAvatar>
   );
 }
@@ -88,34 +106,42 @@ function FileMessage({
   ...props
 }: MessageProps & { attachment: Attachment }): ReactElement {
   const { message, onLongPress } = props;
+  const showActions = (): void => onLongPress(message);
   const { open, cancel, progress, problem } = useOpenableFile(attachment);
   return (
     <>
       <BesideAvatar {...props}>
-        <Balloon
+        <ChatBubble
           wide
-          look={isMe(message.sender.id) ? 'myFile' : 'theirs'}
+          variant={isMe(message.sender.id) ? 'myFile' : 'theirs'}
           onPress={open}
-          onLongPress={() => onLongPress(message)}
+          onLongPress={showActions}
         >
-          <Signed {...props}>
+          <WithNameAndTime {...props}>
             <FileSummary file={attachment} progress={progress} />
-            {message.text !== null && <Text>{message.text}</Text>}
-          </Signed>
-        </Balloon>
+            <MessageText text={message.text} onLongPress={showActions} />
+          </WithNameAndTime>
+        </ChatBubble>
       </BesideAvatar>
-      <View style={!isMe(message.sender.id) && styles.underBalloon}>
-        <BalloonFootnote problem={problem}>
+      <View style={!isMe(message.sender.id) && styles.underBubble}>
+        <BubbleFooter problem={problem}>
           {problem !== undefined && (
             <Button small variant="link" label={t('common.retry')} onPress={open} />
           )}
           {progress !== undefined && (
             <Button small variant="tertiary" label={t('common.cancel')} onPress={cancel} />
           )}
-        </BalloonFootnote>
+        </BubbleFooter>
       </View>
     </>
   );
+}
+
+function MessageContent(props: MessageProps): ReactElement {
+  const { attachment, deleted } = props.message;
+  if (deleted) return <DeletedMessage {...props} />;
+  if (attachment) return <FileMessage attachment={attachment} {...props} />;
+  return <TextMessage {...props} />;
 }
 
 /** Its props stay the same while other messages come and go, so it is drawn only once. */
@@ -123,9 +149,8 @@ export const SentMessage = memo(function SentMessage({
   day,
   ...props
 }: MessageProps & { day?: string }): ReactElement {
-  const { attachment, sender } = props.message;
   return (
-    <View style={[styles.row, isMe(sender.id) && styles.mine]}>
+    <View style={[styles.row, isMe(props.message.sender.id) && styles.mine]}>
       {day !== undefined && (
         <View style={styles.day}>
           <Text role="heading" variant="tinyStrong" color={colors.textSecondary}>
@@ -133,7 +158,7 @@ export const SentMessage = memo(function SentMessage({
           </Text>
         </View>
       )}
-      {attachment ? <FileMessage attachment={attachment} {...props} /> : <TextMessage {...props} />}
+      <MessageContent {...props} />
     </View>
   );
 });
@@ -142,9 +167,10 @@ const styles = StyleSheet.create({
   row: { paddingVertical: space.xs },
   mine: { alignItems: 'flex-end' },
   besideAvatar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  underBalloon: { paddingLeft: 32 + space.sm },
+  underBubble: { paddingLeft: 32 + space.sm },
   name: { alignSelf: 'flex-start' },
   time: { alignSelf: 'flex-end' },
+  deleted: { fontStyle: 'italic' },
   day: {
     alignSelf: 'center',
     marginTop: space.xs,

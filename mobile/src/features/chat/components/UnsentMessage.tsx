@@ -6,43 +6,54 @@ import { colors, space } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useAsk } from '../../../services';
 import { FileSummary } from '../../files';
-import { removeUnsent, retryUnsent, useUploadProgress, type Unsent } from '../store/outbox';
-import { Balloon } from './Balloon';
-import { BalloonFootnote } from './BalloonFootnote';
+import { removeUnsent, retryStopped, useUploadProgress, type Unsent } from '../store/outbox';
+import { BubbleFooter } from './BubbleFooter';
+import { ChatBubble } from './ChatBubble';
+import { MessageText } from './MessageText';
 
 interface UnsentProps {
   unsent: Unsent;
 }
 
-function NotSent({ unsent: { clientId, text, file, reason } }: UnsentProps): ReactElement {
+function NotSentActions({ unsent: { clientId, chatId, isRejected } }: UnsentProps): ReactElement {
   const ask = useAsk();
+  const remove = (): void => removeUnsent(clientId);
+
+  if (isRejected) return <Button small variant="link" label={t('chat.discard')} onPress={remove} />;
   return (
     <>
-      <Balloon look="failed" wide={file !== undefined}>
-        {file ? <FileSummary file={file} /> : <Text>{text}</Text>}
-        <Text variant="tiny" color={colors.danger}>
-          {reason}
-        </Text>
-      </Balloon>
-      <BalloonFootnote problem={t('chat.notSent')}>
-        <Button
-          small
-          variant="link"
-          label={t('common.retry')}
-          onPress={() => retryUnsent(clientId)}
-        />
-        <Button
-          small
-          variant="tertiary"
-          label={t('common.delete')}
-          onPress={() => ask('deleteUnsent', { onYes: () => removeUnsent(clientId) })}
-        />
-      </BalloonFootnote>
+      <Button small variant="link" label={t('common.retry')} onPress={() => retryStopped(chatId)} />
+      <Button
+        small
+        variant="tertiary"
+        label={t('common.delete')}
+        onPress={() => ask('deleteUnsent', { onYes: remove })}
+      />
     </>
   );
 }
 
-function OnItsWay({ unsent: { clientId, text, file } }: UnsentProps): ReactElement {
+function NotSent({ unsent }: UnsentProps): ReactElement {
+  const { text, file, reason } = unsent;
+  return (
+    <>
+      <ChatBubble variant="failed" wide={file !== undefined}>
+        {file && <FileSummary file={file} />}
+        <MessageText text={text} />
+        {reason !== undefined && (
+          <Text variant="tiny" color={colors.danger}>
+            {reason}
+          </Text>
+        )}
+      </ChatBubble>
+      <BubbleFooter problem={t('chat.notSent')}>
+        <NotSentActions unsent={unsent} />
+      </BubbleFooter>
+    </>
+  );
+}
+
+function Sending({ unsent: { clientId, text, file } }: UnsentProps): ReactElement {
   const progress = useUploadProgress((uploads) => uploads[clientId]);
   const isOffline = useIsOffline();
   const status = (
@@ -57,18 +68,19 @@ function OnItsWay({ unsent: { clientId, text, file } }: UnsentProps): ReactEleme
 
   if (!file) {
     return (
-      <Balloon look="mine">
-        <Text color={colors.onPrimary}>{text}</Text>
+      <ChatBubble variant="mine">
+        <MessageText text={text} isOnGradient />
         {status}
-      </Balloon>
+      </ChatBubble>
     );
   }
   return (
     <>
-      <Balloon look="myFile" wide>
+      <ChatBubble variant="myFile" wide>
         <FileSummary file={file} direction="uploading" progress={progress} />
+        <MessageText text={text} />
         {progress === undefined && status}
-      </Balloon>
+      </ChatBubble>
       <Button
         small
         variant="tertiary"
@@ -82,7 +94,7 @@ function OnItsWay({ unsent: { clientId, text, file } }: UnsentProps): ReactEleme
 export const UnsentMessage = memo(function UnsentMessage({ unsent }: UnsentProps): ReactElement {
   return (
     <View style={styles.row}>
-      {unsent.isStopped ? <NotSent unsent={unsent} /> : <OnItsWay unsent={unsent} />}
+      {unsent.isStopped ? <NotSent unsent={unsent} /> : <Sending unsent={unsent} />}
     </View>
   );
 });

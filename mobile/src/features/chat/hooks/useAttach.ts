@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Action } from '../../../core/loadable';
+import type { KeptFile } from '../../../core/outgoingFile';
 import { currentToken } from '../../../core/signIn';
 import { useServices } from '../../../services';
 import { pickFilesToSend } from '../../files';
-import { queueMessage } from '../store/outbox';
 
-/** Queues each picked file as a message of its own. Its result is why any were refused. */
-export function useAttach(chatId: string): Action<void, string[]> {
+/** Opens the picker, and hands on the files that may be sent. Its result is why any were refused. */
+export function useAttach(onPicked: (files: KeptFile[]) => void): Action<void, string[]> {
   const { device } = useServices();
   return useMutation({
     async mutationFn() {
@@ -18,7 +18,7 @@ export function useAttach(chatId: string): Action<void, string[]> {
         await Promise.all(kept.map(({ id }) => device.files.discard(id)));
         return [];
       }
-      for (const file of kept) queueMessage(chatId, { file });
+      onPicked(kept);
       return refusals;
     },
   });

@@ -1,16 +1,18 @@
 import type { Chat, Message } from '@stoopside/contract';
-import { useIsFetching, useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { Action, Loadable, PagedList } from '../../../core/loadable';
 import { useStack } from '../../../core/routes';
-import { findInLists, keys, useDetail, usePagedList, useServices } from '../../../services';
-import { syncOfflineHistories } from '../sync/offlineHistories';
+import { showToast } from '../../../core/toasts';
+import { t } from '../../../i18n';
+import { keys, useDetail, usePagedList, useServices } from '../../../services';
+import { changeListedChat, findListedChat, listedChats } from '../sync/chatList';
 
 function lastActivity(chat: Chat): number {
   return Date.parse(chat.lastMessage?.createdAt ?? chat.createdAt);
 }
 
-export function useChats(): PagedList<Chat> {
+export function useChats(): PagedList<Chat> & { unreadCount: number } {
   const { api } = useServices();
   const list = usePagedList({
     queryKey: keys.chats,
@@ -21,30 +23,19 @@ export function useChats(): PagedList<Chat> {
     () => list.data && [...list.data].sort((a, b) => lastActivity(b) - lastActivity(a)),
     [list.data],
   );
-  return { ...list, data };
+  return { ...list, data, unreadCount: list.firstPage?.unreadCount ?? 0 };
 }
 
 export function useUnreadMessageCount(): number {
-  const chats = useChats().data ?? [];
-  return chats.reduce((sum, chat) => sum + chat.unreadCount, 0);
-}
-
-export function useOfflineChats(): void {
-  const services = useServices();
-  const chats = useChats().data;
-  // Also after a load that changed nothing: a history may have been dropped, or have failed to come.
-  const isLoading = useIsFetching({ queryKey: keys.chats }) > 0;
-  useEffect(() => {
-    if (chats && !isLoading) syncOfflineHistories(services, chats);
-  }, [services, chats, isLoading]);
+  return useChats().unreadCount;
 }
 
 export function useChat(chatId: string): Loadable<Chat> {
-  const { api, queryClient } = useServices();
+  const services = useServices();
   return useDetail({
     queryKey: keys.chat(chatId),
-    fetch: () => api.chats.get(chatId),
-    findListed: () => findInLists<Chat>(queryClient, keys.chats, (chat) => chat.id === chatId),
+    fetch: () => services.api.chats.get(chatId),
+    findListed: () => findListedChat(services, chatId),
   });
 }
 
@@ -56,15 +47,37 @@ export function useChatFiles(chatId: string): PagedList<Message> {
   });
 }
 
+/** A chat that is listed already opens without the server, and so offline too. */
 export function useOpenDirectChat(userId: string): Action<void, Chat> {
-  const { api, queryClient, refreshSoon } = useServices();
+  const services = useServices();
+  const { api, queryClient, refreshSoon } = services;
   const stack = useStack();
+
+  async function findOrOpen(): Promise<Chat> {
+    const listed = listedChats(services).find(({ person }) => person?.id === userId);
+    if (listed) return listed;
+
+    const chat = await api.chats.openDirect(userId);
+    queryClient.setQueryData(keys.chat(chat.id), chat);
+    refreshSoon(keys.chats);
+    return chat;
+  }
+
   return useMutation({
-    mutationFn: () => api.chats.openDirect(userId),
+    mutationFn: findOrOpen,
+    onSuccess: (chat) => stack.navigate('Chat', { chatId: chat.id }),
+  });
+}
+
+export function useSetMuted(chatId: string): Action<boolean, Chat> {
+  const services = useServices();
+  const { api, queryClient } = services;
+  return useMutation({
+    mutationFn: (isMuted) => (isMuted ? api.chats.mute(chatId) : api.chats.unmute(chatId)),
     onSuccess(chat) {
-      queryClient.setQueryData(keys.chat(chat.id), chat);
-      refreshSoon(keys.chats);
-      stack.navigate('Chat', { chatId: chat.id });
+      queryClient.setQueryData(keys.chat(chatId), chat);
+      changeListedChat(services, chatId, { muted: chat.muted });
+      showToast({ message: chat.muted ? t('chat.mutedToast') : t('chat.unmutedToast') });
     },
   });
 }

@@ -1,30 +1,32 @@
+import type { Message } from '@stoopside/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { withOlderPage, type History } from '../../../core/history';
-import type { Loadable } from '../../../core/loadable';
-import { keys, useServices, useStandingError } from '../../../services';
-import { historyQuery } from '../sync/historyQuery';
+import { withChangedMessage, withOlderPage, type History } from '../../../core/history';
+import type { Action, Loadable } from '../../../core/loadable';
+import { keys, useServices } from '../../../services';
+import { heldHistory, historyQuery } from '../sync/historyQuery';
 
-interface LoadableHistory extends Loadable<History> {
-  isLoadingOlder: boolean;
+export interface LoadableHistory extends Loadable<History> {
+  hasOlderFailed: boolean;
   loadOlder: () => void;
 }
 
 export function useHistory(chatId: string): LoadableHistory {
   const services = useServices();
-  const query = useQuery(historyQuery(services, chatId));
-  const error = useStandingError(query);
-  const { data, isPaused, refetch } = query;
+  const { api, queryClient, refreshSoon } = services;
+  // It stays active under another screen, where a person may be blocked or reported.
+  const { data, error, isPaused, refetch } = useQuery(historyQuery(services, chatId));
 
   const older = useMutation({
-    mutationFn: (before: number) => services.api.chats.messages(chatId, before),
+    mutationFn: (before: number) => api.chats.messages(chatId, before),
     onSuccess(page, before) {
-      services.queryClient.setQueryData<History>(keys.history(chatId), (held) => {
-        // The history may have been replaced while the page was on its way.
-        const stillFits = held?.revision === page.revision && held.messages[0]?.seq === before;
-        return stillFits ? withOlderPage(held, page) : held;
-      });
+      const held = heldHistory(services, chatId);
+      // The history may have been replaced while the page was on its way.
+      if (held?.messages[0]?.seq !== before) return;
+
+      if (held.revision !== page.revision) refreshSoon(keys.history(chatId));
+      else queryClient.setQueryData(keys.history(chatId), withOlderPage(held, page));
     },
-    // The Offline strip says why, and the next scroll to the top tries again.
+    // The top of the chat shows the failure, with Retry.
     onError: undefined,
   });
 
@@ -33,5 +35,18 @@ export function useHistory(chatId: string): LoadableHistory {
     if (oldest && data.hasOlder && !older.isPending) older.mutate(oldest.seq);
   }
 
-  return { data, error, isPaused, refetch, isLoadingOlder: older.isPending, loadOlder };
+  return { data, error, isPaused, refetch, hasOlderFailed: older.isError, loadOlder };
+}
+
+export function useDeleteMessage({ id, chatId }: Message): Action<void, Message> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: () => api.chats.deleteMessage(id),
+    onSuccess(deleted) {
+      queryClient.setQueryData<History>(
+        keys.history(chatId),
+        (held) => held && withChangedMessage(held, deleted),
+      );
+    },
+  });
 }

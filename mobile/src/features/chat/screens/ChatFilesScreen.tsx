@@ -1,69 +1,33 @@
-import type { Attachment, Message } from '@stoopside/contract';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Share from 'lucide-react-native/icons/share-2';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  EmptyState,
-  Field,
-  IconButton,
-  HStack,
-  ListView,
-  Screen,
-  ScreenHeader,
-  Tappable,
-} from '../../../components/ui';
+import { EmptyState, ListView, Screen, ScreenHeader } from '../../../components/ui';
 import type { ScreenProps } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
 import { rowStamp } from '../../../utils/time';
 import { dotted } from '../../../utils/words';
-import { FileSummary, useOpenableFile } from '../../files';
-import { useChatFiles } from '../hooks/useChats';
-
-function FileRow({ attachment, detail }: { attachment: Attachment; detail: string }): ReactElement {
-  const { open, share, cancel, progress, problem } = useOpenableFile(attachment);
-  return (
-    <HStack gap="xs">
-      <Tappable onPress={open} onLongPress={share} style={styles.file}>
-        <Field error={problem && t('files.tapToRetry', { problem })}>
-          <FileSummary file={attachment} detail={detail} progress={progress} />
-        </Field>
-      </Tappable>
-      {cancel ? (
-        <IconButton icon={X} label={t('common.cancel')} onPress={cancel} />
-      ) : (
-        <IconButton
-          icon={Share}
-          label={t('common.shareName', { name: attachment.name })}
-          onPress={share}
-        />
-      )}
-    </HStack>
-  );
-}
+import { FileRow } from '../../files';
+import { useChat, useChatFiles } from '../hooks/useChats';
+import { chatName } from '../wording';
 
 export function ChatFilesScreen({ route }: ScreenProps<'ChatFiles'>): ReactElement {
+  const { chatId } = route.params;
   const now = useNow();
-
-  function renderFile({ attachment, sender, createdAt }: Message): ReactElement | null {
-    return (
-      attachment && (
-        <FileRow
-          attachment={attachment}
-          detail={dotted(sender.displayName, rowStamp(createdAt, now))}
-        />
-      )
-    );
-  }
+  const chat = useChat(chatId).data;
 
   return (
-    <Screen header={<ScreenHeader title={t('files.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('files.title')} subtitle={chat && chatName(chat, now)} />}
+    >
       <ListView
         grouped
-        list={useChatFiles(route.params.chatId)}
-        renderItem={renderFile}
+        list={useChatFiles(chatId)}
+        renderItem={(message) => (
+          <FileRow
+            message={message}
+            detail={dotted(message.sender.displayName, rowStamp(message.createdAt, now))}
+          />
+        )}
         empty={
           <EmptyState icon={FolderOpen} title={t('files.none')} message={t('files.noneHint')} />
         }
@@ -71,7 +35,3 @@ export function ChatFilesScreen({ route }: ScreenProps<'ChatFiles'>): ReactEleme
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  file: { flex: 1, paddingVertical: 10 },
-});

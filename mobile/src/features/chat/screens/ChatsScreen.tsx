@@ -1,31 +1,37 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
-import { EmptyState, ListView, Screen, TabHeader } from '../../../components/ui';
-import { useOpenTab } from '../../../core/routes';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useCallback, type ReactElement } from 'react';
+import { Button, ListView, Screen, TabHeader } from '../../../components/ui';
+import { useStack } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
 import { ChatRow } from '../components/ChatRow';
+import { NoChats } from '../components/NoChats';
 import { useChats } from '../hooks/useChats';
 
 export function ChatsScreen(): ReactElement {
+  const stack = useStack();
   const now = useNow();
-  const openTab = useOpenTab();
-  const findCommunity = { label: t('communities.findOnMap'), onPress: () => openTab('Map') };
+  const openChat = useCallback((chatId: string) => stack.navigate('Chat', { chatId }), [stack]);
+
+  const header = (
+    <TabHeader title={t('tabs.Chats')}>
+      <Button
+        small
+        variant="secondary"
+        icon={FolderOpen}
+        label={t('files.title')}
+        onPress={() => stack.navigate('Files')}
+      />
+    </TabHeader>
+  );
 
   return (
-    <Screen header={<TabHeader title={t('tabs.Chats')} />}>
+    <Screen header={header}>
       <ListView
         grouped
         list={useChats()}
-        renderItem={(chat) => <ChatRow chat={chat} now={now} />}
-        empty={
-          <EmptyState
-            icon={MessageCircle}
-            title={t('chat.none')}
-            message={t('chat.noneHint')}
-            action={findCommunity}
-          />
-        }
+        renderItem={(chat) => <ChatRow chat={chat} now={now} onPress={openChat} />}
+        empty={<NoChats />}
       />
     </Screen>
   );

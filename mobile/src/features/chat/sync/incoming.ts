@@ -1,11 +1,13 @@
-import type { Chat, Message } from '@stoopside/contract';
-import { withLiveMessage, type History } from '../../../core/history';
-import { isMe } from '../../../core/signIn';
-import { findInLists, keys, updateLists, type Services } from '../../../services';
+import type { Message } from '@stoopside/contract';
+import { conflictsWith, withLiveMessage, type History } from '../../../core/history';
+import { keys, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
+import { stopAll } from '../../../utils/stopAll';
+import { dropWithdrawnFiles } from '../../files';
 import { confirmSent } from '../store/outbox';
+import { addToChatList, findListedChat, lowerUnreadCount } from './chatList';
+import { dropUnlessOpen, followChatList } from './closedChats';
 import { catchUpTo } from './historyQuery';
-import { setUnreadCount } from './unreadCounts';
 
 function addToHistory(services: Services, message: Message): void {
   const { queryClient } = services;
@@ -15,29 +17,19 @@ function addToHistory(services: Services, message: Message): void {
     (held) => held && withLiveMessage(held, message),
   );
 
-  const isSettled =
-    history && history.syncedSeq >= message.seq && !queryClient.isFetching({ queryKey });
-  if (!isSettled) ignoreFailure(catchUpTo(services, message.chatId, message.seq));
+  const isComplete =
+    history && history.syncedSeq >= message.seq && !conflictsWith(history, message);
+  // A fetch under way may replace the history with one from before this message.
+  if (!isComplete || queryClient.isFetching({ queryKey })) {
+    ignoreFailure(catchUpTo(services, message.chatId, message.seq));
+  }
 }
 
-/** Changes the preview and the count in place: a busy chat must not cost a request a message. */
-function addToChatList({ queryClient, refreshSoon }: Services, message: Message): void {
-  const chat = findInLists<Chat>(queryClient, keys.chats, ({ id }) => id === message.chatId);
-  const listedSeq = chat?.lastMessage?.seq ?? 0;
-  if (message.seq === listedSeq) return;
-  if (!chat || message.seq < listedSeq) return refreshSoon(keys.chats, keys.myCommunities);
-
-  updateLists<Chat>(queryClient, keys.chats, (listed) =>
-    listed.id === chat.id ? { ...listed, lastMessage: message } : listed,
-  );
-  if (!isMe(message.sender.id)) setUnreadCount(queryClient, chat.id, chat.unreadCount + 1);
-}
-
-/** The chat's Files list, and the count of them on its hang. */
-function refreshFiles({ queryClient, refreshSoon }: Services, chatId: string): void {
-  refreshSoon(keys.chatFiles(chatId));
-  const hang = findInLists<Chat>(queryClient, keys.chats, ({ id }) => id === chatId)?.hang;
-  if (hang) refreshSoon(keys.hang(hang.id));
+/** The lists of files, and the count of them on the chat's hang. */
+function refreshFiles(services: Services, chatId: string): void {
+  services.refreshSoon(keys.chatFiles(chatId), keys.allMyFiles);
+  const hang = findListedChat(services, chatId)?.hang;
+  if (hang) services.refreshSoon(keys.hang(hang.id));
 }
 
 /** Takes a message from a live event or from an ack. The same one may come both ways. */
@@ -48,13 +40,33 @@ export function receiveMessage(services: Services, message: Message): void {
   confirmSent([message]);
 }
 
-export function listenForMessages(services: Services): void {
-  const { live, queryClient, refreshSoon } = services;
+function refreshChat(services: Services, chatId: string): void {
+  const changed = [
+    keys.history(chatId),
+    keys.chat(chatId),
+    keys.pins(chatId),
+    keys.chatFiles(chatId),
+  ];
+  dropUnlessOpen(services, changed);
+  services.refreshSoon(...changed, keys.chats, keys.myCommunities);
+  refreshFiles(services, chatId);
+  ignoreFailure(dropWithdrawnFiles(services));
+}
 
-  live.socket.on('message:new', (message) => receiveMessage(services, message));
-  live.socket.on('chat:changed', ({ chatId }) => {
-    void queryClient.resetQueries({ queryKey: keys.history(chatId) });
-    void queryClient.resetQueries({ queryKey: keys.chatFiles(chatId) });
-    refreshSoon(keys.chat(chatId), keys.chats, keys.myCommunities);
-  });
+/** In a home, a pin is what lets later members have a file. */
+function refreshPins(services: Services, chatId: string): void {
+  services.refreshSoon(keys.pins(chatId), keys.chatFiles(chatId));
+  ignoreFailure(dropWithdrawnFiles(services));
+}
+
+/** Returns a function that stops listening. */
+export function listenForMessages(services: Services): () => void {
+  const { live } = services;
+  return stopAll([
+    live.on('message:new', (message) => receiveMessage(services, message)),
+    live.on('chat:changed', ({ chatId }) => refreshChat(services, chatId)),
+    live.on('pins:changed', ({ chatId }) => refreshPins(services, chatId)),
+    live.on('chat:read', (mark) => lowerUnreadCount(services, mark)),
+    followChatList(services),
+  ]);
 }

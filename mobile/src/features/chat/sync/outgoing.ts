@@ -1,64 +1,78 @@
 /** Sends what is in the outbox: once, in order, and again after a failure. */
 import { shouldBeConnected, useConnectivity } from '../../../core/connectivity';
+import { isKeptFile } from '../../../core/outgoingFile';
 import type { Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
-import { findUnsent, useOutbox, type Unsent } from '../store/outbox';
+import { markAllWaiting, useOutbox, type Unsent } from '../store/outbox';
 import { attempt } from './attempt';
+import { startSendingReadMarks } from './readMarks';
 
-/** A lane sends one message at a time. Files have their own, so that text never waits for an upload. */
-function laneOf({ chatId, file }: Unsent): string {
-  return file ? 'files' : chatId;
+/** Each chat's first message, and its first text if that may skip the uploads ahead of it. */
+function nextInEachChat(outbox: Unsent[]): Unsent[] {
+  const chatsWithMessageAhead = new Set<string>();
+  const chatsWithTextAhead = new Set<string>();
+  const next: Unsent[] = [];
+
+  for (const unsent of outbox.filter(({ isStopped }) => !isStopped)) {
+    const busyChats = unsent.skipsUploads ? chatsWithTextAhead : chatsWithMessageAhead;
+    if (!busyChats.has(unsent.chatId)) next.push(unsent);
+
+    chatsWithMessageAhead.add(unsent.chatId);
+    if (!unsent.file) chatsWithTextAhead.add(unsent.chatId);
+  }
+  return next;
 }
 
 /** Returns a function that stops sending. */
 export function startSending(services: Services): () => void {
-  const busyLanes = new Set<string>();
   const attempts = new Map<string, AbortController>();
   let isRunning = true;
 
-  function fillLanes(): void {
+  function sendNext(): void {
     if (!isRunning || !shouldBeConnected()) return;
 
-    for (const unsent of useOutbox.getState().unsent) {
-      const lane = laneOf(unsent);
-      if (unsent.isStopped || busyLanes.has(lane)) continue;
+    for (const unsent of nextInEachChat(useOutbox.getState().unsent)) {
+      if (attempts.has(unsent.clientId)) continue;
 
-      const stopper = new AbortController();
-      busyLanes.add(lane);
-      attempts.set(unsent.clientId, stopper);
-      void attempt(services, unsent, stopper.signal).finally(() => {
-        busyLanes.delete(lane);
+      const controller = new AbortController();
+      attempts.set(unsent.clientId, controller);
+      void attempt(services, unsent, controller.signal).finally(() => {
         attempts.delete(unsent.clientId);
-        fillLanes();
+        sendNext();
       });
     }
   }
 
-  function giveUpAttempts(): void {
-    attempts.forEach((stopper) => stopper.abort());
+  function abortAttempts(): void {
+    attempts.forEach((controller) => controller.abort());
   }
 
   /** For a message that was sent, cancelled or deleted. */
-  function tidyAfter({ clientId, file }: Unsent): void {
+  function cleanUpAfter({ clientId, file }: Unsent): void {
     attempts.get(clientId)?.abort();
-    if (file) ignoreFailure(services.device.files.discard(file.id));
+    if (file && isKeptFile(file)) ignoreFailure(services.device.files.discard(file.id));
   }
 
-  const stopWatchingOutbox = useOutbox.subscribe((_outbox, previous) => {
-    previous.unsent.filter(({ clientId }) => !findUnsent(clientId)).forEach(tidyAfter);
-    fillLanes();
+  markAllWaiting();
+  const stopWatchingOutbox = useOutbox.subscribe(({ unsent }, previous) => {
+    const remainingIds = new Set(unsent.map(({ clientId }) => clientId));
+    previous.unsent.filter(({ clientId }) => !remainingIds.has(clientId)).forEach(cleanUpAfter);
+    sendNext();
   });
-  const stopWatchingNetwork = useConnectivity.subscribe(({ hasNetwork }) => {
-    // An upload on a network that has gone would hold its lane until it timed out.
-    if (hasNetwork) fillLanes();
-    else giveUpAttempts();
+  const stopWatchingNetwork = useConnectivity.subscribe(({ hasNetwork, serverAnswers }) => {
+    if (!hasNetwork || !serverAnswers) markAllWaiting();
+    // An upload on a network that has gone would hold up its chat until it timed out.
+    if (hasNetwork) sendNext();
+    else abortAttempts();
   });
-  fillLanes();
+  const stopSendingReadMarks = startSendingReadMarks(services);
+  sendNext();
 
   return () => {
     isRunning = false;
     stopWatchingOutbox();
     stopWatchingNetwork();
-    giveUpAttempts();
+    stopSendingReadMarks();
+    abortAttempts();
   };
 }

@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native';
 import { HStack, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 
-interface BalloonFootnoteProps {
+interface BubbleFooterProps {
   problem?: string;
-  /** Buttons. Inside the balloon, screen readers could not reach them. */
+  /** Buttons. Inside the bubble, screen readers could not reach them. */
   children: ReactNode;
 }
 
-export function BalloonFootnote({ problem, children }: BalloonFootnoteProps): ReactElement {
+export function BubbleFooter({ problem, children }: BubbleFooterProps): ReactElement {
   return (
-    <HStack gap="xs" style={styles.footnote}>
+    <HStack gap="xs" style={styles.footer}>
       {problem !== undefined && (
         <>
           <CircleAlert size={14} color={colors.danger} />
@@ -27,5 +27,5 @@ export function BalloonFootnote({ problem, children }: BalloonFootnoteProps): Re
 }
 
 const styles = StyleSheet.create({
-  footnote: { maxWidth: '100%' },
+  footer: { maxWidth: '100%' },
 });
