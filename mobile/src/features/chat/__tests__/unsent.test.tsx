@@ -1,66 +1,57 @@
 import { MINUTE_MS, SECOND_MS } from '@stoopside/contract';
+import { buildDocument, eventually, gone, screen, shown, tap } from '@stoopside/dev/app';
 import {
-  buildDocument,
-  createCommunity,
-  createDirectChat,
-  createMember,
-  eventually,
-  gone,
-  openApp,
-  screen,
-  shown,
-  tap,
-} from '@stoopside/dev/app';
-import { conversationReads, delivered, openChat, send } from '@stoopside/dev/app/chatting';
-import { openAppOnLine } from '@stoopside/dev/app/line';
-import { stored } from '@stoopside/dev/app/storage';
-
-/** A direct chat in which "Hello" has just been sent. */
-async function startChatting() {
-  const { first: me, second: other, chatId } = await createDirectChat();
-  const { phone, line } = await openAppOnLine(me);
-  await openChat(other.name);
-  await shown('No messages yet');
-  await send('Hello');
-  await gone('Sending…');
-  return { phone, line, me, other, chatId };
-}
-
-function waitUntilGivenUp(phone) {
-  return eventually(() => {
-    phone.clock.advance(10 * SECOND_MS);
-    screen.getByText('Not sent');
-  });
-}
-
-/** Spares a test socket.io's own wait, which is on real timers. */
-function reconnect({ phone, line }) {
-  phone.setNetwork(false);
-  line.restore();
-  phone.setNetwork(true);
-}
+  attach,
+  conversationReads,
+  delivered,
+  numbered,
+  openChat,
+  sayAll,
+  send,
+} from '@stoopside/dev/app/chatting';
+import { fireEvent } from '@testing-library/react-native';
+import {
+  createNeighbours,
+  openAppAtChat,
+  openEmptyDirectChat,
+  reconnect,
+  RULES,
+  UPLOAD,
+  waitUntilNotSent,
+} from './chatSteps';
 
 describe('with no network', () => {
-  it('delivers messages once and in order, though the app restarts in between', async () => {
-    const { phone, other, chatId } = await startChatting();
-    phone.setNetwork(false);
+  async function openChatThenGoOffline() {
+    const opened = await openEmptyDirectChat();
+    opened.phone.setNetwork(false);
+    return opened;
+  }
+
+  it('text and files wait, and then go in the order written', async () => {
+    const { phone, other, chatId } = await openChatThenGoOffline();
     await send('One');
+    await attach(phone, RULES);
     await send('Two');
-    phone.setAppState('background');
-    await stored(other.name);
-    phone.restart();
-    await openChat(other.name);
     await send('Three');
 
     phone.setNetwork(true);
 
-    await delivered(other, chatId, ['Hello', 'One', 'Two', 'Three']);
-    await conversationReads(['Hello', 'One', 'Two', 'Three']);
+    await delivered(other, chatId, ['One', 'Rules.pdf', 'Two', 'Three']);
   });
 
-  it('gives up on nothing in an hour', async () => {
-    const { phone, other, chatId } = await startChatting();
-    phone.setNetwork(false);
+  it('what waits survives a restart', async () => {
+    const { phone, other, chatId } = await openChatThenGoOffline();
+    await attach(phone, RULES);
+    await send('One');
+
+    phone.restart();
+    phone.setNetwork(true);
+
+    await delivered(other, chatId, ['Rules.pdf', 'One']);
+  });
+
+  it('nothing is given up on in an hour', async () => {
+    const { phone, other, chatId } = await openChatThenGoOffline();
     await send('From the basement');
 
     for (let step = 0; step < 6; step += 1) {
@@ -69,13 +60,12 @@ describe('with no network', () => {
     }
     phone.setNetwork(true);
 
-    await delivered(other, chatId, ['Hello', 'From the basement']);
+    await delivered(other, chatId, ['From the basement']);
   });
 
-  it('counts no failure for a try that the network interrupted', async () => {
-    const { phone, line } = await startChatting();
-    phone.setNetwork(false);
-    line.holdAt('GET /socket.io');
+  it('a try that is interrupted counts as no failure', async () => {
+    const { phone, proxy } = await openChatThenGoOffline();
+    proxy.holdAt('GET /socket.io');
     await send('From the lift');
 
     for (let floor = 0; floor < 8; floor += 1) {
@@ -88,37 +78,78 @@ describe('with no network', () => {
 
     expect(screen.queryByText('Not sent')).toBeNull();
   });
+
+  it('a waiting file that the phone has lost says so, and nothing goes in its place', async () => {
+    const { phone, proxy } = await openChatThenGoOffline();
+    await attach(phone, RULES);
+    await phone.files.clear();
+
+    phone.setNetwork(true);
+
+    await shown(/This file is no longer on the phone/);
+    expect(proxy.hasCarried(UPLOAD)).toBe(false);
+  });
 });
 
-describe('with a network but no server', () => {
-  async function failToSend() {
-    const chatting = await startChatting();
-    chatting.line.cut();
-    await send('Anyone there?');
-    await waitUntilGivenUp(chatting.phone);
-    reconnect(chatting);
-    return chatting;
+describe('a message that gets no answer in three tries', () => {
+  async function failToSend(texts = ['Anyone there?']) {
+    const opened = await openEmptyDirectChat();
+    opened.proxy.cut();
+    for (const text of texts) await send(text);
+    await waitUntilNotSent(opened.phone);
+    reconnect(opened);
+    return opened;
   }
 
-  it('says "Not sent", and Retry then delivers the message', async () => {
+  it('makes the two behind it "Not sent" too', async () => {
+    await failToSend(['One', 'Two', 'Three']);
+
+    expect(screen.getAllByText('Not sent')).toHaveLength(3);
+  });
+
+  it('goes ahead of those two, whichever Retry is tapped', async () => {
+    const { other, chatId } = await failToSend(['One', 'Two', 'Three']);
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[1]);
+
+    await delivered(other, chatId, ['One', 'Two', 'Three']);
+  });
+
+  it('does not hold up one that is written afterwards', async () => {
     const { other, chatId } = await failToSend();
 
+    await send('Never mind');
+
+    await delivered(other, chatId, ['Never mind']);
+  });
+
+  it('is never sent once it is deleted', async () => {
+    const { other, chatId } = await failToSend(['One', 'One']);
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' })[0]);
     await tap('Retry');
 
-    await delivered(other, chatId, ['Hello', 'Anyone there?']);
+    await gone(/Not sent|Sending/);
+    await delivered(other, chatId, ['One']);
   });
 
-  it('never sends a message that was deleted', async () => {
+  it('stays above the messages that arrive after it', async () => {
     const { other, chatId } = await failToSend();
 
-    await tap('Delete');
+    await other.say(chatId, 'News');
 
-    await gone('Anyone there?');
-    await send('Never mind');
-    await delivered(other, chatId, ['Hello', 'Never mind']);
+    await conversationReads(['Anyone there?', 'News']);
   });
 
-  it('says "Not sent" in the list of chats too', async () => {
+  it('is pointed to once later messages have pushed it out of view', async () => {
+    const { other, chatId } = await failToSend();
+
+    await sayAll(other, chatId, numbered('News', 20));
+
+    expect(await screen.findByLabelText('Show the message that was not sent')).toBeOnTheScreen();
+  });
+
+  it('is marked in the list of chats', async () => {
     const { other } = await failToSend();
 
     await tap('Back');
@@ -127,60 +158,139 @@ describe('with a network but no server', () => {
   });
 });
 
+describe('a slow upload', () => {
+  async function startSlowUpload() {
+    const opened = await openEmptyDirectChat();
+    opened.proxy.holdAt('Rules.pdf');
+    await attach(opened.phone, RULES);
+    await shown(/^Uploading · \d+%/);
+    await eventually(() => expect(opened.proxy.isHolding()).toBe(true));
+    return opened;
+  }
+
+  it('keeps no new text waiting', async () => {
+    const { other, chatId } = await startSlowUpload();
+
+    await send('It is on its way');
+
+    await delivered(other, chatId, ['It is on its way']);
+  });
+
+  it('keeps no file in another chat waiting', async () => {
+    const { phone, other, community } = await startSlowUpload();
+    await tap('Back');
+    await tap('Maple Court');
+
+    await attach(phone, { 'Rota.txt': buildDocument('txt') });
+    await tap(/^Send$/);
+
+    await delivered(other, community.chatId, ['Rota.txt']);
+  });
+
+  it('is neither sent nor kept after Cancel', async () => {
+    const { phone, proxy, other, chatId } = await startSlowUpload();
+
+    await tap('Cancel');
+
+    expect(phone.files.held.size).toBe(0);
+    proxy.restore();
+    await attach(phone, { 'Next.txt': buildDocument('txt') });
+    await delivered(other, chatId, ['Next.txt']);
+  });
+
+  it('starts afresh when the network goes and comes back', async () => {
+    const { phone, proxy } = await startSlowUpload();
+
+    phone.setNetwork(false);
+    await shown('Waiting for a connection');
+    phone.setNetwork(true);
+
+    await eventually(() => expect(proxy.timesCarried(UPLOAD)).toBe(2));
+  });
+});
+
 describe('an upload that keeps breaking', () => {
   async function breakUploads() {
-    const chatting = await startChatting();
-    chatting.line.cutAt('POST /files');
-    chatting.phone.willPick({ 'Rules.pdf': buildDocument('pdf') });
-    await tap('Attach a file');
-    await waitUntilGivenUp(chatting.phone);
-    return chatting;
+    const opened = await openEmptyDirectChat();
+    opened.proxy.cutAt(UPLOAD);
+    await attach(opened.phone, RULES);
+    await waitUntilNotSent(opened.phone);
+    return opened;
   }
 
   it('stops after three tries, and says why', async () => {
-    const { line } = await breakUploads();
+    const { proxy } = await breakUploads();
 
-    expect(line.timesCarried('POST /files')).toBe(3);
+    expect(proxy.timesCarried(UPLOAD)).toBe(3);
     expect(screen.getByText(/Can't reach Stoopside/)).toBeOnTheScreen();
   });
 
   it('arrives after Retry', async () => {
-    const { line, other, chatId } = await breakUploads();
-    line.restore();
+    const { proxy, other, chatId } = await breakUploads();
+    proxy.restore();
 
     await tap('Retry');
 
-    await delivered(other, chatId, ['Hello', 'Rules.pdf']);
+    await delivered(other, chatId, ['Rules.pdf']);
+  });
+});
+
+describe('a file that the server refuses for its type', () => {
+  async function sendFakeThenRules() {
+    const opened = await openEmptyDirectChat();
+    await attach(opened.phone, { 'Fake.pptx': buildDocument('pdf'), ...RULES });
+    return opened;
+  }
+
+  it('gives the reason, and no Retry', async () => {
+    await sendFakeThenRules();
+
+    expect(await shown(/“Fake.pptx” is damaged/)).toBeOnTheScreen();
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
+  it('lets the queue go on', async () => {
+    const { other, chatId } = await sendFakeThenRules();
+
+    await delivered(other, chatId, ['Rules.pdf']);
+  });
+
+  it('goes with Discard', async () => {
+    await sendFakeThenRules();
+
+    await tap('Discard');
+
+    await conversationReads(['Rules.pdf']);
   });
 });
 
 describe('a message whose ack was lost', () => {
   async function loseAck() {
-    const chatting = await startChatting();
-    chatting.line.loseReplies();
+    const opened = await openEmptyDirectChat();
+    opened.proxy.loseReplies();
     await send('Once');
-    await delivered(chatting.other, chatting.chatId, ['Hello', 'Once']);
-    chatting.line.cut();
-    return chatting;
+    await delivered(opened.other, opened.chatId, ['Once']);
+    opened.proxy.cut();
+    return opened;
   }
 
   it('is stored once and shown once', async () => {
-    const { phone, line, other, chatId } = await loseAck();
+    const { phone, proxy, other, chatId } = await loseAck();
 
-    reconnect({ phone, line });
+    reconnect({ phone, proxy });
     await send('Next');
 
-    await delivered(other, chatId, ['Hello', 'Once', 'Next']);
-    await conversationReads(['Hello', 'Once', 'Next']);
+    await delivered(other, chatId, ['Once', 'Next']);
+    await conversationReads(['Once', 'Next']);
   });
 
   it('stops being "Not sent" once the phone finds it on the server', async () => {
-    const { phone, line } = await loseAck();
-    await waitUntilGivenUp(phone);
+    const { phone, proxy } = await loseAck();
+    await waitUntilNotSent(phone);
     await tap('Back');
     await shown('Not sent');
 
-    reconnect({ phone, line });
+    reconnect({ phone, proxy });
 
     await gone('Not sent');
   });
@@ -188,7 +298,7 @@ describe('a message whose ack was lost', () => {
 
 describe('a message that a rule refuses', () => {
   it('is "Not sent" at the first try, also in a chat that has become unavailable', async () => {
-    const { phone, me, other } = await startChatting();
+    const { phone, me, other } = await openEmptyDirectChat();
     phone.setNetwork(false);
     await send('Too late');
     await other.block(me.id);
@@ -200,14 +310,12 @@ describe('a message that a rule refuses', () => {
   });
 
   it("is announced in the rule's words if its chat is no longer open", async () => {
-    const { community, admin } = await createCommunity();
-    const me = await createMember(community);
-    const phone = await openApp(me);
-    await openChat('Maple Court');
+    const { community, admin, member } = await createNeighbours();
+    const { phone } = await openAppAtChat(member, 'Maple Court');
     phone.setNetwork(false);
     await send('Too late');
     await tap('Back');
-    await admin.removeMember(community.id, me.id);
+    await admin.removeMember(community.id, member.id);
 
     phone.setNetwork(true);
 
