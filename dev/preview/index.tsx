@@ -1,4 +1,5 @@
 /** The browser entry, for looking at screens. It hands the app stand-ins for what only a phone has. */
+import './followNewMessages';
 import './phoneLike.css';
 import './webSocketToken';
 import { registerRootComponent } from 'expo';
