@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { version } from '../../mobile/package.json';
 import { clock } from '../../mobile/src/services/device/clock';
 import type { DateTimePromptProps, Device } from '../../mobile/src/services/device/types';
-import { MemoryFiles, type HandedFile } from '../standIns/memoryFiles';
+import type { HandedFile } from '../standIns/memoryFiles';
+import { BrowserFiles } from './browserFiles';
 import { SketchMap } from './SketchMap';
 
 const TOKEN_KEY = 'stoopside.token';
@@ -42,7 +43,7 @@ export const browserDevice: Device = {
     confirm: ({ title, message }) => Promise.resolve(confirm(`${title}\n\n${message}`)),
     DateTimePrompt,
   },
-  files: new MemoryFiles(saveFile),
+  files: new BrowserFiles(saveFile),
   notifications: {
     requestPermission: () => Promise.resolve(true),
     setReminders: () => Promise.resolve(),

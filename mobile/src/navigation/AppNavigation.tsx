@@ -6,7 +6,7 @@ import type { StackRoutes } from '../core/routes';
 import { useSignInStatus } from '../core/signIn';
 import { colors } from '../core/theme';
 import { EnterCodeScreen, SignInScreen } from '../features/auth';
-import { ChatFilesScreen, ChatScreen } from '../features/chat';
+import { ChatFilesScreen, ChatPinsScreen, ChatScreen, ChooseChatScreen } from '../features/chat';
 import {
   CommunityScreen,
   CommunitySettingsScreen,
@@ -73,7 +73,9 @@ const signedInScreens = (
     <Stack.Screen name="Updates" component={UpdatesScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="ChatFiles" component={ChatFilesScreen} />
+    <Stack.Screen name="ChatPins" component={ChatPinsScreen} />
     <Stack.Screen name="Files" component={FilesScreen} />
+    <Stack.Screen name="ChooseChat" component={ChooseChatScreen} />
     <Stack.Screen name="Community">
       {(props) => <CommunityScreen {...props} HangsTab={CommunityHangs} />}
     </Stack.Screen>

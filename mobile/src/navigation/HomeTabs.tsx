@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import type { ScreenProps, TabRoutes } from '../core/routes';
-import { ChatsScreen, useOfflineChats } from '../features/chat';
+import { ChatsScreen } from '../features/chat';
 import { CommunitiesScreen, usePendingInvite } from '../features/communities';
 import { CrewScreen } from '../features/crew';
 import { useIncomingDocument } from '../features/files';
@@ -18,7 +18,6 @@ export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
   useNotificationRouting(navigation);
   useIncomingDocument();
   useReminders();
-  useOfflineChats();
 
   return (
     <Tabs.Navigator
