@@ -23,7 +23,7 @@ function OpenToCommunityRow({ hang }: { hang: Hang }): ReactElement {
       title={t('hosting.openTo', { community: name })}
       detail={t('hosting.openToHint')}
       busy={open.isPending}
-      onPress={() => ask('openToCommunity', { name, onYes: open.mutate })}
+      onPress={() => ask('openToCommunity', { name, destructive: false, onYes: open.mutate })}
     />
   );
 }
