@@ -39,10 +39,11 @@ export async function openContext(config: ServerConfig, services: Services): Pro
     stopSignal: stopping.signal,
   };
 
-  async function close(draining: Promise<unknown> = cluster.io.close()): Promise<void> {
+  async function close(draining?: Promise<unknown>): Promise<void> {
     stopping.abort();
     await draining;
     await context.background.settled();
+    await cluster.io.sockets.adapter.close();
     await Promise.all([cluster.link.close(), db.close()]);
   }
 
