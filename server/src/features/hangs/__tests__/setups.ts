@@ -1,6 +1,6 @@
 import { HOUR_MS, type Hang, type Update } from '@stoopside/contract';
 import { createCommunity, createFullHang, createMember } from '@stoopside/dev/testing';
-import { createUser, postHang, testServer } from '@stoopside/dev/testing';
+import { createHang, createUser, postHang, testServer } from '@stoopside/dev/testing';
 import type { HangOverrides, HangSetup, TestUser } from '@stoopside/dev/testing';
 import { expect } from 'vitest';
 
@@ -37,6 +37,19 @@ export async function createBusyHang(fields: HangOverrides = {}) {
 }
 
 export type BusyHang = Awaited<ReturnType<typeof createBusyHang>>;
+
+/** Someone whom the host knows from another community, far away. */
+export async function createFarFriend(host: TestUser) {
+  const { community } = await createCommunity({ admin: host });
+  return createMember(community);
+}
+
+export async function createInvitation(overrides: HangOverrides = {}) {
+  const setup = await createHang(overrides);
+  const invitee = await createFarFriend(setup.host);
+  await setup.host.inviteToHang(setup.hang.id, [invitee.id]);
+  return { ...setup, invitee };
+}
 
 /** A private hang. Its host and `invitees` are members, and its community's admin is not invited. */
 export async function createPrivateHang({

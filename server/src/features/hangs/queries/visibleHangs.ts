@@ -56,13 +56,15 @@ export function selectVisibleHangs(
          SELECT json_build_object(
            'state', state, 'leftReason', left_reason, 'confirmation', confirmation,
            'wasInvited', invited_at IS NOT NULL AND NOT excluded,
-           'waitlistPlace', array_position(people.waitlist, user_id)
+           'waitlistPlace', array_position(participants.waitlist, user_id)
          )
          FROM hang_participants WHERE hang_id = h.id AND user_id = $viewerId
        ) AS me,
-       people.joined AS "joinedCount", people.in_crew AS "crewCount",
-       people.requested AS "requestCount",
-       CASE WHEN h.time_options IS NULL THEN people.shown[:${PEOPLE_ON_A_CARD}] ELSE people.shown END AS people,
+       participants.joined AS "joinedCount", participants.in_crew AS "crewCount",
+       participants.requested AS "requestCount",
+       CASE WHEN h.time_options IS NULL
+         THEN participants.shown[:${PEOPLE_ON_A_CARD}] ELSE participants.shown
+       END AS people,
        ${paging.column}
      FROM page h, LATERAL (
        SELECT count(*) FILTER (WHERE state = 'joined') AS joined,
@@ -82,7 +84,7 @@ export function selectVisibleHangs(
              AND NOT ${hiddenFrom('$viewerId', 'p.user_id')}
          ) AS shown
        FROM (SELECT * FROM hang_participants WHERE hang_id = h.id ORDER BY turn) p
-     ) people
+     ) participants
      ${paging.order}`,
     {
       viewerId,
