@@ -6,6 +6,7 @@ export * from './crew';
 export * from './errors';
 export * from './files';
 export * from './geo';
+export * from './hangInputs';
 export * from './hangs';
 export * from './hangTimes';
 export * from './http';
