@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary, ToastHost } from './src/components/ui';
-import { watchInviteLinks } from './src/features/communities';
 import { watchIncomingDocuments } from './src/features/files';
+import { watchLinks } from './src/features/links';
 import { SessionProvider } from './src/features/session';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { watchConnectivity } from './src/services';
@@ -19,7 +19,7 @@ interface AppProps {
 export function App({ apiUrl, device }: AppProps): ReactElement {
   useEffect(() => watchConnectivity(), []);
   useEffect(() => watchIncomingDocuments(device.files), [device]);
-  useEffect(() => watchInviteLinks(), []);
+  useEffect(() => watchLinks(), []);
 
   return (
     <GestureHandlerRootView>

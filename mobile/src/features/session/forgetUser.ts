@@ -4,6 +4,7 @@ import { eraseStoredCache } from '../../services/cache/persistence';
 import type { Device } from '../../services/device/types';
 import { clearUnsentWork } from '../chat';
 import { cancelDownloads } from '../files';
+import { forgetUpdateMarks } from '../updates';
 import { eraseStoredAccount } from './storedSession';
 
 /** Erases all that the phone stores for a person, except the token that still has to be revoked. */
@@ -11,11 +12,13 @@ export async function forgetUser(device: Device): Promise<void> {
   hideToast();
   clearUnsentWork();
   cancelDownloads();
+  forgetUpdateMarks();
   await Promise.all([
     eraseStoredAccount(),
     eraseStoredCache(),
     device.files.clear(),
     device.notifications.clear(),
+    device.backgroundTask.unregister(),
     Image.clearDiskCache(),
   ]);
 }

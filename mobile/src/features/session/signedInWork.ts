@@ -1,12 +1,13 @@
 import { refreshAfterAccessChange, type Services } from '../../services';
 import { keepStoringCache } from '../../services/cache/persistence';
+import { ignoreFailure } from '../../utils/promises';
 import { stopAll } from '../../utils/stopAll';
 import { listenForMessages, startSending } from '../chat';
 import { listenForCommunityChanges } from '../communities';
 import { listenForHangChanges } from '../hangs';
 import { watchLocationAccess } from '../location';
 import { watchMapVisibility } from '../map';
-import { listenForUpdates } from '../updates';
+import { keepUpdateMarks, listenForUpdates } from '../updates';
 import { keepCatchingUp } from './catchUp';
 import { prefetchOfflineLists } from './offlineLists';
 
@@ -19,22 +20,24 @@ function listenForAccessChanges(services: Services): () => void {
 /** Opens the socket, and keeps the cache in step with the server. Returns a function that stops. */
 export function keepCacheCurrent(services: Services): () => void {
   listenForMessages(services);
-  listenForUpdates(services);
   listenForCommunityChanges(services);
   return stopAll([
     services.live.open(),
     keepCatchingUp(services),
     listenForAccessChanges(services),
     listenForHangChanges(services),
+    listenForUpdates(services),
   ]);
 }
 
 /** Starts what runs behind the screens while someone is signed in. Returns a function that stops. */
 export function startSignedInWork(services: Services): () => void {
+  ignoreFailure(services.device.backgroundTask.register());
   return stopAll([
     watchLocationAccess(),
     watchMapVisibility(services),
     startSending(services),
+    keepUpdateMarks(services),
     keepStoringCache(services.queryClient),
     keepCacheCurrent(services),
   ]);

@@ -1,11 +1,14 @@
 import type { EmailSettings, UpdatePage } from '@stoopside/contract';
 import type { Http } from './http';
 
+/** The first page is fetched again for each change to the bell, so it is kept small. */
+const PAGE_SIZE = 20;
+
 export class UpdatesApi {
   constructor(private readonly http: Http) {}
 
-  list(page: { cursor?: string; limit?: number } = {}): Promise<UpdatePage> {
-    return this.http.get('/updates', page);
+  list(cursor?: string): Promise<UpdatePage> {
+    return this.http.get('/updates', { cursor, limit: PAGE_SIZE });
   }
 
   markRead(upTo: string): Promise<void> {

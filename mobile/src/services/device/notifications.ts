@@ -1,13 +1,14 @@
-/** Reminders that the phone schedules for itself. No push service is involved. */
+/** Notifications that the phone schedules and shows by itself. No push service is involved. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { SECOND_MS, type DeviceTokenInput } from '@stoopside/contract';
+import { linkPath, SECOND_MS, type DeviceTokenInput } from '@stoopside/contract';
 import * as System from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '../../i18n';
-import type { Notifications, Reminder } from './types';
+import type { LocalNotification, Notifications, Reminder } from './notificationTypes';
 import { withTimeout } from './withTimeout';
 
-const CHANNEL_ID = 'reminders';
+const REMINDERS_CHANNEL = 'reminders';
+const UPDATES_CHANNEL = 'updates';
 const ASKED_KEY = 'stoopside.askedToNotify';
 /** iOS keeps no more than this. */
 const MAX_REMINDERS = 64;
@@ -28,8 +29,9 @@ export function createNotifications(): Notifications {
   return {
     requestPermission,
     setReminders: (reminders) => inTurn(() => replaceReminders(reminders)),
-    clear: () => inTurn(removeReminders),
-    onReminderTap,
+    show: (notification) => inTurn(() => showNow(notification)),
+    clear: () => inTurn(removeAll),
+    onTap,
     readDeviceToken,
   };
 }
@@ -47,11 +49,15 @@ function showWhileInFront(): void {
   });
 }
 
-async function createChannel(): Promise<void> {
+async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await System.setNotificationChannelAsync(CHANNEL_ID, {
+  await System.setNotificationChannelAsync(REMINDERS_CHANNEL, {
     name: t('device.reminderChannel'),
     importance: System.AndroidImportance.HIGH,
+  });
+  await System.setNotificationChannelAsync(UPDATES_CHANNEL, {
+    name: t('updates.title'),
+    importance: System.AndroidImportance.DEFAULT,
   });
 }
 
@@ -62,7 +68,7 @@ async function requestPermission(): Promise<boolean> {
   if (!current.canAskAgain || (await AsyncStorage.getItem(ASKED_KEY))) return false;
 
   // Android 13 shows no prompt until the app has a channel.
-  await createChannel();
+  await createChannels();
   const answer = await System.requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   });
@@ -71,7 +77,7 @@ async function requestPermission(): Promise<boolean> {
 }
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
-  await createChannel();
+  await createChannels();
   await System.cancelAllScheduledNotificationsAsync();
   const soonest = reminders
     .filter(({ at }) => at.getTime() > Date.now() + SCHEDULING_MARGIN_MS)
@@ -82,23 +88,37 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
     await System.scheduleNotificationAsync({
       identifier: hangId,
       content: { title, body, sound: true, data: { hangId } },
-      trigger: { type: System.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
+      trigger: {
+        type: System.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: REMINDERS_CHANNEL,
+      },
     });
   }
 }
 
-async function removeReminders(): Promise<void> {
+async function showNow({ id, title, body, url }: LocalNotification): Promise<void> {
+  await createChannels();
+  await System.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { url } },
+    trigger: { channelId: UPDATES_CHANNEL },
+  });
+}
+
+async function removeAll(): Promise<void> {
   await System.cancelAllScheduledNotificationsAsync();
   await System.dismissAllNotificationsAsync();
   System.clearLastNotificationResponse();
 }
 
-function onReminderTap(listener: (hangId: string) => void): () => void {
+function onTap(listener: (url: string) => void): () => void {
   function report(response: System.NotificationResponse): void {
     // Otherwise the next listener would be told of this tap again.
     System.clearLastNotificationResponse();
-    const hangId = response.notification.request.content.data?.hangId;
-    if (typeof hangId === 'string') listener(hangId);
+    const { hangId, url } = response.notification.request.content.data ?? {};
+    if (typeof hangId === 'string') listener(linkPath({ screen: 'hang', id: hangId }));
+    if (typeof url === 'string') listener(url);
   }
 
   const subscription = System.addNotificationResponseReceivedListener(report);

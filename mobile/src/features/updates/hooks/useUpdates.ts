@@ -1,40 +1,66 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { Update } from '@stoopside/contract';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import type { PagedList } from '../../../core/loadable';
 import { keys, usePagedList, useServices, type Services } from '../../../services';
-import { ignoreFailure } from '../../../utils/promises';
+import { stopAll } from '../../../utils/stopAll';
+import { isWithinMark, markRead, markShown, useUpdateMarks } from '../store/marks';
 
-export function listenForUpdates({ live, refreshSoon }: Services): void {
-  live.socket.on('updates:changed', () => refreshSoon(keys.updates));
+export function listenForUpdates({ live, queryClient, refreshSoon }: Services): () => void {
+  return stopAll([
+    // Without this confirmation, the server sends an e-mail too.
+    live.on('notification', (_push, confirm) => confirm?.()),
+    live.on('updates:changed', (change) => {
+      // News of a hang goes to a whole community, and leaves each member's bell as it is.
+      if (change?.unreadCountChanged === false) {
+        void queryClient.invalidateQueries({ queryKey: keys.updates, refetchType: 'none' });
+      } else {
+        refreshSoon(keys.updates);
+      }
+    }),
+  ]);
 }
 
 export function useUpdates(): PagedList<Update> & { unreadCount: number } {
   const { api } = useServices();
+  const readMark = useUpdateMarks((marks) => marks.readMark);
   const list = usePagedList({
     queryKey: keys.updates,
-    fetchPage: (cursor) => api.hangs.updates(cursor),
+    fetchPage: (cursor) => api.updates.list(cursor),
   });
-  return { ...list, unreadCount: list.firstPage?.unreadCount ?? 0 };
+
+  const newest = list.data?.[0];
+  useEffect(() => {
+    if (newest) markShown(newest);
+  }, [newest]);
+
+  // The server may not have had the read mark yet.
+  const isAllRead = newest !== undefined && isWithinMark(newest, readMark);
+  return { ...list, unreadCount: isAllRead ? 0 : (list.firstPage?.unreadCount ?? 0) };
 }
 
-/** Marks what was shown as read when the reader leaves, so that it stays highlighted until then. */
-export function useMarkReadOnLeaving(newestUnreadId: string | undefined): void {
-  const { api, refreshSoon } = useServices();
-  const newestShown = useRef(newestUnreadId);
+/** For the list itself, which shows news of a hang too. */
+export function useRefreshOnEveryChange(): void {
+  const { live, refreshSoon } = useServices();
+  useEffect(() => live.on('updates:changed', () => refreshSoon(keys.updates)), [live, refreshSoon]);
+}
+
+/** Marks updates read as they come into view. Returns the ids of those that were new on this visit. */
+export function useMarkRead(updates: Update[] = []): string[] {
+  const services = useServices();
+  const isFocused = useIsFocused();
+  const readMark = useUpdateMarks((marks) => marks.readMark);
+  const unread = updates.filter((update) => !update.read && !isWithinMark(update, readMark));
+
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const addedIds = unread.map(({ id }) => id).filter((id) => !newIds.includes(id));
+  if (addedIds.length > 0) setNewIds([...newIds, ...addedIds]);
+
+  const newest = updates[0];
+  const hasUnread = unread.length > 0;
   useEffect(() => {
-    newestShown.current = newestUnreadId;
-  }, [newestUnreadId]);
+    if (isFocused && hasUnread && newest) markRead(services, newest);
+  }, [services, isFocused, hasUnread, newest]);
 
-  const markRead = useCallback(async () => {
-    if (!newestShown.current) return;
-    await api.hangs.markUpdatesRead(newestShown.current);
-    refreshSoon(keys.updates);
-  }, [api, refreshSoon]);
-
-  useFocusEffect(
-    useCallback(() => {
-      return () => ignoreFailure(markRead());
-    }, [markRead]),
-  );
+  return newIds;
 }

@@ -112,24 +112,24 @@ it('shows a reminder while the app is in front', async () => {
 });
 
 describe('a tap', () => {
-  it('is reported with its hang until the listener stops', () => {
+  it('is reported with its hang’s link until the listener stops', () => {
     const listener = jest.fn();
-    const stop = notifications.onReminderTap(listener);
+    const stop = notifications.onTap(listener);
 
     taps.emit('onDidReceiveNotificationResponse', notificationFor('coffee'));
     stop();
     taps.emit('onDidReceiveNotificationResponse', notificationFor('walk'));
 
-    expect(listener.mock.calls).toEqual([['coffee']]);
+    expect(listener.mock.calls).toEqual([['/h/coffee']]);
   });
 
   it('that launched the app is reported once', () => {
     const listener = jest.fn();
     lastTap = notificationFor('coffee');
 
-    notifications.onReminderTap(listener);
-    notifications.onReminderTap(listener);
+    notifications.onTap(listener);
+    notifications.onTap(listener);
 
-    expect(listener.mock.calls).toEqual([['coffee']]);
+    expect(listener.mock.calls).toEqual([['/h/coffee']]);
   });
 });

@@ -1,0 +1,2 @@
+export { isOnScreen, openLink, type StackNavigation } from './openLink';
+export { usePendingLink, watchLinks } from './store/pendingLink';

@@ -1,0 +1,184 @@
+import { createCommunity, createHang, createHangWithChat, createMember } from '@stoopside/dev/app';
+import { eventually, openApp, postHang, screen, server, shown, tap } from '@stoopside/dev/app';
+import { testing } from '@stoopside/dev/app';
+import { openAppBehindProxy } from '@stoopside/dev/app/network';
+import { keys, updateLists } from '../../../services';
+import { useSessionServices } from '../../session/keepSession';
+
+function findBell(name) {
+  return screen.findByRole('button', { name });
+}
+
+function serverCountBecomes(user, unreadCount) {
+  return eventually(async () => expect(await user.get('/updates')).toMatchObject({ unreadCount }));
+}
+
+describe('the bell', () => {
+  it('counts a new Update', async () => {
+    const { hang, host, admin } = await createHang();
+    await openApp(host);
+    await shown(hang.title);
+
+    await admin.askToJoin(hang.id);
+
+    expect(await findBell('Updates, 1 unread')).toBeOnTheScreen();
+  });
+
+  it('clears once the list has been seen', async () => {
+    await openApp((await createHang({ askers: 1 })).host);
+    await tap('Updates, 1 unread');
+    await shown('New');
+
+    await tap('Back');
+
+    expect(await findBell('Updates')).toBeOnTheScreen();
+  });
+
+  it('is cleared on the server while the list is still open, so closing the app loses nothing', async () => {
+    const { host } = await createHang({ askers: 1 });
+    await openApp(host);
+
+    await tap('Updates, 1 unread');
+
+    await serverCountBecomes(host, 0);
+  });
+});
+
+describe('Updates that were read offline', () => {
+  async function readOffline() {
+    const { host } = await createHang({ askers: 1 });
+    const phone = await openApp(host);
+    await findBell('Updates, 1 unread');
+    phone.setNetwork(false);
+    await tap('Updates, 1 unread');
+    await shown('New');
+    return { host, phone };
+  }
+
+  it('leave the bell clear', async () => {
+    await readOffline();
+
+    await tap('Back');
+
+    expect(await findBell('Updates')).toBeOnTheScreen();
+  });
+
+  it('are marked read on the server at the next connection, even after a restart', async () => {
+    const { host, phone } = await readOffline();
+
+    phone.restart();
+    phone.setNetwork(true);
+
+    await serverCountBecomes(host, 0);
+  });
+});
+
+describe('the list', () => {
+  it('opens the hang from a row', async () => {
+    const { host, askers } = await createHang({ askers: 1, note: 'Bring a mug' });
+    await openApp(host);
+    await tap('Updates, 1 unread');
+
+    await tap(`${askers[0].name} asked to join`);
+
+    expect(await shown('Bring a mug')).toBeOnTheScreen();
+  });
+
+  it('opens the chat from “opened the group chat”', async () => {
+    const { host, guests, chatId } = await createHangWithChat();
+    await host.say(chatId, 'Who has milk?');
+    await openApp(guests[0]);
+    await tap(/^Updates, /);
+
+    await tap(`${host.name} opened the group chat`);
+
+    expect(await shown('Who has milk?')).toBeOnTheScreen();
+  });
+
+  it('opens a community’s members from a join', async () => {
+    const { community, admin } = await createCommunity();
+    await createMember(community, { name: 'Noor' });
+    await openApp(admin);
+    await tap('Updates, 1 unread');
+
+    await tap('Noor joined');
+
+    expect(await shown('Noor')).toBeOnTheScreen();
+  });
+
+  it('keeps an Update new while it stays open and others arrive', async () => {
+    const { hang, host, admin } = await createHang({ askers: 1 });
+    await openApp(host);
+    await tap('Updates, 1 unread');
+    await serverCountBecomes(host, 0);
+
+    await admin.askToJoin(hang.id);
+
+    await eventually(() => expect(screen.getAllByText('New')).toHaveLength(2));
+  });
+
+  it('shows a new hang while it is open', async () => {
+    const { community, admin } = await createCommunity();
+    await openApp(await createMember(community));
+    await tap('Updates');
+    await shown('No updates yet');
+
+    await postHang(admin, community);
+
+    expect(await shown(`${admin.name} posted a new hang`)).toBeOnTheScreen();
+  });
+
+  it('shows the text of an Update whose kind and link this app does not know', async () => {
+    const { host } = await createHang({ askers: 1 });
+    const [known] = await host.list('/updates');
+    const unknown = { kind: 'raffle_won', hangType: null, actor: null, url: 'https://x.test/r/1' };
+    await openApp(host);
+    await findBell('Updates, 1 unread');
+    updateLists(useSessionServices.getState().services.queryClient, keys.updates, () => ({
+      ...known,
+      ...unknown,
+      text: 'You won the raffle',
+      read: true,
+    }));
+
+    await tap(/^Updates/);
+    await tap('You won the raffle');
+
+    expect(await shown('You won the raffle')).toBeOnTheScreen();
+  });
+});
+
+describe('a notification', () => {
+  it('that the app has shown is not e-mailed', async () => {
+    const { hang, host, admin } = await createHang();
+    await openApp(host);
+    await shown(hang.title);
+
+    await admin.askToJoin(hang.id);
+    await shown(`${admin.name} asked to join`);
+    await findBell('Updates, 1 unread');
+    await testing.sendWaitingMail();
+
+    expect(server.mailbox.to(host.email)).toEqual([]);
+  });
+
+  it('of a new hang opens it', async () => {
+    const { community, admin } = await createCommunity();
+    await openAppBehindProxy(await createMember(community));
+    await postHang(admin, community, { note: 'Bring a mug' });
+
+    await tap('Open');
+
+    expect(await shown('Bring a mug')).toBeOnTheScreen();
+  });
+
+  it('of a new hang costs no request for Updates', async () => {
+    const { community, admin } = await createCommunity();
+    const { proxy } = await openAppBehindProxy(await createMember(community));
+
+    await postHang(admin, community, { title: 'Tea' });
+    await eventually(() => expect(screen.getAllByText('Tea')).toHaveLength(2));
+
+    expect(proxy.timesCarried('GET /updates')).toBe(1);
+  });
+});
