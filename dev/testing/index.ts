@@ -7,5 +7,6 @@ export * from './factories/communities';
 export * from './factories/files';
 export * from './factories/hangs';
 export * from './factories/people';
+export * from './mail';
 export * from './observe';
 export * from './testServer';

@@ -73,6 +73,9 @@ export const clipboard = {
 };
 
 export const linking = {
-  getInitialURL: () => Promise.resolve(handset.launchUrl),
+  getLinkingURL: () => handset.launchUrl,
+  clearInitialURL(): void {
+    handset.launchUrl = null;
+  },
   addEventListener: listenTo,
 };

@@ -100,10 +100,16 @@ export class TestDevice implements Device {
     readDeviceToken: () => Promise.resolve(null),
     setReminders: (reminders) => this.remember({ reminders }),
     clear: () => this.remember({ reminders: [] }),
-    onReminderTap: (tapReminder) => {
-      this.tapReminder = tapReminder;
+    show: () => Promise.resolve(),
+    onTap: (listener) => {
+      this.tapReminder = (hangId) => listener(`/h/${hangId}`);
       return () => delete this.tapReminder;
     },
+  };
+
+  readonly backgroundTask: Device['backgroundTask'] = {
+    register: () => Promise.resolve(),
+    unregister: () => Promise.resolve(),
   };
 
   readonly dialogs: Device['dialogs'] = {

@@ -2,10 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import type { ScreenProps, TabRoutes } from '../core/routes';
 import { ChatsScreen } from '../features/chat';
-import { CommunitiesScreen, usePendingInvite } from '../features/communities';
+import { CommunitiesScreen } from '../features/communities';
 import { CrewScreen } from '../features/crew';
 import { useIncomingDocument } from '../features/files';
 import { ActivityScreen, useReminders } from '../features/hangs';
+import { usePendingLink } from '../features/links';
 import { MapScreen } from '../features/map';
 import { ProfileScreen } from '../features/profile';
 import { useNotificationRouting } from '../features/updates';
@@ -14,7 +15,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
-  usePendingInvite();
+  usePendingLink(navigation);
   useNotificationRouting(navigation);
   useIncomingDocument();
   useReminders();

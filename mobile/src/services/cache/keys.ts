@@ -17,7 +17,6 @@ export const keys = {
   hangDetails: ['hang'],
   hang: (id: string): QueryKey => ['hang', id],
   updates: ['updates'],
-  unreadUpdates: ['unreadUpdates'],
   emailSettings: ['emailSettings'],
 
   chats: ['chats'],

@@ -1,6 +1,7 @@
 import { Linking, Platform, Share } from 'react-native';
 import { version } from '../../../package.json';
 import type { BuildSettings } from '../../core/buildSettings';
+import { backgroundTask } from './backgroundTask';
 import { addToCalendar } from './calendar';
 import { clock } from './clock';
 import { startCrashReports } from './crashReports';
@@ -27,6 +28,7 @@ export function createPhoneDevice(settings: BuildSettings): Device {
     dialogs: { confirm, DateTimePrompt: isAndroid ? DateThenTimeDialogs : DateTimeWheels },
     files: createFileService({ maxSavedBytes: MAX_SAVED_BYTES }),
     notifications: createNotifications(),
+    backgroundTask,
     social: createSocialSignIn(settings),
     MapCanvas: isAndroid && !settings.hasAndroidMapKey ? null : MapCanvas,
     addToCalendar,

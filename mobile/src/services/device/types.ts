@@ -2,7 +2,6 @@
 import type {
   Area,
   Community,
-  DeviceTokenInput,
   Position,
   SocialProvider,
   SocialSignInInput,
@@ -10,8 +9,10 @@ import type {
 } from '@stoopside/contract';
 import type { ComponentType } from 'react';
 import type { FileService } from './files/types';
+import type { BackgroundTask, Notifications } from './notificationTypes';
 
 export type { Download, FileService, Transfer } from './files/types';
+export type { Notifications, Reminder } from './notificationTypes';
 
 export interface Device {
   appVersion: string;
@@ -20,6 +21,7 @@ export interface Device {
   dialogs: Dialogs;
   files: FileService;
   notifications: Notifications;
+  backgroundTask: BackgroundTask;
   social: SocialSignIn;
   /** Null on an Android build with no map key, where mounting a map would crash. */
   MapCanvas: ComponentType<MapCanvasProps> | null;
@@ -67,26 +69,6 @@ export interface DateTimePromptProps {
   onChange: (value: Date) => void;
   /** Android's dialogs have closed. The iOS picker sits in the form and never calls this. */
   onClose: () => void;
-}
-
-export interface Reminder {
-  hangId: string;
-  title: string;
-  body: string;
-  at: Date;
-}
-
-export interface Notifications {
-  /** Asks only if the user has never been asked. Returns whether notifications may be shown. */
-  requestPermission: () => Promise<boolean>;
-  /** Makes these the only scheduled reminders. Those in the past are left out. */
-  setReminders: (reminders: Reminder[]) => Promise<void>;
-  /** Removes scheduled reminders, and those already on show. */
-  clear: () => Promise<void>;
-  /** Also reports the tap that launched the app. Returns a function that stops listening. */
-  onReminderTap: (listener: (hangId: string) => void) => () => void;
-  /** Null in a build without platform push credentials. */
-  readDeviceToken: () => Promise<DeviceTokenInput | null>;
 }
 
 export interface SocialCredential extends SocialSignInInput {
