@@ -4,7 +4,7 @@ import type { HangType } from './hangs';
 import { TEXT_LIMITS } from './limits';
 import { pageQuerySchema } from './paging';
 import type { Person } from './people';
-import { optionalText } from './text';
+import { optionalLine } from './text';
 import { idSchema } from './values';
 
 export interface HangMention {
@@ -44,6 +44,6 @@ export const connectionsQuerySchema = pageQuerySchema.extend({
   communityId: idSchema.optional(),
   /** Only the people with a seat in this hang of the viewer's. */
   guestsOf: idSchema.optional(),
-  search: optionalText(TEXT_LIMITS.search),
+  search: optionalLine(TEXT_LIMITS.search),
 });
 export type ConnectionsQuery = z.output<typeof connectionsQuerySchema>;

@@ -11,10 +11,21 @@ export async function tourAccount(stage: Stage, { people }: Neighbourhood): Prom
   await sam.picture('account-edit-profile');
   await sam.tap(/^Back$/, 'Settings');
   await sam.picture('account-settings');
+  await sam.tap('Blocked users');
+  await sam.picture('account-blocked');
+  await sam.tap(/^Back$/, 'Your data');
+  await sam.picture('account-your-data');
+  await sam.tap(/^Back$/);
+  await sam.scrollTo('Delete account');
+  await sam.picture('account-settings-end');
+  await sam.tap('Delete account');
+  await sam.picture('account-delete');
 
-  for (const row of ['Blocked', 'Privacy', 'Delete']) {
-    await sam.tap(row);
-    await sam.picture(`account-${row.toLowerCase()}`);
-    await sam.tap(/^Back$/);
-  }
+  await sam.page.goto(`${people.sam.url}/delete-account`);
+  await sam.picture('account-delete-on-the-web');
+  await sam.type('E-mail', people.sam.email);
+  await sam.tap('Send me a code');
+  await sam.type('6-digit code', 'wrong');
+  await sam.tap('Delete my account');
+  await sam.picture('account-delete-on-the-web-code');
 }

@@ -13,7 +13,9 @@ export async function tourCrew(stage: Stage, { people }: Neighbourhood): Promise
   await sam.picture('crew-full');
   await sam.tap(/^Maya/);
   await sam.picture('crew-profile');
-  await sam.tap('Remove from Crew');
+  await sam.tap(/hangs? together/);
+  await sam.picture('crew-hangs-together');
+  await sam.tap(/^Back$/, 'Remove from Crew');
   await sam.picture('crew-removed');
   await sam.tap('Undo', /^Back$/, 'Plan a hang');
   await sam.picture('crew-plan');

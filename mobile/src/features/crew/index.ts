@@ -1,5 +1,5 @@
 export { InvitePicker } from './components/InvitePicker';
 export { PeopleYouMet } from './components/PeopleYouMet';
-export { useAddToCrew, useCrew, useEarlierGuests, useRemoveFromCrew } from './hooks/useCrew';
+export { useAddToCrew, useRemoveFromCrew } from './hooks/useCrew';
 export { CrewScreen } from './screens/CrewScreen';
 export { describeTimeTogether } from './timeTogether';

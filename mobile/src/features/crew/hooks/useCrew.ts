@@ -39,16 +39,6 @@ export function useConnections(filter: Partial<ConnectionsQuery>): PagedList<Con
   });
 }
 
-/** Those of an earlier hang's guests who can be invited to another. */
-export function useEarlierGuests(guestsOf: string): Connection[] {
-  const { api } = useServices();
-  const guests = usePagedList({
-    queryKey: keys.connections({ guestsOf }),
-    fetchPage: (cursor) => api.people.connections({ guestsOf }, cursor),
-  });
-  return guests.data ?? [];
-}
-
 async function changeCrew({ queryClient }: Services, change: Promise<void>): Promise<void> {
   await change;
   // Hangs mark who is from your Crew.

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, Section } from '../../../components/ui';
 import { t } from '../../../i18n';
-import { useNow } from '../../../services';
-import { useShowMore } from '../../../services/hooks/useShowMore';
+import { useNow, useShowMore } from '../../../services';
 import { HangCard } from '../../hangs';
 import { useHangsHostedBy } from '../hooks/usePerson';
 
