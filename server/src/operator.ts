@@ -24,3 +24,5 @@ try {
   console.error(isExpected ? error.message : error);
   process.exitCode = 1;
 }
+// The pooled mail connections would keep the process alive.
+process.stdout.write('', () => process.exit());
