@@ -46,3 +46,13 @@ export const newInviteSchema = z.object({
   clientId: idSchema.optional(),
 });
 export type NewInvite = z.output<typeof newInviteSchema>;
+
+/** The form for a new link. Its number of uses is typed, in any digits, or left empty. */
+export const inviteFormSchema = z.object({
+  days: z.number().nullable(),
+  maxUses: z
+    .string()
+    .transform((typed) => (typed.trim() ? Number(tidyCode(typed)) : null))
+    .pipe(wholeNumber(INVITE_USES).nullable()),
+});
+export type InviteForm = z.output<typeof inviteFormSchema>;

@@ -4,15 +4,22 @@ import { Visitor, type Stage } from '../visitor';
 async function administer(sam: Visitor): Promise<void> {
   await sam.tap('Community settings');
   await sam.picture('communities-settings');
-  await sam.tap('Invite links', 'New invite link', '7 days', /^5$/);
+  await sam.tap('Invite links', 'New invite link', '7 days');
+  await sam.type('Maximum uses', '2');
   await sam.picture('communities-new-invite');
   await sam.tap('Create link');
   await sam.picture('communities-invites');
   await sam.tap(/^Back$/, 'Reports');
   await sam.picture('communities-reports');
+  await sam.tap('Hide message');
+  await sam.picture('communities-report-acted-on');
   await sam.tap(/^Back$/, 'Edit community');
   await sam.picture('communities-edit');
-  await sam.tap(/^Back$/, 'Manage members', 'Manage Leo');
+  await sam.tap(/^Back$/, 'Manage members');
+  await sam.picture('communities-manage-members');
+  await sam.tap('Left lately');
+  await sam.picture('communities-left-lately');
+  await sam.tap(/^Members$/, 'Manage Leo');
   await sam.picture('communities-manage-member');
   await sam.tap('Make admin');
 }
@@ -42,6 +49,14 @@ async function useTheMap(sam: Visitor, inviteUrl: string): Promise<void> {
   await sam.picture('communities-join-by-invite');
 }
 
+async function startCommunity(sam: Visitor): Promise<void> {
+  await sam.openTab('Communities');
+  await sam.tap('New community');
+  await sam.type('Name', 'Harbour Flats');
+  await sam.tap('Use my position', 'Create community');
+  await sam.picture('communities-just-created');
+}
+
 export async function tourCommunities(
   stage: Stage,
   { people, places }: Neighbourhood,
@@ -65,7 +80,10 @@ export async function tourCommunities(
   }
   await administer(sam);
   await useTheMap(sam, invite.url);
+  await startCommunity(sam);
 
   await sam.page.goto(invite.url);
   await sam.picture('communities-invite-page');
+  await sam.page.goto(`${invite.url}/poster`);
+  await sam.picture('communities-poster');
 }

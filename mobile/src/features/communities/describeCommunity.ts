@@ -4,7 +4,11 @@ import { dotted } from '../../utils/words';
 
 export function describeCommunity({ placeType, memberCount }: Community): string {
   return dotted(
-    t(`communities.placeTypes.${placeType}`),
+    t(`communities.placeTypes.${placeType}`, { defaultValue: '' }),
     t('communities.members', { count: memberCount }),
   );
+}
+
+export function describeOpenReports({ openReportCount }: Community): string | undefined {
+  return openReportCount ? t('admin.openReports', { count: openReportCount }) : undefined;
 }

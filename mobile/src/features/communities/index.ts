@@ -1,5 +1,6 @@
 export { CommunityHeading } from './components/CommunityHeading';
 export { FindCommunityPrompt } from './components/FindCommunityPrompt';
+export { NewHangsSwitch } from './components/NewHangsSwitch';
 export { describeCommunity } from './describeCommunity';
 export { listenForCommunityChanges, useMyCommunities } from './hooks/useCommunities';
 export { showCommunityChange } from './hooks/useCommunityActions';
@@ -12,5 +13,6 @@ export { EnterInviteScreen } from './screens/EnterInviteScreen';
 export { InviteLinksScreen } from './screens/InviteLinksScreen';
 export { JoinByInviteScreen } from './screens/JoinByInviteScreen';
 export { ManageMembersScreen } from './screens/ManageMembersScreen';
+export { NewInviteScreen } from './screens/NewInviteScreen';
 export { ReviewReportsScreen } from './screens/ReviewReportsScreen';
 export { usePendingInvite, watchInviteLinks } from './store/pendingInvite';

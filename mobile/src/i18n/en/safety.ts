@@ -32,13 +32,14 @@ export const safetyQuestions = {
   block: {
     title: 'Block {{name}}?',
     message:
-      "You won't see each other's messages, hangs or profiles, and any seat in each other's hangs ends. They aren't told.",
+      "You won't see each other's messages, hangs or profiles, and any seat in each other's upcoming hangs ends. They aren't told.",
     yes: 'Block',
     no: 'Cancel',
   },
   unblock: {
     title: 'Unblock {{name}}?',
-    message: "They may be able to see and message you again. Seats and Crew links don't come back.",
+    message:
+      "They may be able to see and message you again. Crew links and seats in upcoming hangs don't come back.",
     yes: 'Unblock',
     no: 'Cancel',
   },

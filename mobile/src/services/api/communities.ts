@@ -3,8 +3,10 @@ import type {
   Area,
   Community,
   CommunityChanges,
+  Created,
   Invite,
   JoinInput,
+  ManagedMember,
   Member,
   MyCommunity,
   NearbyCommunity,
@@ -35,8 +37,8 @@ export class CommunitiesApi {
     return this.http.get(`/communities/${id}`);
   }
 
-  create(community: NewCommunity): Promise<Community> {
-    return this.http.post('/communities', community);
+  create(community: NewCommunity): Promise<Created<Community>> {
+    return this.http.create('/communities', community);
   }
 
   edit(id: string, changes: CommunityChanges): Promise<Community> {
@@ -55,8 +57,20 @@ export class CommunitiesApi {
     return this.http.post(`/communities/${id}/leave`);
   }
 
-  members(id: string, moderation: boolean, cursor?: string): Promise<Page<Member>> {
-    return this.http.get(`/communities/${id}/members`, { moderation, cursor });
+  setNotifyNewHangs(id: string, newHangs: boolean): Promise<Community> {
+    return this.http.put(`/communities/${id}/notifications`, { newHangs });
+  }
+
+  members(id: string, search: string, cursor?: string): Promise<Page<Member>> {
+    return this.http.get(`/communities/${id}/members`, { search, cursor });
+  }
+
+  managedMembers(id: string, search: string, cursor?: string): Promise<Page<ManagedMember>> {
+    return this.http.get(`/communities/${id}/members`, { moderation: true, search, cursor });
+  }
+
+  formerMembers(id: string, search: string, cursor?: string): Promise<Page<ManagedMember>> {
+    return this.http.get(`/communities/${id}/former-members`, { search, cursor });
   }
 
   setRole(id: string, userId: string, role: Role): Promise<Member> {
@@ -71,8 +85,16 @@ export class CommunitiesApi {
     return this.http.get(`/communities/${id}/invites`, { cursor });
   }
 
-  createInvite(id: string, invite: NewInvite): Promise<Invite> {
-    return this.http.post(`/communities/${id}/invites`, invite);
+  createInvite(id: string, invite: NewInvite): Promise<Created<Invite>> {
+    return this.http.create(`/communities/${id}/invites`, invite);
+  }
+
+  inviteToShare(id: string): Promise<Invite> {
+    return this.http.post(`/communities/${id}/invites/share`);
+  }
+
+  inviteForPoster(id: string): Promise<Invite> {
+    return this.http.post(`/communities/${id}/invites/poster`);
   }
 
   revokeInvite(inviteId: string): Promise<void> {

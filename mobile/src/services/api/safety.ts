@@ -1,5 +1,6 @@
 import type {
   AdminReport,
+  Created,
   NewReport,
   Page,
   Person,
@@ -28,8 +29,8 @@ export class SafetyApi {
     return this.http.get('/reports/audience', subject);
   }
 
-  report(report: NewReport): Promise<ReportReceipt> {
-    return this.http.post('/reports', report);
+  report(report: NewReport): Promise<Created<ReportReceipt>> {
+    return this.http.create('/reports', report);
   }
 
   reportsIn(communityId: string, cursor?: string): Promise<Page<AdminReport>> {

@@ -1,116 +1,23 @@
 import {
   chooseSegment,
   createCommunity,
+  createHang,
   createMember,
   createUser,
+  eventually,
   gone,
-  longPress,
   openApp,
   openTab,
   screen,
   server,
+  setSwitch,
   shown,
   tap,
   typeInto,
 } from '@stoopside/dev/app';
-
-const JOINED = 'Apartments · 2 members';
-
-async function openCommunity(user) {
-  const phone = await openApp(user);
-  await openTab('Communities');
-  await tap(/^Maple Court/);
-  return phone;
-}
-
-async function openSettings(admin, section: string) {
-  const phone = await openCommunity(admin);
-  await tap('Community settings');
-  await tap(section);
-  return phone;
-}
-
-describe('an invite link', () => {
-  async function createInvite(limits = {}) {
-    const { community, admin } = await createCommunity({ joinPolicy: 'link_or_place' });
-    return { admin, invite: await admin.createInvite(community.id, limits) };
-  }
-
-  it('opened while signed out still joins after sign-in and Profile setup', async () => {
-    const { invite } = await createInvite();
-    await openApp(null, { launchUrl: `stoopside://invite/${invite.code}` });
-    await typeInto('E-mail', 'ada@stoopside.test');
-    await tap('Send me a code');
-    await shown('Check your e-mail');
-    await typeInto('6-digit code', server.mailbox.latestCodeFor('ada@stoopside.test'));
-    await typeInto('Name', 'Ada');
-    await tap('Continue');
-
-    await tap('Join');
-
-    expect(await shown(JOINED)).toBeOnTheScreen();
-  });
-
-  it('opened in the running app shows the community, and asks before joining', async () => {
-    const { invite } = await createInvite();
-    const user = await createUser();
-    const phone = await openApp(user);
-    await openTab('Crew');
-
-    phone.openLink(`stoopside://invite/${invite.code}`);
-
-    await shown('Maple Court');
-    expect(await user.list('/communities')).toEqual([]);
-  });
-
-  it('joins when pasted inside a sentence', async () => {
-    const { invite } = await createInvite({ maxUses: 1 });
-    await openApp(await createUser());
-    await openTab('Communities');
-    await tap('Enter invite link');
-    await typeInto('Invite link or code', `Come and join us (${invite.url}), it's fun!`);
-    await tap('Continue');
-
-    await tap('Join');
-
-    expect(await shown(JOINED)).toBeOnTheScreen();
-  });
-
-  it('offers another link when it was used up while on screen', async () => {
-    const { invite } = await createInvite({ maxUses: 1 });
-    await openApp(await createUser(), { launchUrl: invite.url });
-    await shown('Maple Court');
-    await (await createUser()).redeemInvite(invite.code);
-
-    await tap('Join');
-
-    expect(await shown('Enter another link')).toBeOnTheScreen();
-  });
-
-  it("is made with its limits, and shared as the server's page", async () => {
-    const { community, admin } = await createCommunity();
-    const phone = await openSettings(admin, 'Invite links');
-    await tap('New invite link');
-    await tap('7 days');
-    await tap('5');
-    await tap('Create link');
-    await shown(/^0 of 5 used · expires/);
-
-    await tap(/^Share /);
-
-    const [{ url }] = await admin.list(`/communities/${community.id}/invites`);
-    expect(phone.sharedTexts).toEqual([`Join Maple Court on Stoopside: ${url}`]);
-  });
-
-  it('can be revoked', async () => {
-    const { admin, invite } = await createInvite();
-    await openSettings(admin, 'Invite links');
-
-    await tap(`Revoke ${invite.code}`);
-
-    expect(await shown('Revoked')).toBeOnTheScreen();
-  });
-});
+import { openAppBehindProxy } from '@stoopside/dev/app/network';
+import { stored } from '@stoopside/dev/app/storage';
+import { openCommunity, openSettings } from './steps';
 
 describe('Edit community', () => {
   it('shows the change after saving, with no question', async () => {
@@ -121,6 +28,18 @@ describe('Edit community', () => {
 
     await shown('Gym · 1 member');
     expect(phone.questions).toEqual([]);
+  });
+
+  it("keeps another admin's change that was made while it was open", async () => {
+    const { community, admin } = await createCommunity({ joinPolicy: 'open' });
+    await openSettings(admin, 'Edit community');
+    await typeInto('Name', 'Birch House');
+    await admin.call('PATCH', `/communities/${community.id}`, { joinPolicy: 'link_or_place' });
+
+    await tap('Save changes');
+
+    await shown('Birch House');
+    expect(await admin.getCommunity(community.id)).toMatchObject({ joinPolicy: 'link_or_place' });
   });
 
   it.each(['Gym', 'Radius: more', 'Link or place'])(
@@ -160,6 +79,15 @@ describe('membership', () => {
     expect(await shown(/^You are the last admin/)).toBeOnTheScreen();
   });
 
+  it('of the only member ends with an offer to delete the community', async () => {
+    const phone = await openCommunity((await createCommunity()).admin);
+
+    await tap('Leave community');
+
+    await shown('Find your community');
+    expect(phone.questions).toMatchObject([{ title: 'Delete Maple Court?' }]);
+  });
+
   it('can be given up by an admin who has promoted another', async () => {
     const { community, admin } = await createCommunity();
     await createMember(community, { name: 'Leo' });
@@ -176,73 +104,141 @@ describe('membership', () => {
   });
 });
 
-describe('a report', () => {
-  const SPAM = /Cheap watches/;
-
-  async function createSpam() {
+describe('Members', () => {
+  async function createCommunityWithLeo() {
     const { community, admin } = await createCommunity();
-    const leo = await createMember(community, { name: 'Leo' });
-    const reader = await createMember(community);
-    const message = await leo.say(community.chatId, 'Cheap watches');
-    const listReports = () => admin.list(`/communities/${community.id}/reports`);
-    return { community, admin, leo, reader, message, listReports };
+    return { community, admin, leo: await createMember(community, { name: 'Léo' }) };
   }
 
-  it('from a long press reaches the admins with the message', async () => {
-    const { reader, listReports } = await createSpam();
-    await openCommunity(reader);
-    await longPress(SPAM);
-    await tap('Report message');
-    await shown(/^This goes to the community's admins/);
-    await tap('Spam');
-    await typeInto('What happened?', 'Third time');
-
-    await tap('Send report');
-
-    await shown('Report sent');
-    expect(await listReports()).toMatchObject([
-      { reason: 'spam', text: 'Third time', message: { text: 'Cheap watches' } },
-    ]);
-  });
-
-  it('from a profile offers a block, which takes their words off the phone', async () => {
-    const { reader } = await createSpam();
-    await openCommunity(reader);
-    await shown(SPAM);
+  it('can be searched by name', async () => {
+    const { admin, leo } = await createCommunityWithLeo();
+    await openCommunity(leo);
     await chooseSegment('Members');
-    await tap('Leo');
-    await tap('Report');
-    await tap('Harassment');
-    await tap('Send report');
+    await shown(admin.name);
 
-    await tap('Block them too');
+    await typeInto('Search members', 'leo');
 
-    await tap(/^Maple Court/);
-    await screen.findByRole('button', { name: 'Leave community' });
-    expect(screen.queryByText(SPAM)).toBeNull();
-    expect(await shown('No messages yet')).toBeOnTheScreen();
+    await gone(admin.name);
+    expect(await shown(/^Léo/)).toBeOnTheScreen();
   });
 
-  it('lets the admin hide its message', async () => {
-    const { community, admin, leo, reader, message } = await createSpam();
-    await reader.report({ targetUserId: leo.id, messageId: message.id });
-    await openSettings(admin, 'Reports');
+  it('shows an admin how each person joined', async () => {
+    const { admin } = await createCommunityWithLeo();
 
-    await tap('Hide message');
+    await openSettings(admin, 'Manage members');
 
-    await shown('Resolved');
-    expect(await reader.listMessages(community.chatId)).toEqual([]);
+    expect(await shown(/^Joined from the map/)).toBeOnTheScreen();
   });
 
-  it('lets the admin remove a member who has blocked them', async () => {
-    const { admin, leo, reader, message } = await createSpam();
-    await leo.block(admin.id);
-    await reader.report({ targetUserId: leo.id, messageId: message.id });
-    await openSettings(admin, 'Reports');
+  it('lets an admin remove someone who left lately', async () => {
+    const { community, admin, leo } = await createCommunityWithLeo();
+    await leo.leaveCommunity(community.id);
+    await openSettings(admin, 'Manage members');
+    await chooseSegment('Left lately');
+    await tap('Manage Léo');
 
     await tap('Remove member');
 
-    await gone('Remove member');
-    expect(await leo.list('/communities')).toEqual([]);
+    await shown('Nobody has left lately');
+    expect(await leo.getCommunity(community.id)).toMatchObject({ myStatus: 'removed' });
+  });
+});
+
+it.each([
+  ['Members', ({ host }) => host.name],
+  ['Hangs', ({ hang }) => hang.title],
+])('shows %s as last seen after a restart offline', async (tab, textIn) => {
+  const setup = await createHang();
+  const phone = await openCommunity(setup.admin);
+  await chooseSegment(tab);
+  await shown(textIn(setup));
+  await stored(tab === 'Members' ? '"members"' : '"hangs","community"');
+
+  phone.setNetwork(false);
+  phone.restart();
+  await openTab('Communities');
+  await tap(/^Maple Court/);
+  await chooseSegment(tab);
+
+  expect(await shown(textIn(setup))).toBeOnTheScreen();
+});
+
+it('switches off "Tell me about new hangs"', async () => {
+  const { community, admin } = await createCommunity();
+  await openCommunity(admin);
+  await chooseSegment('Hangs');
+
+  await setSwitch('Tell me about new hangs', false);
+
+  await eventually(async () =>
+    expect(await admin.getCommunity(community.id)).toMatchObject({ notifyNewHangs: false }),
+  );
+});
+
+it('offers a newcomer "Start a community" on Activity', async () => {
+  await openApp(await createUser());
+
+  await tap('Start a community');
+
+  expect(await shown('New community')).toBeOnTheScreen();
+});
+
+describe('a join', () => {
+  it('shows on a phone that has the community open', async () => {
+    const { community } = await createCommunity();
+    await openCommunity(await createMember(community));
+    await screen.findByRole('button', { name: 'Leave community' });
+
+    await createMember(community);
+
+    expect(await shown('Apartments · 3 members')).toBeOnTheScreen();
+  });
+
+  it('costs a phone on another tab one request, when it returns', async () => {
+    const { community } = await createCommunity();
+    const { proxy } = await openAppBehindProxy(await createMember(community));
+    await openTab('Communities');
+    await shown('Apartments · 2 members');
+    await openTab('Profile');
+    const earlierRequests = proxy.timesCarried('GET /communities');
+
+    for (let count = 0; count < 3; count += 1) await createMember(community);
+    await openTab('Communities');
+
+    await shown('Apartments · 5 members');
+    expect(proxy.timesCarried('GET /communities')).toBe(earlierRequests + 1);
+  });
+});
+
+describe('a community with values that only a newer server knows', () => {
+  async function createUnknownKind() {
+    const setup = await createCommunity();
+    await server.context.db.query(`
+      ALTER TABLE communities
+        DROP CONSTRAINT IF EXISTS communities_place_type_check,
+        DROP CONSTRAINT IF EXISTS communities_join_policy_check;
+      ALTER TABLE memberships DROP CONSTRAINT IF EXISTS memberships_joined_via_check;
+      UPDATE communities SET place_type = 'library', join_policy = 'by_vote'
+      WHERE id = '${setup.community.id}';
+      UPDATE memberships SET joined_via = 'vote' WHERE community_id = '${setup.community.id}'`);
+    return setup;
+  }
+
+  it("has a pin's sheet", async () => {
+    const { community } = await createUnknownKind();
+    await openApp(await createUser(), { at: community, phone: { MapCanvas: null } });
+    await openTab('Map');
+
+    await tap('Maple Court');
+
+    expect(await shown('1 member')).toBeOnTheScreen();
+  });
+
+  it('can be managed', async () => {
+    const { admin } = await createUnknownKind();
+
+    await openSettings(admin, 'Manage members');
+
+    expect(await shown(/^Joined /)).toBeOnTheScreen();
   });
 });

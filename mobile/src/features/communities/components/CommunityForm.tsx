@@ -24,10 +24,10 @@ import {
   TilePicker,
 } from '../../../components/ui';
 import { showFormProblem } from '../../../core/formFailures';
+import type { Action } from '../../../core/loadable';
 import { placeIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useDiscardQuestion } from '../../../services';
-import { useSaveCommunity } from '../hooks/useCommunityActions';
 import { ExistingCommunities } from './ExistingCommunities';
 import { SpotField } from './SpotField';
 
@@ -44,10 +44,11 @@ const RADIUS_STEP_M = 50;
 interface CommunityFormProps {
   /** Without it, the form creates a community. */
   community?: Community;
+  save: Action<NewCommunity, Community>;
   onSaved: (community: Community) => void;
 }
 
-export function CommunityForm({ community, onSaved }: CommunityFormProps): ReactElement {
+export function CommunityForm({ community, save, onSaved }: CommunityFormProps): ReactElement {
   const form = useForm<CommunityValues, unknown, NewCommunity>({
     resolver: zodResolver(newCommunitySchema),
     defaultValues: community ?? BLANK,
@@ -61,7 +62,6 @@ export function CommunityForm({ community, onSaved }: CommunityFormProps): React
     radiusM = DEFAULT_COMMUNITY_RADIUS_M,
   } = useWatch({ control });
   const spot = lat === undefined || lng === undefined ? null : { lat, lng };
-  const save = useSaveCommunity(community?.id);
   const markSaved = useDiscardQuestion(Object.keys(formState.dirtyFields).length > 0);
 
   function setSpot(position: Position, { isChosen }: { isChosen: boolean }): void {

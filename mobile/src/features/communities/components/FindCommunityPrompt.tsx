@@ -1,6 +1,6 @@
 import Building from 'lucide-react-native/icons/building-complex';
 import type { ReactElement } from 'react';
-import { Button, EmptyState } from '../../../components/ui';
+import { Button, EmptyState, VStack } from '../../../components/ui';
 import { useOpenTab, useStack } from '../../../core/routes';
 import { t } from '../../../i18n';
 
@@ -15,12 +15,20 @@ export function FindCommunityPrompt(): ReactElement {
       message={t('communities.findYoursHint')}
       action={{ label: t('communities.findOnMap'), onPress: () => openTab('Map') }}
     >
-      <Button
-        small
-        variant="link"
-        label={t('invites.enter')}
-        onPress={() => stack.navigate('EnterInvite')}
-      />
+      <VStack>
+        <Button
+          small
+          variant="link"
+          label={t('invites.enter')}
+          onPress={() => stack.navigate('EnterInvite')}
+        />
+        <Button
+          small
+          variant="link"
+          label={t('communities.start')}
+          onPress={() => stack.navigate('CreateCommunity')}
+        />
+      </VStack>
     </EmptyState>
   );
 }

@@ -19,7 +19,9 @@ export function InviteRow({ invite, communityName, now }: InviteRowProps): React
   const { device } = useServices();
   const ask = useAsk();
   const revoke = useRevokeInvite(invite);
-  const { code, url, uses, maxUses, expiresAt, status } = invite;
+  const { code, url, uses, maxUses, expiresAt } = invite;
+  const hasExpired = expiresAt !== null && new Date(expiresAt) <= now;
+  const status = invite.status === 'valid' && hasExpired ? 'expired' : invite.status;
   const usage =
     maxUses === null ? t('invites.uses', { count: uses }) : t('invites.usesOf', { uses, maxUses });
 
@@ -28,7 +30,9 @@ export function InviteRow({ invite, communityName, now }: InviteRowProps): React
       <Row
         title={code}
         detail={usage}
-        trailing={<Badge tone="neutral" label={t(`invites.statuses.${status}`)} />}
+        trailing={
+          <Badge tone="neutral" label={t(`invites.statuses.${status}`, { defaultValue: status })} />
+        }
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { Member } from '@stoopside/contract';
+import type { ManagedMember } from '@stoopside/contract';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -12,7 +12,7 @@ import { useRemoveMember, useSetRole } from '../hooks/useCommunityActions';
 
 interface MemberActionsProps {
   communityId: string;
-  member: Member;
+  member: ManagedMember;
   onClose: () => void;
 }
 
@@ -45,12 +45,14 @@ export function MemberActions({ communityId, member, onClose }: MemberActionsPro
   return (
     <Sheet title={name} onClose={onClose}>
       <VStack>
-        <LinkRow
-          icon={isAdmin ? ShieldOff : ShieldCheck}
-          title={isAdmin ? t('admin.demote') : t('admin.promote')}
-          busy={setRole.isPending}
-          onPress={() => setRole.mutate(isAdmin ? 'member' : 'admin', { onSuccess: onClose })}
-        />
+        {member.leftAt === null && (
+          <LinkRow
+            icon={isAdmin ? ShieldOff : ShieldCheck}
+            title={isAdmin ? t('admin.demote') : t('admin.promote')}
+            busy={setRole.isPending}
+            onPress={() => setRole.mutate(isAdmin ? 'member' : 'admin', { onSuccess: onClose })}
+          />
+        )}
         <LinkRow
           destructive
           icon={UserMinus}

@@ -1,14 +1,14 @@
 import type { AdminReport } from '@stoopside/contract';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { Avatar, Badge, Button, HStack, Notice, Panel, Row, Text } from '../../../components/ui';
+import { Avatar, Badge, Notice, Panel, Row, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
-import { useAsk } from '../../../services';
 import { rowStamp } from '../../../utils/time';
 import { dotted } from '../../../utils/words';
-import { useRemoveMember } from '../hooks/useCommunityActions';
-import { useResolveReport } from '../hooks/useReports';
+import { ReportActions } from './ReportActions';
 
 interface ReportCardProps {
   communityId: string;
@@ -17,31 +17,40 @@ interface ReportCardProps {
 }
 
 export function ReportCard({ communityId, report, now }: ReportCardProps): ReactElement {
-  const { target, message, can } = report;
-  const ask = useAsk();
-  const resolve = useResolveReport(communityId, report.id, { hideMessage: false });
-  const hide = useResolveReport(communityId, report.id, { hideMessage: true });
-  const remove = useRemoveMember(communityId, target.id);
-  const isOpen = report.status === 'open';
+  const { target, reason, status, message, hang, actionsTaken } = report;
+  const outcome = dotted(
+    actionsTaken.messageHidden && t('admin.messageHidden'),
+    actionsTaken.memberRemoved && t('admin.memberRemoved'),
+  );
 
   return (
     <Panel>
       <Row
         title={target.displayName}
-        detail={dotted(t(`safety.reasons.${report.reason}`), rowStamp(report.createdAt, now))}
+        detail={dotted(
+          t(`safety.reasons.${reason}`, { defaultValue: reason }),
+          rowStamp(report.createdAt, now),
+        )}
         leading={<Avatar person={target} />}
         trailing={
           <Badge
-            label={t(`admin.reportStatuses.${report.status}`)}
-            tone={isOpen ? 'warning' : 'good'}
+            label={t(`admin.reportStatuses.${status}`, { defaultValue: status })}
+            tone={status === 'open' ? 'warning' : 'good'}
           />
         }
       />
-      {message && (
+      {report.messageId !== null && (
         <Notice
           icon={MessageCircle}
           title={t('admin.reportedMessage')}
-          message={dotted(message.text, message.fileName)}
+          message={message ? dotted(message.text, message.fileName) : t('admin.messageUnavailable')}
+        />
+      )}
+      {hang && (
+        <Notice
+          icon={Calendar}
+          title={t('admin.reportedHang')}
+          message={dotted(hang.title, hang.note)}
         />
       )}
       {report.text !== null && (
@@ -49,40 +58,8 @@ export function ReportCard({ communityId, report, now }: ReportCardProps): React
           {t('common.quoted', { text: report.text })}
         </Text>
       )}
-      {isOpen && (
-        <HStack wrap>
-          {can.hideMessage && (
-            <Button
-              fill
-              small
-              variant="neutral"
-              label={t('admin.hideMessage')}
-              busy={hide.isPending}
-              onPress={() => ask('hideMessage', { onYes: hide.mutate })}
-            />
-          )}
-          {can.removeMember && (
-            <Button
-              fill
-              small
-              variant="neutral"
-              label={t('admin.removeMember')}
-              busy={remove.isPending}
-              onPress={() =>
-                ask('removeMember', { name: target.displayName, onYes: remove.mutate })
-              }
-            />
-          )}
-          <Button
-            fill
-            small
-            variant="solid"
-            label={t('admin.resolve')}
-            busy={resolve.isPending}
-            onPress={resolve.mutate}
-          />
-        </HStack>
-      )}
+      {outcome !== '' && <Notice tone="good" icon={Check} message={outcome} />}
+      <ReportActions communityId={communityId} report={report} />
     </Panel>
   );
 }

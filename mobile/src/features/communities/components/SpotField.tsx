@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Position } from '@stoopside/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -20,6 +21,7 @@ interface SpotFieldProps {
 /** Starts at the current position, unless the community has a spot already. */
 export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps): ReactElement {
   const { MapCanvas } = useServices().device;
+  const isInView = useIsFocused();
   const isDenied = useLocation((location) => location.access === 'denied');
   const [focus, setFocus] = useState(spot ?? lastPosition() ?? null);
   const finding = useFindOwnSpot();
@@ -53,6 +55,7 @@ export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps
       {MapCanvas && (
         <View style={styles.map}>
           <MapCanvas
+            isInView={isInView}
             focus={focus}
             spot={spot ? { ...spot, radiusM } : undefined}
             onMapPress={moveToTapped}

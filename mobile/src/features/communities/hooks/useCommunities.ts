@@ -1,5 +1,5 @@
 import { coarsen, metersBetween } from '@stoopside/contract';
-import type { Community, Member, MyCommunity, Position } from '@stoopside/contract';
+import type { Community, MyCommunity, Position } from '@stoopside/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Loadable, PagedList } from '../../../core/loadable';
 import {
@@ -13,8 +13,8 @@ import {
 
 export const SAME_PLACE_M = 200;
 
-export function listenForCommunityChanges({ live, refreshSoon }: Services): void {
-  live.socket.on('community:changed', ({ communityId }) => {
+export function listenForCommunityChanges({ live, refreshSoon }: Services): () => void {
+  return live.on('community:changed', ({ communityId }) => {
     refreshSoon(keys.community(communityId), keys.myCommunities, keys.peopleOnMap);
   });
 }
@@ -35,15 +35,6 @@ export function useCommunity(id: string): Loadable<Community> {
     fetch: () => api.communities.get(id),
     findListed: () =>
       findInLists<Community>(queryClient, keys.myCommunities, (community) => community.id === id),
-  });
-}
-
-/** For moderation, the list includes people whom a block hides. */
-export function useMembers(id: string, { moderation }: { moderation: boolean }): PagedList<Member> {
-  const { api } = useServices();
-  return usePagedList({
-    queryKey: keys.members(id, moderation),
-    fetchPage: (cursor) => api.communities.members(id, moderation, cursor),
   });
 }
 

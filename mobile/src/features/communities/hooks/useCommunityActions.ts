@@ -1,10 +1,18 @@
 import { WORST_PLACE_ACCURACY_M } from '@stoopside/contract';
 import type { Community, NewCommunity, Position, Role } from '@stoopside/contract';
 import { useMutation, type QueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { Action } from '../../../core/loadable';
 import { useOpenTab } from '../../../core/routes';
-import { keys, refreshAfterAccessChange, useServices } from '../../../services';
+import {
+  keys,
+  refreshAfterAccessChange,
+  updateLists,
+  useClientId,
+  useServices,
+} from '../../../services';
 import { LocationFailure, readExactPosition } from '../../../services/device/location';
+import { changedFields } from '../../../utils/changedFields';
 import { askForLocation } from '../../location';
 
 /** Joining or editing a community touches the board, the chats and the map as well. */
@@ -13,13 +21,35 @@ export function showCommunityChange(queryClient: QueryClient, community: Communi
   void queryClient.invalidateQueries();
 }
 
-/** Creates a community or, given its id, edits it. */
-export function useSaveCommunity(id?: string): Action<NewCommunity, Community> {
+export function useCreateCommunity(): Action<NewCommunity, Community> {
   const { api, queryClient } = useServices();
+  const { submit } = useClientId();
   return useMutation({
     mutationFn: (values) =>
-      id ? api.communities.edit(id, values) : api.communities.create(values),
+      submit(values, (clientId) => api.communities.create({ ...values, clientId })),
     onSuccess: (community) => showCommunityChange(queryClient, community),
+  });
+}
+
+export function useEditCommunity(community: Community): Action<NewCommunity, Community> {
+  const { api, queryClient } = useServices();
+  const [opened] = useState(community);
+  return useMutation({
+    mutationFn: (values) => api.communities.edit(opened.id, changedFields(opened, values)),
+    onSuccess: (edited) => showCommunityChange(queryClient, edited),
+  });
+}
+
+export function useSetNotifyNewHangs(id: string): Action<boolean, Community> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (isOn) => api.communities.setNotifyNewHangs(id, isOn),
+    onSuccess(community) {
+      queryClient.setQueryData(keys.community(id), community);
+      updateLists<Community>(queryClient, keys.myCommunities, (listed) =>
+        listed.id === id ? { ...listed, ...community } : listed,
+      );
+    },
   });
 }
 
@@ -29,7 +59,7 @@ export function useFindOwnSpot(): Action<void, Position | null> {
     async mutationFn() {
       if (!(await askForLocation())) return null;
       const { accuracyM, ...position } = await readExactPosition();
-      // Nobody could join at the place if its pin stood streets away.
+      // A poor reading could put the pin too far away for anyone to join at the place.
       if ((accuracyM ?? Infinity) > WORST_PLACE_ACCURACY_M) throw new LocationFailure('no_fix');
       return position;
     },

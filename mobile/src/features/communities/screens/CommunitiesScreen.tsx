@@ -2,22 +2,11 @@ import Link from 'lucide-react-native/icons/link';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  CountBadge,
-  IconButton,
-  IconTile,
-  ListView,
-  Row,
-  Screen,
-  TabHeader,
-} from '../../../components/ui';
+import { Button, IconButton, ListView, Screen, TabHeader } from '../../../components/ui';
 import { useOpenTab, useStack } from '../../../core/routes';
-import { placeIcon } from '../../../core/theme';
 import { t } from '../../../i18n';
-import { dotted, withUnread } from '../../../utils/words';
+import { CommunityRow } from '../components/CommunityRow';
 import { FindCommunityPrompt } from '../components/FindCommunityPrompt';
-import { describeCommunity } from '../describeCommunity';
 import { useMyCommunities } from '../hooks/useCommunities';
 
 export function CommunitiesScreen(): ReactElement {
@@ -60,19 +49,7 @@ export function CommunitiesScreen(): ReactElement {
         list={communities}
         empty={<FindCommunityPrompt />}
         footer={communities.data?.length ? waysToJoin : undefined}
-        renderItem={(community) => (
-          <Row
-            title={community.name}
-            detail={describeCommunity(community)}
-            aria-label={dotted(
-              withUnread(community.name, community.unreadCount),
-              describeCommunity(community),
-            )}
-            leading={<IconTile {...placeIcon(community.placeType)} />}
-            trailing={<CountBadge count={community.unreadCount} />}
-            onPress={() => stack.navigate('Community', { communityId: community.id })}
-          />
-        )}
+        renderItem={(community) => <CommunityRow community={community} />}
       />
     </Screen>
   );

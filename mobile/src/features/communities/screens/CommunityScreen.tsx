@@ -1,26 +1,25 @@
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lock from 'lucide-react-native/icons/lock';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   EmptyState,
-  IconButton,
+  Group,
+  HStack,
   Screen,
   ScreenHeader,
   Segments,
+  VStack,
   WaitingScreen,
 } from '../../../components/ui';
 import { COMMUNITY_TABS, type ScreenProps } from '../../../core/routes';
 import { space } from '../../../core/theme';
 import { t } from '../../../i18n';
-import { useAsk } from '../../../services';
 import { Conversation } from '../../chat';
+import { CommunityHeader } from '../components/CommunityHeader';
+import { InviteNeighboursButton, InviteNeighboursPrompt } from '../components/InviteNeighbours';
 import { MemberList } from '../components/MemberList';
-import { describeCommunity } from '../describeCommunity';
+import { NewHangsSwitch } from '../components/NewHangsSwitch';
 import { useCommunity } from '../hooks/useCommunities';
-import { useQuitCommunity } from '../hooks/useCommunityActions';
 
 type CommunityScreenProps = ScreenProps<'Community'> & {
   /** Handed in, because hangs depend on communities and not the other way round. */
@@ -34,8 +33,6 @@ export function CommunityScreen({
 }: CommunityScreenProps): ReactElement {
   const { communityId, tab = 'chat' } = route.params;
   const source = useCommunity(communityId);
-  const leave = useQuitCommunity(communityId, 'leave');
-  const ask = useAsk();
   const community = source.data;
 
   if (!community) return <WaitingScreen source={source} />;
@@ -52,39 +49,33 @@ export function CommunityScreen({
     );
   }
 
-  const header = (
-    <ScreenHeader title={name} subtitle={describeCommunity(community)}>
-      <IconButton
-        icon={FolderOpen}
-        label={t('files.title')}
-        onPress={() => navigation.navigate('ChatFiles', { chatId })}
-      />
-      {community.myRole === 'admin' && (
-        <IconButton
-          icon={Settings}
-          label={t('admin.settings')}
-          onPress={() => navigation.navigate('CommunitySettings', { communityId })}
-        />
-      )}
-      <IconButton
-        icon={LogOut}
-        label={t('communities.leave')}
-        busy={leave.isPending}
-        onPress={() => ask('leaveCommunity', { name, onYes: leave.mutate })}
-      />
-    </ScreenHeader>
-  );
-
+  const isAdmin = community.myRole === 'admin';
+  const isOnlyMember = community.memberCount === 1;
   return (
-    <Screen key={communityId} header={header} reachesBottom={tab === 'chat'}>
-      <View style={styles.tabs}>
-        <Segments
-          options={COMMUNITY_TABS}
-          value={tab}
-          labelOf={(option) => t(`communities.tabs.${option}`)}
-          onChange={(chosen) => navigation.setParams({ tab: chosen })}
-        />
-      </View>
+    <Screen
+      key={communityId}
+      header={<CommunityHeader community={community} chatId={chatId} />}
+      reachesBottom={tab === 'chat'}
+    >
+      <VStack gap="sm" style={styles.controls}>
+        <HStack>
+          <VStack fill>
+            <Segments
+              options={COMMUNITY_TABS}
+              value={tab}
+              labelOf={(option) => t(`communities.tabs.${option}`)}
+              onChange={(chosen) => navigation.setParams({ tab: chosen })}
+            />
+          </VStack>
+          {isAdmin && !isOnlyMember && <InviteNeighboursButton community={community} />}
+        </HStack>
+        {isOnlyMember && <InviteNeighboursPrompt community={community} />}
+        {tab === 'hangs' && (
+          <Group>
+            <NewHangsSwitch community={community} />
+          </Group>
+        )}
+      </VStack>
       {tab === 'chat' && <Conversation chatId={chatId} communityId={communityId} />}
       {tab === 'members' && <MemberList community={community} />}
       {tab === 'hangs' && <HangsTab communityId={communityId} />}
@@ -93,5 +84,5 @@ export function CommunityScreen({
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+  controls: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
 });

@@ -19,18 +19,16 @@ import type { ScreenProps } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { useAsk } from '../../../services';
 import { CommunityHeading } from '../components/CommunityHeading';
+import { PosterRow } from '../components/PosterRow';
+import { describeOpenReports } from '../describeCommunity';
 import { useCommunity } from '../hooks/useCommunities';
 import { useQuitCommunity } from '../hooks/useCommunityActions';
-import { useReports } from '../hooks/useReports';
 
 export function CommunitySettingsScreen({
   route: { params },
   navigation,
 }: ScreenProps<'CommunitySettings'>): ReactElement {
   const source = useCommunity(params.communityId);
-  const openReports = useReports(params.communityId).data?.filter(
-    ({ status }) => status === 'open',
-  ).length;
   const deletion = useQuitCommunity(params.communityId, 'delete');
   const ask = useAsk();
   const community = source.data;
@@ -61,6 +59,7 @@ export function CommunitySettingsScreen({
               title={t('invites.title')}
               onPress={() => navigation.navigate('InviteLinks', params)}
             />
+            <PosterRow communityId={community.id} />
           </Group>
         </Section>
         <Section capitals title={t('admin.itsPeople')}>
@@ -74,7 +73,7 @@ export function CommunitySettingsScreen({
             <LinkRow
               icon={Flag}
               title={t('admin.reports')}
-              detail={openReports ? t('admin.openReports', { count: openReports }) : undefined}
+              detail={describeOpenReports(community)}
               onPress={() => navigation.navigate('ReviewReports', params)}
             />
           </Group>

@@ -1,25 +1,29 @@
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, EmptyState, ListView, Screen, ScreenHeader } from '../../../components/ui';
 import type { ScreenProps } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
 import { InviteRow } from '../components/InviteRow';
-import { NewInviteSheet } from '../components/NewInviteSheet';
 import { useCommunity } from '../hooks/useCommunities';
 import { useInvites } from '../hooks/useInvites';
 
-export function InviteLinksScreen({ route }: ScreenProps<'InviteLinks'>): ReactElement {
+export function InviteLinksScreen({ route, navigation }: ScreenProps<'InviteLinks'>): ReactElement {
   const { communityId } = route.params;
   const communityName = useCommunity(communityId).data?.name ?? '';
   const now = useNow();
-  const [isCreating, setIsCreating] = useState(false);
 
   return (
     <Screen
       header={<ScreenHeader title={t('invites.title')} subtitle={communityName} />}
-      footer={<Button icon={Plus} label={t('invites.new')} onPress={() => setIsCreating(true)} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('invites.new')}
+          onPress={() => navigation.navigate('NewInvite', { communityId })}
+        />
+      }
     >
       <ListView
         grouped
@@ -29,9 +33,6 @@ export function InviteLinksScreen({ route }: ScreenProps<'InviteLinks'>): ReactE
         )}
         empty={<EmptyState icon={Link} title={t('invites.none')} message={t('invites.noneHint')} />}
       />
-      {isCreating && (
-        <NewInviteSheet communityId={communityId} onClose={() => setIsCreating(false)} />
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
-import type { Community } from '@stoopside/contract';
 import Unlink from 'lucide-react-native/icons/unlink';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import {
   Button,
   EmptyState,
@@ -16,7 +15,7 @@ import { t } from '../../../i18n';
 import { CommunityHeading } from '../components/CommunityHeading';
 import { useInvitePreview, useRedeemInvite } from '../hooks/useInvites';
 
-/** Shows the community behind a link, and asks before joining it. */
+/** Shows the community behind a link, and asks before joining it. A member goes straight in. */
 export function JoinByInviteScreen({
   route,
   navigation,
@@ -25,14 +24,16 @@ export function JoinByInviteScreen({
   const redeem = useRedeemInvite(route.params.code);
   const community = source.data;
   const header = <ScreenHeader title={t('invites.invitation')} />;
+  const joined = redeem.data ?? community;
+  const joinedId = joined?.myRole ? joined.id : undefined;
 
-  function enter({ id }: Community): void {
-    navigation.replace('Community', { communityId: id });
-  }
+  useEffect(() => {
+    if (joinedId) navigation.replace('Community', { communityId: joinedId });
+  }, [navigation, joinedId]);
 
   function join(): void {
     // The link may have been revoked or used up since it was opened.
-    redeem.mutate(undefined, { onSuccess: enter, onError: () => void source.refetch() });
+    redeem.mutate(undefined, { onError: () => void source.refetch() });
   }
 
   if (source.error && hasCode(source.error, 'invite_invalid')) {
@@ -53,10 +54,7 @@ export function JoinByInviteScreen({
   }
   if (!community) return <WaitingScreen title={t('invites.invitation')} source={source} />;
 
-  const isMember = community.myRole !== null;
-  const footer = isMember ? (
-    <Button label={t('communities.open')} onPress={() => enter(community)} />
-  ) : (
+  const footer = (
     <>
       <Button label={t('map.join')} busy={redeem.isPending} onPress={join} />
       <Button
@@ -72,10 +70,7 @@ export function JoinByInviteScreen({
     <Screen white header={header} footer={footer}>
       <ScrollBody gutter="xl">
         <CommunityHeading community={community} />
-        <Notice
-          tone="warm"
-          message={isMember ? t('invites.alreadyMember') : t('invites.whatJoiningMeans')}
-        />
+        <Notice tone="warm" message={t('invites.whatJoiningMeans')} />
       </ScrollBody>
     </Screen>
   );

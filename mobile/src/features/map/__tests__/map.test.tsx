@@ -16,22 +16,25 @@ import {
   tap,
   typeInto,
 } from '@stoopside/dev/app';
+import { openAppBehindProxy, startServerProxy } from '@stoopside/dev/app/network';
 
 const SHOW_ME = 'Show me on map';
+const NOBODY = 'Nobody can see where you are';
 const ENDED = "You're no longer shown on the map";
 
 describe('"Show me on map"', () => {
   async function openMap() {
     const { community, admin: neighbour } = await createCommunity();
-    const phone = await openApp(await createMember(community), { at: community });
+    const member = await createMember(community);
+    const phone = await openApp(member, { at: community });
     await openTab('Map');
-    return { phone, seenByNeighbour: () => neighbour.list('/presence') };
+    return { phone, member, seenByNeighbour: () => neighbour.list('/presence') };
   }
 
   async function becomeVisible() {
     const setup = await openMap();
     await setSwitch(SHOW_ME, true);
-    await shown('Your communities see roughly where you are');
+    await shown('Your communities see where you switched this on');
     return setup;
   }
 
@@ -54,8 +57,52 @@ describe('"Show me on map"', () => {
 
     await setSwitch(SHOW_ME, false);
 
-    await shown('Nobody can see where you are');
+    await shown(NOBODY);
     expect(await seenByNeighbour()).toEqual([]);
+  });
+
+  it('says in its dialog that the pin stays where it is switched on', async () => {
+    const { phone } = await becomeVisible();
+
+    expect(phone.questions).toMatchObject([
+      { message: expect.stringContaining('a pin where you switch this on') },
+    ]);
+  });
+
+  it('warns that others may still see the user when the network is lost', async () => {
+    const { community } = await createCommunity();
+    Object.assign(handset, { locationPermission: 'granted', position: community });
+    const { proxy } = await openAppBehindProxy(await createMember(community));
+    await openTab('Map');
+    await setSwitch(SHOW_ME, true);
+    await shown(/^Your communities see/);
+
+    proxy.cut();
+
+    expect(await shown(/Others may still see you/)).toBeOnTheScreen();
+    expect(screen.queryByText(ENDED)).toBeNull();
+  });
+
+  it('says so when another phone starts showing the user', async () => {
+    const { member } = await openMap();
+    await shown(NOBODY);
+
+    await member.call('PUT', '/presence', { lat: 1, lng: 1, consent: true });
+
+    expect(await shown('Your other phone is showing you')).toBeOnTheScreen();
+  });
+
+  it('can end what another phone began', async () => {
+    const { community, admin: neighbour } = await createCommunity();
+    const member = await createMember(community);
+    await member.call('PUT', '/presence', { lat: 1, lng: 1, consent: true });
+    await openApp(member, { at: community });
+    await openTab('Map');
+
+    await setSwitch(SHOW_ME, false);
+
+    await shown(NOBODY);
+    expect(await neighbour.list('/presence')).toEqual([]);
   });
 
   it('ends after 60 minutes', async () => {
@@ -130,6 +177,32 @@ describe('Join at place', () => {
   });
 });
 
+describe('pins', () => {
+  it('are current on returning to the Map', async () => {
+    const { community, admin } = await createCommunity({ name: 'Old Name' });
+    await openApp(await createUser());
+    await openTab('Map');
+    await screen.findByRole('button', { name: 'Old Name' });
+    await openTab('Profile');
+    await admin.call('PATCH', `/communities/${community.id}`, { name: 'New Name' });
+
+    await openTab('Map');
+
+    expect(await screen.findByRole('button', { name: 'New Name' })).toBeOnTheScreen();
+  });
+
+  it('of an open community lead with "Join", also at the place', async () => {
+    const { community } = await createCommunity({ name: 'Elm Yard', joinPolicy: 'open' });
+    await openApp(await createUser(), { at: community, phone: { MapCanvas: null } });
+    await openTab('Map');
+
+    await tap('Elm Yard');
+
+    const [first] = await screen.findAllByRole('button', { name: /^Join/ });
+    expect(first).toHaveAccessibleName('Join');
+  });
+});
+
 describe('a build with no map', () => {
   it('lists communities, the nearest first', async () => {
     const { community: far } = await createCommunity({ name: 'Far Mill' });
@@ -185,6 +258,36 @@ describe('New community', () => {
     fireEvent.press(button);
 
     await screen.findByRole('button', { name: 'Community settings' });
+    expect(await user.list('/communities')).toHaveLength(1);
+  });
+
+  it('offers "Invite neighbours" once it is made', async () => {
+    await openForm();
+    await typeInto('Name', 'Harbour Flats');
+    await shown(/^The spot is set/);
+
+    await tap('Create community');
+
+    expect(await shown('Invite neighbours')).toBeOnTheScreen();
+  });
+
+  it('is made once when the first reply is lost', async () => {
+    const user = await createUser();
+    Object.assign(handset, { locationPermission: 'granted', position: HERE });
+    const proxy = await startServerProxy();
+    await openApp(user, { phone: { MapCanvas: null, apiUrl: proxy.url } });
+    await tap('Start a community');
+    await typeInto('Name', 'Harbour Flats');
+    await shown(/^The spot is set/);
+    proxy.loseReplies();
+    await tap('Create community');
+    await eventually(async () => expect(await user.list('/communities')).toHaveLength(1));
+    proxy.cut();
+    proxy.restore();
+
+    await tap('Create community');
+
+    await shown('Invite neighbours');
     expect(await user.list('/communities')).toHaveLength(1);
   });
 

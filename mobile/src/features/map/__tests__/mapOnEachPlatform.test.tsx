@@ -23,7 +23,7 @@ const SHOW_ME = 'Show me on map';
 async function becomeVisible() {
   await openTab('Map');
   await setSwitch(SHOW_ME, true);
-  await shown('Your communities see roughly where you are');
+  await shown('Your communities see where you switched this on');
 }
 
 /** Makes the phone report the notification prompt as its platform does. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Area, Community, Position } from '@stoopside/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
@@ -21,6 +22,7 @@ interface PinMapProps {
 /** Starts where the user is or, without location, at one of their communities. */
 export function PinMap({ MapCanvas, onChoose }: PinMapProps): ReactElement {
   const stack = useStack();
+  const isInView = useIsFocused();
   const hasLocation = useLocation((location) => location.access === 'granted');
   const home = useMyCommunities().data?.[0];
   const [focus, setFocus] = useState<Position | null>(lastPosition() ?? home ?? null);
@@ -40,6 +42,7 @@ export function PinMap({ MapCanvas, onChoose }: PinMapProps): ReactElement {
   return (
     <VStack fill>
       <MapCanvas
+        isInView={isInView}
         focus={focus}
         communities={pins.data}
         people={people.data}

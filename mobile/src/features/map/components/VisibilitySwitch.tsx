@@ -1,12 +1,29 @@
 import type { ReactElement } from 'react';
-import { VStack, Group, SwitchRow } from '../../../components/ui';
+import { Group, SwitchRow, VStack } from '../../../components/ui';
+import { useIsOffline } from '../../../core/connectivity';
 import { t } from '../../../i18n';
 import { LocationNotice, useLocation } from '../../location';
+import { useMyPresence } from '../hooks/useMapData';
 import { useSwitchVisibility } from '../hooks/useSwitchVisibility';
-import { useIsVisible } from '../store/visibility';
+import { useVisibilityStatus } from '../store/visibility';
+
+type Summary = 'visible' | 'visibleElsewhere' | 'ending' | 'offHere' | 'hidden';
+
+/** Says `hidden` only on the server's word, since another phone may be showing the user. */
+function useSummary(): Summary {
+  const status = useVisibilityStatus();
+  const isOffline = useIsOffline();
+  const { data } = useMyPresence();
+
+  if (status === 'on') return 'visible';
+  if (status === 'ending') return 'ending';
+  if (isOffline || !data) return 'offHere';
+  return data.presence ? 'visibleElsewhere' : 'hidden';
+}
 
 export function VisibilitySwitch(): ReactElement {
-  const isVisible = useIsVisible();
+  const summary = useSummary();
+  const isOn = summary === 'visible' || summary === 'visibleElsewhere';
   const isDenied = useLocation((location) => location.access === 'denied');
   const switching = useSwitchVisibility();
 
@@ -15,9 +32,9 @@ export function VisibilitySwitch(): ReactElement {
       <Group>
         <SwitchRow
           title={t('map.showMe')}
-          detail={isVisible ? t('map.visible') : t('map.hidden')}
-          value={isVisible}
-          disabled={isDenied || switching.isPending}
+          detail={t(`map.${summary}`)}
+          value={isOn}
+          disabled={(isDenied && !isOn) || switching.isPending}
           onChange={switching.mutate}
         />
       </Group>

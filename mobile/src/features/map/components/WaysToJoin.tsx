@@ -11,7 +11,7 @@ import { ignoreFailure } from '../../../utils/promises';
 import { LocationNotice, refreshPosition, useLocation } from '../../location';
 import { useJoin } from '../hooks/useJoin';
 
-/** How far rounding can have moved the position that the app holds. The server has the last word. */
+/** How far rounding can have moved the position that the app holds. */
 const ROUNDING_SLACK_M = 80;
 
 interface WaysToJoinProps {
@@ -41,9 +41,9 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
   const wasRemoved = community.myStatus === 'removed';
   const isOpen = community.joinPolicy === 'open' && !wasRemoved;
   const isAtPlace =
-    !wasRemoved &&
     position !== undefined &&
     metersBetween(position, community) <= community.radiusM + ROUNDING_SLACK_M;
+  const leadsWithPlace = isAtPlace && !isOpen && !wasRemoved;
 
   useEffect(() => {
     if (access === 'granted') ignoreFailure(refreshPosition());
@@ -56,7 +56,7 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
 
   const joinAtPlace = (
     <Button
-      variant={isAtPlace ? 'primary' : 'link'}
+      variant={leadsWithPlace ? 'primary' : 'link'}
       icon={MapPin}
       label={t('map.joinAtPlace')}
       disabled={access === 'denied'}
@@ -68,13 +68,14 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
   return (
     <VStack gap="sm">
       <Text variant="small" color={colors.textSecondary}>
-        {wasRemoved ? t('map.removedReason') : t(`map.reasons.${community.joinPolicy}`)}
+        {wasRemoved
+          ? t('map.removedReason')
+          : t(`map.reasons.${isOpen ? 'open' : 'link_or_place'}`)}
       </Text>
       {join.isError && <JoinFailure error={join.error} onRetry={() => joinVia(join.variables)} />}
-      {isAtPlace && joinAtPlace}
+      {leadsWithPlace && joinAtPlace}
       {isOpen ? (
         <Button
-          variant={isAtPlace ? 'secondary' : 'primary'}
           label={t('map.join')}
           busy={join.isPending && join.variables === 'map'}
           onPress={() => joinVia('map')}
@@ -87,7 +88,7 @@ export function WaysToJoin({ community, onJoined, onEnterLink }: WaysToJoinProps
           onPress={onEnterLink}
         />
       )}
-      {!isAtPlace && !wasRemoved && joinAtPlace}
+      {!leadsWithPlace && !wasRemoved && joinAtPlace}
       {access === 'denied' && !wasRemoved && <LocationNotice reason={t('location.forPlaceJoin')} />}
     </VStack>
   );

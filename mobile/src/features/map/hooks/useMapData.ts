@@ -1,6 +1,12 @@
-import type { Area, Community, NearbyCommunity, VisiblePerson } from '@stoopside/contract';
-import type { PagedList } from '../../../core/loadable';
-import { keys, usePagedList, useServices } from '../../../services';
+import type {
+  Area,
+  Community,
+  MyPresence,
+  NearbyCommunity,
+  VisiblePerson,
+} from '@stoopside/contract';
+import type { Loadable, PagedList } from '../../../core/loadable';
+import { keys, useDetail, usePagedList, useServices } from '../../../services';
 import { refreshPosition } from '../../location';
 
 /** A crowded area shows a sample of its pins until the user zooms in. */
@@ -23,9 +29,14 @@ export function usePeopleOnMap(): PagedList<VisiblePerson> {
   const { api } = useServices();
   return usePagedList({
     queryKey: keys.peopleOnMap,
-    fetchPage: (cursor) => api.people.onMap(cursor),
+    fetchPage: (cursor) => api.presence.others(cursor),
     eagerPages: MAX_PAGES,
   });
+}
+
+export function useMyPresence(): Loadable<MyPresence> {
+  const { api } = useServices();
+  return useDetail({ queryKey: keys.myPresence, fetch: () => api.presence.mine() });
 }
 
 export function useNearestCommunities(): PagedList<NearbyCommunity> {

@@ -1,7 +1,7 @@
 import type { NewReport, ReportAudience, ReportReceipt, ReportSubject } from '@stoopside/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Action } from '../../../core/loadable';
-import { keys, useServices } from '../../../services';
+import { keys, useClientId, useServices } from '../../../services';
 
 export function useReportAudience(subject: ReportSubject): ReportAudience['audience'] | undefined {
   const { api } = useServices();
@@ -14,5 +14,9 @@ export function useReportAudience(subject: ReportSubject): ReportAudience['audie
 
 export function useSendReport(): Action<NewReport, ReportReceipt> {
   const { api } = useServices();
-  return useMutation({ mutationFn: (report) => api.safety.report(report) });
+  const { submit } = useClientId();
+  return useMutation({
+    mutationFn: (report) =>
+      submit(report, (clientId) => api.safety.report({ ...report, clientId })),
+  });
 }

@@ -1,11 +1,18 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import NativeMap, { Circle, Marker } from 'react-native-maps';
 import { MapCanvas } from '../map/MapCanvas';
 
 const HERE = { lat: 40.68, lng: -73.97 };
 const LOFTS = { id: 'lofts', name: 'Bergen Lofts', placeType: 'apartment', ...HERE };
 const GYM = { id: 'gym', name: 'Iron Gym', placeType: 'gym', lat: 40.6803, lng: -73.9703 };
-const MAYA = { id: 'a1b2', displayName: 'Maya', photoUrl: null, ...HERE };
+const MAYA = {
+  id: 'a1b2',
+  displayName: 'Maya',
+  photoUrl: null,
+  shownAt: new Date(2027, 0, 8, 18, 5).toISOString(),
+  ...HERE,
+};
 const CITY_DEGREES = 0.5;
 const STREET_DEGREES = 0.001;
 
@@ -85,9 +92,21 @@ describe('a pin', () => {
     const onPersonPress = jest.fn();
     showMap({ people: [MAYA], onPersonPress });
 
-    pressPin('Maya');
+    pressPin(/^Maya/);
 
     expect(onPersonPress).toHaveBeenCalledWith(MAYA.id);
+  });
+
+  it('says when its person was there', () => {
+    showMap({ people: [MAYA] });
+
+    expect(screen.getByText(/^Here at (6|18):05/)).toBeOnTheScreen();
+  });
+
+  it('is drawn for a kind of place that the app does not know', () => {
+    showMap({ communities: [{ ...LOFTS, placeType: 'library' }] });
+
+    expect(pinNames()).toEqual(['Bergen Lofts']);
   });
 
   it('keeps its press from the map', () => {
@@ -111,7 +130,7 @@ it('never clusters people', () => {
 
   zoomTo(CITY_DEGREES);
 
-  expect(pinNames()).toEqual(['Maya', 'Theo']);
+  expect(pinNames()).toEqual([expect.stringMatching(/^Maya/), expect.stringMatching(/^Theo/)]);
 });
 
 it('draws a spot with its radius', () => {
@@ -130,6 +149,37 @@ it('reports where it was pressed', () => {
   nativeMapSends('onPress', { coordinate: { latitude: 1, longitude: 2 } });
 
   expect(onMapPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+});
+
+it('reports a press on a named building', () => {
+  const onMapPress = jest.fn();
+  showMap({ onMapPress });
+
+  nativeMapSends('onPoiClick', { name: 'Bergen Lofts', coordinate: { latitude: 1, longitude: 2 } });
+
+  expect(onMapPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+});
+
+describe('out of view, the native map', () => {
+  it('is unmounted on Android only', () => {
+    showMap({});
+
+    screen.rerender(<MapCanvas focus={HERE} isInView={false} />);
+
+    expect(screen.UNSAFE_queryAllByType(NativeMap)).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  });
+
+  it('comes back where it was left', () => {
+    const onAreaChange = jest.fn();
+    showMap({ onAreaChange });
+    zoomTo(2, { lat: 10, lng: 20 });
+
+    screen.rerender(<MapCanvas focus={HERE} isInView={false} />);
+    screen.rerender(<MapCanvas focus={HERE} onAreaChange={onAreaChange} />);
+    nativeMapSends('onMapReady');
+
+    expect(onAreaChange).toHaveBeenLastCalledWith({ north: 11, south: 9, east: 21, west: 19 });
+  });
 });
 
 describe('the area', () => {

@@ -1,8 +1,10 @@
 /** Apple's map on iOS and Google's on Android, with near communities gathered into clusters. */
+import type { Position } from '@stoopside/contract';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import ClusteredMap from 'react-native-map-clustering';
 import type NativeMap from 'react-native-maps';
+import type { MapPressEvent, PoiClickEvent, Region } from 'react-native-maps';
 import { TOUCH_TARGET } from '../../../core/theme';
 import type { MapCanvasProps } from '../types';
 import { CommunityPin } from './CommunityPin';
@@ -24,7 +26,14 @@ const FEW_STREETS_DEGREES = 0.012;
 /** Any closer and every community has its own pin. */
 const CLOSEST_CLUSTERED_ZOOM = 16;
 
-export function MapCanvas({
+interface MountedMapProps extends MapCanvasProps {
+  startRegion?: Region;
+  onRegionChange: (region: Region) => void;
+}
+
+function MountedMap({
+  startRegion,
+  onRegionChange,
   focus,
   communities,
   people,
@@ -34,11 +43,13 @@ export function MapCanvas({
   onCommunityPress,
   onPersonPress,
   onMapPress,
-}: MapCanvasProps): ReactElement {
+}: MountedMapProps): ReactElement {
   const map = useRef<NativeMap>(null);
   const [isReady, setIsReady] = useState(false);
   const span = spot ? FEW_STREETS_DEGREES : NEIGHBOURHOOD_DEGREES;
-  const [initialRegion] = useState(focus ? regionAround(focus, span) : WORLD_REGION);
+  const [initialRegion] = useState(
+    startRegion ?? (focus ? regionAround(focus, span) : WORLD_REGION),
+  );
   const shownFocus = useRef(focus);
 
   useEffect(() => {
@@ -65,7 +76,7 @@ export function MapCanvas({
     () =>
       spreadApart(people ?? []).map((person) => (
         <PersonPin
-          key={`${person.id} ${person.photoUrl ?? person.displayName}`}
+          key={`${person.id} ${person.shownAt} ${person.photoUrl ?? person.displayName}`}
           person={person}
           onPress={onPersonPress}
         />
@@ -75,7 +86,17 @@ export function MapCanvas({
 
   function handleReady(): void {
     setIsReady(true);
-    onAreaChange?.(focus ? toArea(regionAround(focus, span)) : WHOLE_WORLD);
+    const region = startRegion ?? (focus && regionAround(focus, span));
+    onAreaChange?.(region ? toArea(region) : WHOLE_WORLD);
+  }
+
+  function handleMove(region: Region): void {
+    onRegionChange(region);
+    onAreaChange?.(toArea(region));
+  }
+
+  function handlePress({ nativeEvent }: MapPressEvent | PoiClickEvent): void {
+    onMapPress?.(toPosition(nativeEvent.coordinate));
   }
 
   return (
@@ -96,8 +117,10 @@ export function MapCanvas({
       pitchEnabled={false}
       userInterfaceStyle="light"
       onMapReady={handleReady}
-      onRegionChangeComplete={(region) => onAreaChange?.(toArea(region))}
-      onPress={({ nativeEvent }) => onMapPress?.(toPosition(nativeEvent.coordinate))}
+      onRegionChangeComplete={handleMove}
+      onPress={handlePress}
+      // Android reports a tap on a named place only here.
+      onPoiClick={handlePress}
       style={styles.map}
     >
       {/* Clustering skips a fragment. It finds pins by index, so this one child stays first. */}
@@ -107,6 +130,24 @@ export function MapCanvas({
       </>
       {communityPins}
     </ClusteredMap>
+  );
+}
+
+/**
+ * On Android, a map that stays mounted out of view leaks memory and loses its pins. There it is
+ * unmounted, and comes back where it was left.
+ */
+export function MapCanvas({ isInView = true, ...props }: MapCanvasProps): ReactElement {
+  const { focus } = props;
+  const [last, setLast] = useState<{ focus: Position | null; region: Region }>();
+
+  if (Platform.OS === 'android' && !isInView) return <View style={styles.map} />;
+  return (
+    <MountedMap
+      {...props}
+      startRegion={last?.focus === focus ? last.region : undefined}
+      onRegionChange={(region) => setLast({ focus, region })}
+    />
   );
 }
 

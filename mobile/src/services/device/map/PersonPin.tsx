@@ -4,6 +4,8 @@ import { useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import type { MapMarker } from 'react-native-maps';
 import { radius, toneForId, tones, typography } from '../../../core/theme';
+import { t } from '../../../i18n';
+import { clockTime } from '../../../utils/time';
 import { toCoordinate } from './geometry';
 import { RoundPin } from './RoundPin';
 
@@ -15,6 +17,7 @@ interface PersonPinProps {
 export function PersonPin({ person, onPress }: PersonPinProps): ReactElement {
   const marker = useRef<MapMarker>(null);
   const { ink, tint } = tones[toneForId(person.id)];
+  const time = clockTime(person.shownAt);
   const [initial = ''] = Array.from(person.displayName);
 
   function redraw(): void {
@@ -26,7 +29,8 @@ export function PersonPin({ person, onPress }: PersonPinProps): ReactElement {
     <RoundPin
       ref={marker}
       coordinate={toCoordinate(person)}
-      label={person.displayName}
+      label={t('map.personWasHere', { name: person.displayName, time })}
+      caption={t('map.wasHere', { time })}
       color={tint}
       onPress={() => onPress?.(person.id)}
     >

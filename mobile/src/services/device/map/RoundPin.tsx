@@ -1,13 +1,14 @@
 /** The disc that every marker on the map is drawn in. */
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { Marker, type LatLng, type MapMarker } from 'react-native-maps';
-import { colors, TOUCH_TARGET } from '../../../core/theme';
+import { colors, radius, space, TOUCH_TARGET, typography } from '../../../core/theme';
 
 interface RoundPinProps {
   coordinate: LatLng;
   label: string;
   color: string;
+  caption?: string;
   onPress?: () => void;
   children: ReactNode;
   ref?: Ref<MapMarker>;
@@ -19,6 +20,7 @@ export function RoundPin({
   coordinate,
   label,
   color,
+  caption,
   onPress,
   children,
   ref,
@@ -42,15 +44,28 @@ export function RoundPin({
         accessibilityRole="button"
         accessibilityLabel={label}
         onLayout={() => setIsLaidOut(true)}
-        style={[styles.disc, { backgroundColor: color }]}
+        style={styles.pin}
       >
-        {children}
+        <View style={[styles.disc, { backgroundColor: color }]}>{children}</View>
+        {caption !== undefined && (
+          <Text allowFontScaling={false} style={styles.caption}>
+            {caption}
+          </Text>
+        )}
       </View>
     </Marker>
   );
 }
 
 const styles = StyleSheet.create({
+  pin: { alignItems: 'center' },
+  caption: {
+    ...typography.tinyStrong,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.badge,
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
   disc: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
