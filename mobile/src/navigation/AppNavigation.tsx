@@ -16,6 +16,7 @@ import {
   InviteLinksScreen,
   JoinByInviteScreen,
   ManageMembersScreen,
+  NewInviteScreen,
   ReviewReportsScreen,
 } from '../features/communities';
 import { FilesScreen } from '../features/files';
@@ -83,6 +84,7 @@ const signedInScreens = (
     <Stack.Screen name="EditCommunity" component={EditCommunityScreen} />
     <Stack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />
     <Stack.Screen name="InviteLinks" component={InviteLinksScreen} />
+    <Stack.Screen name="NewInvite" component={NewInviteScreen} />
     <Stack.Screen name="ManageMembers" component={ManageMembersScreen} />
     <Stack.Screen name="ReviewReports" component={ReviewReportsScreen} />
     <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
