@@ -19,6 +19,8 @@ const USELESS_INVISIBLES =
 // They shape only emoji and the letters and marks of scripts without case.
 const INVISIBLES_WITH_NOTHING_TO_SHAPE =
   /(^|[^\p{Emoji}\p{Other_Letter}\p{Mark}\p{Default_Ignorable_Code_Point}])\p{Default_Ignorable_Code_Point}+/gu;
+// Digits count as emoji, and ideographs have no case, but neither is ever joined.
+const JOINERS_WITH_NOTHING_TO_JOIN = /([\p{ASCII}\p{Ideographic}])\p{Join_Control}+/gu;
 
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -31,6 +33,7 @@ export function tidyLine(text: string): string {
     .replace(BREAKS_AND_CONTROLS, ' ')
     .replace(USELESS_INVISIBLES, '')
     .replace(INVISIBLES_WITH_NOTHING_TO_SHAPE, '$1')
+    .replace(JOINERS_WITH_NOTHING_TO_JOIN, '$1')
     .trim();
 }
 

@@ -89,6 +89,10 @@ describe('a name or title', () => {
     });
   });
 
+  it.each(['李明', '4B'])('loses a joiner that does nothing in %s', (plain) => {
+    expect(name.parse([...plain].join('\u200d'))).toBe(plain);
+  });
+
   it('loses direction marks in a right-to-left script too', () => {
     expect(name.parse('\u202bمريم\u202e\u200f')).toBe('مريم');
   });
