@@ -2,7 +2,13 @@ import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { NativeModules } from 'react-native';
 import { createFileService } from '../files/fileService';
-import { createPickedFile, downloadText, filesOnDisk, resetFileSystem } from './support/fileSystem';
+import {
+  buildAttachment,
+  createPickedFile,
+  downloadText,
+  filesOnDisk,
+  resetFileSystem,
+} from './support/fileSystem';
 
 const files = createFileService({ maxSavedBytes: 1000 });
 const viewer = NativeModules.RNDocumentViewer;
@@ -93,6 +99,45 @@ describe('sending', () => {
       type: 'text/plain',
     });
   });
+});
+
+describe('a saved copy', () => {
+  it('of a sent file outlives the file that waited to be sent', async () => {
+    const attachment = buildAttachment();
+    await files.keep(createPickedFile('Rota'), 'message');
+
+    await files.saveKept('message', attachment);
+    await files.discard('message');
+
+    expect(await new File(await files.findSaved(attachment)).text()).toBe('Rota');
+  });
+
+  it('that was opened before sending goes with the discarded file', async () => {
+    await files.keep(createPickedFile('Rota'), 'message');
+    await files.saveKept('message', buildAttachment({ key: 'message' }));
+
+    await files.discard('message');
+
+    expect(filesOnDisk()).toEqual([]);
+  });
+
+  it('is listed by its key', async () => {
+    const { attachment } = await downloadText(files, 'Rota');
+
+    expect(await files.listSaved()).toEqual([attachment.key]);
+  });
+
+  it('is removed by its key', async () => {
+    const { attachment } = await downloadText(files, 'Rota');
+
+    await files.removeSaved(attachment.key);
+
+    expect(filesOnDisk()).toEqual([]);
+  });
+});
+
+it('lists no saved copies on a new phone', async () => {
+  expect(await files.listSaved()).toEqual([]);
 });
 
 it('clears picked, kept and downloaded files', async () => {

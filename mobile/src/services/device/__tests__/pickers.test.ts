@@ -1,5 +1,6 @@
 import { FILE_TYPES } from '@stoopside/contract';
 import { requireNativeModule } from 'expo';
+import { Keyboard } from 'react-native';
 import { pickDocuments } from '../documentPicker';
 import { createFileService } from '../files/fileService';
 import { pickPhoto } from '../photoPicker';
@@ -22,6 +23,17 @@ describe('picking documents', () => {
       multiple: true,
       copyToCacheDirectory: true,
     });
+  });
+
+  it('dismisses the keyboard before the picker opens', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    userPicks([]);
+
+    await pickDocuments();
+
+    expect(dismiss.mock.invocationCallOrder[0]).toBeLessThan(
+      picker.getDocumentAsync.mock.invocationCallOrder[0],
+    );
   });
 
   it('gives nothing for a cancelled pick', async () => {
