@@ -19,15 +19,15 @@ export function readReleasedFile(path: string): Buffer {
 
 /**
  * Replaces everything in the running test server's database with the released data, migrates it,
- * and stops the clock at the moment of the dump.
+ * and stops the clock at the moment of the dump. `changes` is SQL to run before the migrations.
  */
-export async function restoreRelease(): Promise<ReleasedPeople> {
+export async function restoreRelease(changes = ''): Promise<ReleasedPeople> {
   const { context, clock, databaseUrl, filesDir, settled, url } = testServer();
   await settled();
   clock.freeze(released.madeAt);
 
   await context.db.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
-  await context.db.query(readReleasedFile('database.sql').toString());
+  await context.db.query(readReleasedFile('database.sql').toString() + changes);
   await cp(join(FOLDER, 'files'), filesDir, { recursive: true });
   await migrate(databaseUrl);
 
