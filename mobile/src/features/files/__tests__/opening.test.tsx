@@ -144,7 +144,7 @@ describe('the Files list that Hang detail leads to', () => {
     await testing.sendDocument(host, chatId);
     const phone = await openApp(guests[0]);
     await tap('Coffee on the steps');
-    await tap('1 file');
+    await tap('1 file in the chat');
     await shown('Rules.pdf');
     return { phone, host, chatId };
   }
