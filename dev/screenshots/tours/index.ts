@@ -4,6 +4,7 @@ import { tourAccount } from './account';
 import { tourChats } from './chats';
 import { tourCommunities } from './communities';
 import { tourCrew } from './crew';
+import { tourFiles } from './files';
 import { tourHangs } from './hangs';
 import { tourPlanning } from './hangsPlanning';
 import { tourLongText } from './longText';
@@ -15,6 +16,7 @@ export const TOURS: Record<string, (stage: Stage, neighbourhood: Neighbourhood) 
     hangs: tourHangs,
     planning: tourPlanning,
     chats: tourChats,
+    files: tourFiles,
     crew: tourCrew,
     communities: tourCommunities,
     account: tourAccount,
