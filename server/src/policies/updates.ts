@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Hang, Update, User } from '../db/models';
 import { selectIds, selectRows } from '../db/sql';
 import { hiddenFrom } from './blocks';
-import { hangExpired } from './hangStates';
+import { hangExpired, hangRepeats } from './hangStates';
 import { hangVisibleTo, placeVisibleTo, seatedOrInvited, userAdmissibleTo } from './hangVisibility';
 
 /** An update's hang as it is now, and how much of it the update's reader may see. */
@@ -13,6 +13,7 @@ export interface UpdateHang extends Pick<
   'id' | 'communityId' | 'title' | 'type' | 'status' | 'chatId'
 > {
   startsAt: string;
+  isWeekly: boolean;
   isFindingTime: boolean;
   hasExpiredSinceUpdate: boolean;
   readerState: ParticipantState | null;
@@ -69,6 +70,7 @@ const VISIBLE_UPDATES = `
     CASE WHEN h.id IS NOT NULL THEN json_build_object(
       'id', h.id, 'communityId', h.community_id, 'title', h.title, 'type', h.type,
       'status', h.status, 'startsAt', h.starts_at, 'chatId', h.chat_id,
+      'isWeekly', ${hangRepeats('h')},
       'isFindingTime', h.time_options IS NOT NULL,
       'hasExpiredSinceUpdate', ${hangExpired('h', '$now')} AND NOT ${hangExpired('h', 'up.created_at')},
       'readerState', part.state,

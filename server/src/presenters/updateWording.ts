@@ -12,6 +12,7 @@ interface Facts {
   quote: string | null;
   state?: ParticipantState;
   isReturn?: boolean;
+  isWeekly?: boolean;
   change: PlanChange | null;
   hasPlaceChanged: boolean;
   timeZone: string;
@@ -37,8 +38,13 @@ export function writeTime(time: string, timeZone: string): string {
   return format.format(new Date(time));
 }
 
-function quoted(text: string | null): string {
-  return text === null ? 'none' : `“${isolate(text)}”`;
+function quoted(text: string): string {
+  return `“${isolate(text)}”`;
+}
+
+function describePlaceChange({ from, to }: NonNullable<PlanChange['placeText']>): string {
+  if (to === null) return 'The place was removed';
+  return `Place changed ${from === null ? '' : `from ${quoted(from)} `}to ${quoted(to)}`;
 }
 
 function describeChange({ change, hasPlaceChanged, timeZone }: Facts): string {
@@ -49,12 +55,17 @@ function describeChange({ change, hasPlaceChanged, timeZone }: Facts): string {
     sentences.push(`Time changed from ${from} to ${writeTime(startsAt.to, timeZone)}`);
   }
   if (placeText) {
-    sentences.push(`Place changed from ${quoted(placeText.from)} to ${quoted(placeText.to)}`);
+    sentences.push(describePlaceChange(placeText));
   } else if (hasPlaceChanged) {
     sentences.push('The place changed');
   }
   if (note) sentences.push(note.to ? `Note changed to ${quoted(note.to)}` : 'The note was removed');
   return sentences.join('. ');
+}
+
+function describeCancellation({ isWeekly, quote }: Facts): string {
+  const news = isWeekly ? "This week's hang was cancelled" : 'This hang was cancelled';
+  return quote ? `${news}: ${quoted(quote)}` : news;
 }
 
 function describePick({ name, start, state }: Facts): string {
@@ -82,8 +93,7 @@ const SENTENCES: Record<UpdateKind, (facts: Facts) => string> = {
     quote ? `${name} says: ${quoted(quote)}` : `${name} wrote to the guests`,
   still_coming: ({ start }) => `Still coming? It starts ${start ?? 'soon'}`,
   running_late: ({ name }) => `${name} is running late`,
-  cancelled: ({ quote }) =>
-    quote ? `This hang was cancelled: ${quoted(quote)}` : 'This hang was cancelled',
+  cancelled: describeCancellation,
   chat_opened: ({ name }) => `${name} opened the group chat`,
   invited: ({ name, start }) =>
     start ? `${name} invited you` : `${name} invited you. Finding a time: which can you make?`,

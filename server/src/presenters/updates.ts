@@ -43,6 +43,7 @@ export function presentUpdate(context: Context, row: UpdateRow): Update {
     quote: visibleQuote(row),
     state: row.details.state,
     isReturn: row.details.isReturn,
+    isWeekly: row.hang?.isWeekly,
     change,
     hasPlaceChanged: row.change?.placeText !== undefined,
     timeZone: row.timeZone,

@@ -1,5 +1,5 @@
 import { DAY_MS, MAX_DAILY_ANNOUNCED_HANGS } from '@stoopside/contract';
-import type { CommunityUpdateKind, PlanChange, UpdateKind } from '@stoopside/contract';
+import type { CommunityUpdateKind, HangUpdateKind, PlanChange } from '@stoopside/contract';
 import { Op } from 'sequelize';
 import type { Context } from '../../context';
 import { NewHangNotice, Update, type Hang, type UpdateDetails } from '../../db/models';
@@ -17,7 +17,7 @@ interface News {
 }
 
 interface HangNews extends News, Pick<UpdateDetails, 'text' | 'state'> {
-  kind: UpdateKind;
+  kind: HangUpdateKind;
   change?: PlanChange;
 }
 
@@ -26,7 +26,7 @@ interface CommunityNews extends News, Pick<UpdateDetails, 'isReturn'> {
 }
 
 /** The earlier updates, by the same person about the same hang, that a new one takes the place of. */
-const REPLACED_KINDS: Partial<Record<UpdateKind, UpdateKind[]>> = {
+const REPLACED_KINDS: Partial<Record<HangUpdateKind, HangUpdateKind[]>> = {
   asked: ['asked', 'request_withdrawn', 'waitlist_left'],
   request_withdrawn: ['asked', 'request_withdrawn'],
   running_late: ['running_late'],

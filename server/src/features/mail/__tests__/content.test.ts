@@ -3,7 +3,7 @@ import { createHang, postHang, type TestUser } from '@stoopside/dev/testing';
 import { clearMail, letTimePass, mailCausedBy, mailTo } from '@stoopside/dev/testing/mail';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
-import { Email, MailItem } from '../../../db/models';
+import { Email, MailItem, User } from '../../../db/models';
 import { linksIn } from './links';
 
 const server = await useTestServer({ config: { publicUrl: 'https://stoopside.test' } });
@@ -104,6 +104,10 @@ describe('news that waits to be e-mailed', () => {
     ['it was read in the app', ({ guest }) => guest.call('PUT', '/updates/read')],
     ['its reader blocks the host', ({ guest, host }) => guest.block(host.id)],
     ['its reader deletes their account', ({ guest }) => guest.deleteAccount()],
+    [
+      'its reader is suspended',
+      ({ guest }) => User.update({ suspendedAt: new Date() }, { where: { id: guest.id } }),
+    ],
     ['notifications go off', ({ guest }) => guest.changeAccount({ notificationsEnabled: false })],
     [
       'such e-mails are switched off',
@@ -162,6 +166,15 @@ describe('news that waits to be e-mailed', () => {
     const where = { userId: guest.id };
     expect([await MailItem.count({ where }), await Email.count({ where })]).toEqual([0, 0]);
   });
+});
+
+it('e-mails news that comes after its hang has expired', async () => {
+  const { hang, host, guests } = await createHang({ guests: 2 });
+  await letTimePass(3 * HOUR_MS);
+
+  const mail = await mailCausedBy(() => host.openGroupChat(hang.id), guests[0]);
+
+  expect(mail).toContain('opened the group chat');
 });
 
 it('sends nothing for a change that is rolled back', async () => {

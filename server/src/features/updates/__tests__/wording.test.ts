@@ -48,6 +48,16 @@ describe('an Update’s text', () => {
     expect((await latestUpdate(guests[0])).text).toBe('This hang was cancelled: “Rain”');
   });
 
+  it('says that only this week is cancelled when a weekly hang skips it', async () => {
+    const { hang, host, guests } = await createHang({ guests: 1, weekly: true });
+
+    await host.cancelHang(hang.id);
+
+    expect(await guests[0].list('/updates')).toContainEqual(
+      expect.objectContaining({ text: "This week's hang was cancelled" }),
+    );
+  });
+
   it('says that someone who accepted an invitation to a full hang is on the waitlist', async () => {
     const { hang, host, admin } = await createFullHang();
     await host.inviteToHang(hang.id, [admin.id]);
