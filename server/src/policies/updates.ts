@@ -86,7 +86,8 @@ const VISIBLE_UPDATES = `
   ORDER BY up.serial`;
 
 /** Those of the updates that their readers may see now, oldest first. */
-export function findVisibleUpdates(context: Context, ids: string[]): Promise<UpdateRow[]> {
+export async function findVisibleUpdates(context: Context, ids: string[]): Promise<UpdateRow[]> {
+  if (ids.length === 0) return [];
   return selectRows<UpdateRow>(context.db, VISIBLE_UPDATES, { ids, now: context.clock.now() });
 }
 
