@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { useConnectivity } from '../../../core/connectivity';
 import { currentToken } from '../../../core/signIn';
 import { pickFilesToSend } from '../../files';
-import { keepSession } from '../../session';
+import { keepSession } from '../../session/keepSession';
 import { storeSession } from '../../session/storedSession';
 import { queueMessage, retryStopped, useOutbox } from '../store/outbox';
 

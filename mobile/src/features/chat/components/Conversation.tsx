@@ -4,7 +4,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { EmptyState, NotLoaded, VStack } from '../../../components/ui';
-import { isRefusal } from '../../../core/errors';
 import { useStack, type ReportLocation } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { useChat } from '../hooks/useChats';
@@ -40,7 +39,7 @@ export function Conversation({
     [stack, communityId, hangId],
   );
 
-  const hasAccess = !isRefusal(history.error);
+  const { hasAccess } = history;
   const canSend = chat?.can.send ?? true;
   const earlierMessagesHidden = chat?.earlierMessagesHidden ?? false;
   const pressed = messages?.find(({ id }) => id === pressedId);

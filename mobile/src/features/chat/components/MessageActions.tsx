@@ -72,7 +72,7 @@ export function MessageActions({
   function pin(): void {
     onClose();
     const isInHome = chat?.community && isHome(chat.community.placeType);
-    if (isInHome) ask('pinInHome', { onYes: () => setPinned.mutate(true) });
+    if (isInHome) ask('pinInHome', { destructive: false, onYes: () => setPinned.mutate(true) });
     else setPinned.mutate(true);
   }
 

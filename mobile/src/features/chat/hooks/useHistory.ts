@@ -1,11 +1,14 @@
 import type { Message } from '@stoopside/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { isRefusal } from '../../../core/errors';
 import { withChangedMessage, withOlderPage, type History } from '../../../core/history';
 import type { Action, Loadable } from '../../../core/loadable';
 import { keys, useServices } from '../../../services';
 import { heldHistory, historyQuery } from '../sync/historyQuery';
 
 export interface LoadableHistory extends Loadable<History> {
+  hasAccess: boolean;
   hasOlderFailed: boolean;
   loadOlder: () => void;
 }
@@ -15,6 +18,11 @@ export function useHistory(chatId: string): LoadableHistory {
   const { api, queryClient, refreshSoon } = services;
   // It stays active under another screen, where a person may be blocked or reported.
   const { data, error, isPaused, refetch } = useQuery(historyQuery(services, chatId));
+
+  // react-query forgets a refusal while it asks again, which would bring the composer back.
+  const [hadAccess, setHadAccess] = useState(true);
+  const hasAccess = data !== undefined || (hadAccess && !isRefusal(error));
+  if (hasAccess !== hadAccess) setHadAccess(hasAccess);
 
   const older = useMutation({
     mutationFn: (before: number) => api.chats.messages(chatId, before),
@@ -35,7 +43,7 @@ export function useHistory(chatId: string): LoadableHistory {
     if (oldest && data.hasOlder && !older.isPending) older.mutate(oldest.seq);
   }
 
-  return { data, error, isPaused, refetch, hasOlderFailed: older.isError, loadOlder };
+  return { data, error, isPaused, refetch, hasAccess, hasOlderFailed: older.isError, loadOlder };
 }
 
 export function useDeleteMessage({ id, chatId }: Message): Action<void, Message> {

@@ -12,9 +12,14 @@ const CHATS_KEPT_OFFLINE = 20;
 /** Further behind than this, a closed chat starts again from its latest page. */
 const MAX_MESSAGES_BEHIND = 1000;
 
-/** Marking them stale is not enough: a deleted message could still be read offline. */
-export function dropUnlessOpen({ queryClient }: Services, queryKeys: QueryKey[]): void {
-  for (const queryKey of queryKeys) {
+/** The keys of everything that holds a chat's messages. */
+export function keysOfChat(chatId: string): QueryKey[] {
+  return [keys.history(chatId), keys.chat(chatId), keys.pins(chatId), keys.chatFiles(chatId)];
+}
+
+/** Marking it stale would not be enough: a deleted message could still be read offline. */
+export function dropUnlessOpen({ queryClient }: Services, chatId: string): void {
+  for (const queryKey of keysOfChat(chatId)) {
     queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
   }
 }
@@ -28,18 +33,18 @@ function isOutdated(history: History, chat: Chat | undefined): boolean {
   return chat.lastMessage?.id !== history.messages.at(-1)?.id;
 }
 
-function dropOutdatedHistories(services: Services, chats: Map<string, Chat>): void {
+function dropOutdated(services: Services, before: Chat[], latest: Chat[]): void {
+  const chats = new Map(latest.map((chat) => [chat.id, chat]));
+
   const histories = services.queryClient.getQueriesData<History>({ queryKey: keys.histories });
   for (const [queryKey, history] of histories) {
-    const chat = chats.get(String(queryKey[1]));
-    if (history && isOutdated(history, chat)) dropUnlessOpen(services, [queryKey]);
+    const chatId = String(queryKey[1]);
+    if (history && isOutdated(history, chats.get(chatId))) dropUnlessOpen(services, chatId);
   }
-}
 
-function dropRevisedLists(services: Services, before: Chat[], chats: Map<string, Chat>): void {
+  // A chat's pins or files may be held without its history.
   for (const { id, revision } of before) {
-    if (chats.get(id)?.revision === revision) continue;
-    dropUnlessOpen(services, [keys.chat(id), keys.pins(id), keys.chatFiles(id)]);
+    if (chats.get(id)?.revision !== revision) dropUnlessOpen(services, id);
   }
 }
 
@@ -62,9 +67,7 @@ export function followChatList(services: Services): () => void {
     if (!wasFetched || !matchQuery({ queryKey: keys.chats }, event.query)) return;
 
     const chats = listedChats(services);
-    const chatsById = new Map(chats.map((chat) => [chat.id, chat]));
-    dropOutdatedHistories(services, chatsById);
-    dropRevisedLists(services, before, chatsById);
+    dropOutdated(services, before, chats);
     ignoreFailure(dropWithdrawnFiles(services));
     fetchLatestHistories(services, chats);
     before = chats;

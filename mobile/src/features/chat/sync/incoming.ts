@@ -6,7 +6,7 @@ import { stopAll } from '../../../utils/stopAll';
 import { dropWithdrawnFiles } from '../../files';
 import { confirmSent } from '../store/outbox';
 import { addToChatList, findListedChat, lowerUnreadCount } from './chatList';
-import { dropUnlessOpen, followChatList } from './closedChats';
+import { dropUnlessOpen, followChatList, keysOfChat } from './closedChats';
 import { catchUpTo } from './historyQuery';
 
 function addToHistory(services: Services, message: Message): void {
@@ -41,14 +41,8 @@ export function receiveMessage(services: Services, message: Message): void {
 }
 
 function refreshChat(services: Services, chatId: string): void {
-  const changed = [
-    keys.history(chatId),
-    keys.chat(chatId),
-    keys.pins(chatId),
-    keys.chatFiles(chatId),
-  ];
-  dropUnlessOpen(services, changed);
-  services.refreshSoon(...changed, keys.chats, keys.myCommunities);
+  dropUnlessOpen(services, chatId);
+  services.refreshSoon(...keysOfChat(chatId), keys.chats, keys.myCommunities);
   refreshFiles(services, chatId);
   ignoreFailure(dropWithdrawnFiles(services));
 }
