@@ -15,4 +15,3 @@ export { JoinByInviteScreen } from './screens/JoinByInviteScreen';
 export { ManageMembersScreen } from './screens/ManageMembersScreen';
 export { NewInviteScreen } from './screens/NewInviteScreen';
 export { ReviewReportsScreen } from './screens/ReviewReportsScreen';
-export { usePendingInvite, watchInviteLinks } from './store/pendingInvite';
