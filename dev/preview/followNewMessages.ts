@@ -14,7 +14,7 @@ function scrollToNewestSoon(list: Element): void {
   clearTimeout(timer);
   timer = window.setTimeout(() => {
     timer = undefined;
-    list.scrollTo({ top: 0 });
+    list.scrollTop = 0;
     // The list may have got there while FlashList was not listening.
     list.dispatchEvent(new Event('scroll'));
   }, DELAY_MS);
@@ -25,6 +25,7 @@ Object.assign(Element.prototype, {
     const holdsChatStill = this.ariaLabel === t('chat.messages') && options.behavior === 'auto';
     const isAtNewest = this.scrollTop <= NEAR_NEWEST || timer !== undefined;
     if (holdsChatStill && isAtNewest) scrollToNewestSoon(this);
-    this.scrollTo(options);
+    // react-native-web replaces the `scrollTo` of each list with one that calls `scroll`.
+    Element.prototype.scrollTo.bind(this)(options);
   },
 });
