@@ -13,9 +13,7 @@ async function hostWeekly(stage: Stage, { people, hangs }: Neighbourhood): Promi
   await leo.tap(/^Chess/, 'Tell guests');
   await leo.type('Message', "I'll bring two boards. Beginners are welcome.");
   await leo.picture('planning-tell-guests');
-  await leo.tap(/^Send$/);
-  await leo.picture('planning-weekly-options');
-  await leo.scrollTo('Add to calendar');
+  await leo.tap(/^Send$/, 'Your guests were told');
   await leo.picture('planning-weekly');
   await leo.tap('Edit', 'Tomorrow');
   await leo.picture('planning-weekly-move');
@@ -43,7 +41,7 @@ async function findTime(stage: Stage, { people }: Neighbourhood): Promise<void> 
 
   await sam.openTab('Crew');
   await sam.tap('Plan a hang with your Crew', 'Invite your Crew', 'Leo', 'Maya', 'Invite 2');
-  await sam.tap('Find a time', 'Add a time');
+  await sam.tap(/^Find a time$/, 'Add a time');
   await sam.picture('planning-find-time-form');
   await sam.scrollTo('The community');
   await sam.picture('planning-audience');

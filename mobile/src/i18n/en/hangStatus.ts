@@ -38,10 +38,6 @@ export const hangStatus = {
     title: '{{host}} invited you',
     message: 'Tick every time that works. If one of yours is picked, you get a seat.',
   },
-  answeredTimes: {
-    title: '{{host}} has your answer',
-    message: "We'll tell you which time is picked.",
-  },
   saidNo: {
     title: "You said you can't make it",
     message: 'If your plans change, you can still come.',
@@ -64,7 +60,7 @@ export const pastHang = {
 
 export const postedHang = {
   told: 'Posted, and {{community}} was told',
-  shareHint: 'Share it to reach neighbours who are not here yet.',
+  shareHint: 'Have a group chat too? Send it the link.',
   notTold: "Posted, but {{community}} wasn't told",
   notToldHint: "It's on the board. Only your first {{count}} hangs in a day are announced.",
   private: 'Your invitations are out',

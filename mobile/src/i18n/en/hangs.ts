@@ -76,6 +76,7 @@ export const findTime = {
   whenCanYou: 'When can you make it?',
   pickOne: 'Pick a time',
   noneWork: 'None of these work',
+  answerSaved: "{{host}} has your answer. We'll tell you which time is picked.",
   nobodyYet: 'Nobody yet',
   whoCan: '{{count}} can: {{names}}',
   best: 'Best time',

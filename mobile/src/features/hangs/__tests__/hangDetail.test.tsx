@@ -1,5 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@stoopside/contract';
-import { act, fireEvent } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import {
   createFullHang,
   createHang,
@@ -71,14 +71,14 @@ describe('deciding who comes', () => {
     fireEvent.press(askButton);
 
     await shown('This hang has expired');
-    expect(await shown('This hang has ended')).toBeOnTheScreen();
+    expect(await shown('Started at 6:00 PM')).toBeOnTheScreen();
   });
 
   it.each(['Approve', 'Decline'])('answers one person for a double tap on %s', async (answer) => {
     const { hang, host, askers } = await createHang({ askers: 2 });
     await openMyHang(host);
     await tap(`${answer} ${askers[0].name}`);
-    await eventually(() => expect(screen.getAllByText('Decline')).toHaveLength(1));
+    await eventually(() => expect(screen.getAllByText('Decline').length).toBe(1));
 
     await tap(`${answer} ${askers[1].name}`);
 

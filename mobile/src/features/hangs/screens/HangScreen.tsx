@@ -6,10 +6,10 @@ import { t } from '../../../i18n';
 import { useDoubleTapGuard, useNow } from '../../../services';
 import { PeopleYouMet } from '../../crew';
 import { HangDocuments } from '../../files';
-import { AvailabilityChoice } from '../components/AvailabilityChoice';
 import { Announcements } from '../components/detail/Announcements';
 import { ArrivalChoice } from '../components/detail/ArrivalChoice';
 import { GuestList } from '../components/detail/GuestList';
+import { GuestTimeOptions } from '../components/detail/GuestTimeOptions';
 import { HangFacts } from '../components/detail/HangFacts';
 import { HangHeader } from '../components/detail/HangHeader';
 import { HangHeading } from '../components/detail/HangHeading';
@@ -17,12 +17,12 @@ import { HangNotFound } from '../components/detail/HangNotFound';
 import { HangNotices } from '../components/detail/HangNotices';
 import { HostLists } from '../components/detail/HostLists';
 import { HostOptions } from '../components/detail/HostOptions';
+import { HostTimeOptions } from '../components/detail/HostTimeOptions';
 import { MessageHostButton } from '../components/detail/MessageHostButton';
 import { primaryActionFor } from '../components/detail/primaryAction';
 import { RequestCard } from '../components/detail/RequestCard';
 import { RequestNote } from '../components/detail/RequestNote';
 import { SecondaryActions } from '../components/detail/SecondaryActions';
-import { TimesToPick } from '../components/detail/TimesToPick';
 import { useHang } from '../hooks/useHang';
 
 export function HangScreen({ route }: ScreenProps<'Hang'>): ReactElement {
@@ -49,12 +49,8 @@ export function HangScreen({ route }: ScreenProps<'Hang'>): ReactElement {
         <HangHeading hang={hang} />
         <HangNotices hang={hang} now={now} justPosted={justPosted} />
         <Announcements hang={hang} now={now} />
-        {can.pickTime && <TimesToPick hang={hang} now={now} />}
-        {can.setAvailability && (
-          <Section title={t('findTime.whenCanYou')}>
-            <AvailabilityChoice hang={hang} now={now} hasAnswered={hang.myTimes !== null} />
-          </Section>
-        )}
+        {can.pickTime && <HostTimeOptions hang={hang} now={now} />}
+        {can.setAvailability && <GuestTimeOptions hang={hang} now={now} />}
         <HangFacts hang={hang} now={now} />
         <HangDocuments hang={hang} />
         <RequestNote hang={hang} />

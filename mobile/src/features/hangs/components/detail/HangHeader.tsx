@@ -1,5 +1,5 @@
 import type { Hang } from '@stoopside/contract';
-import Share from 'lucide-react-native/icons/share';
+import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { Button, IconButton, ScreenHeader } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';

@@ -45,11 +45,12 @@ export function HostOptions({ hang }: { hang: Hang }): ReactElement {
   const { id: hangId, can } = hang;
   const stack = useStack();
   const documents = useAddHangDocument(hang);
+  const hasSomeoneToTell = hang.joinedCount > 1 || Boolean(hang.invited?.length);
 
   return (
     <Group>
       {can.invite && <InviteRow hangId={hangId} />}
-      {can.announce && (
+      {can.announce && hasSomeoneToTell && (
         <LinkRow
           icon={Megaphone}
           title={t('tellGuests.title')}

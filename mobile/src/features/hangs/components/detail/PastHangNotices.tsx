@@ -23,8 +23,9 @@ export function ExpiredNotice({ hang, now }: { hang: Hang; now: Date }): ReactEl
     ? t('pastHang.startedAt', { time: clockTime(hang.startsAt) })
     : t('pastHang.ended');
 
-  if (hang.myLeftReason === 'expired')
+  if (hang.myLeftReason === 'expired') {
     return <Notice title={title} message={t('pastHang.noSeat')} />;
+  }
   if (hang.chatId) return <Notice title={title} message={t('pastHang.chatStays')} />;
   return <Notice message={title} />;
 }

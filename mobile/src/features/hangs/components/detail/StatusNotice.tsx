@@ -23,7 +23,6 @@ const NOTICES = {
   invited: { tone: 'warm', icon: MailOpen },
   invitedWhileFull: { tone: 'warm', icon: MailOpen },
   invitedToFindTime: { tone: 'warm', icon: MailOpen },
-  answeredTimes: { tone: 'good', icon: CircleCheck },
   saidNo: {},
   declined: {},
 } satisfies Record<string, Partial<NoticeProps>>;
@@ -40,8 +39,8 @@ function noticeForGuest({ status, myConfirmation }: Hang): NoticeName {
   return status === 'closed' ? 'goingWhileClosed' : 'going';
 }
 
-function noticeForInvitee({ status, timeOptions, myTimes }: Hang): NoticeName {
-  if (timeOptions) return myTimes ? 'answeredTimes' : 'invitedToFindTime';
+function noticeForInvitee({ status, timeOptions }: Hang): NoticeName {
+  if (timeOptions) return 'invitedToFindTime';
   return status === 'full' ? 'invitedWhileFull' : 'invited';
 }
 

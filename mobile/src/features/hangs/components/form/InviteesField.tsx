@@ -55,25 +55,29 @@ export function InviteesField({ form, communityId }: InviteesFieldProps): ReactE
     setIsPicking(false);
   }
 
+  const chips = invitees.map((person) => (
+    <InviteeChip
+      key={person.id}
+      person={person}
+      onRemove={() => field.onChange(invitees.filter(({ id }) => id !== person.id))}
+    />
+  ));
+
   return (
-    <Field error={fieldState.error?.message}>
-      <VStack>
-        <LinkRow
-          icon={UserPlus}
-          title={t('crew.invite')}
-          detail={t('hangForm.inviteHint')}
-          onPress={openPicker}
-        />
-        <HStack wrap>
-          {invitees.map((person) => (
-            <InviteeChip
-              key={person.id}
-              person={person}
-              onRemove={() => field.onChange(invitees.filter(({ id }) => id !== person.id))}
-            />
-          ))}
-        </HStack>
-      </VStack>
+    <VStack>
+      <LinkRow
+        icon={UserPlus}
+        title={t('crew.invite')}
+        detail={t('hangForm.inviteHint')}
+        onPress={openPicker}
+      />
+      {(invitees.length > 0 || fieldState.invalid) && (
+        <VStack style={styles.chosen}>
+          <Field error={fieldState.error?.message}>
+            <HStack wrap>{chips}</HStack>
+          </Field>
+        </VStack>
+      )}
       {isPicking && (
         <InvitePicker
           communityId={communityId}
@@ -82,11 +86,12 @@ export function InviteesField({ form, communityId }: InviteesFieldProps): ReactE
           onClose={() => setIsPicking(false)}
         />
       )}
-    </Field>
+    </VStack>
   );
 }
 
 const styles = StyleSheet.create({
+  chosen: { paddingBottom: space.md },
   chip: {
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,

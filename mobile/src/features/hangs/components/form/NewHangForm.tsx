@@ -1,7 +1,7 @@
 import type { Community, Hang } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Button, SwitchRow, VStack } from '../../../../components/ui';
+import { Button, Group, SwitchRow } from '../../../../components/ui';
 import { t } from '../../../../i18n';
 import { DocumentsField, useIsUploadingDocument } from '../../../files';
 import { AUDIENCES, describeAudience } from '../../audience';
@@ -73,13 +73,13 @@ export function NewHangForm({
         />
       }
     >
-      {inviteesFirst && inviteesField}
+      {inviteesFirst && <Group>{inviteesField}</Group>}
       <TypeAndTitleFields form={form} suggestsTitle={!isHostAgain} />
       <WhenFields form={form} canFindTime={audience.value === 'invited'} />
       <CommunityField form={form} communities={communities} />
       <PlaceAndNoteFields form={form} community={community} />
       <AudienceField options={AUDIENCES} value={audience.value} onChange={audience.choose} />
-      <VStack>
+      <Group>
         {!inviteesFirst && inviteesField}
         <CapField form={form} />
         {!timeOptions && (
@@ -90,8 +90,8 @@ export function NewHangForm({
             onChange={weekly.onChange}
           />
         )}
-        <DocumentsField value={documents.value} onChange={documents.onChange} />
-      </VStack>
+      </Group>
+      <DocumentsField value={documents.value} onChange={documents.onChange} />
     </FormScreen>
   );
 }

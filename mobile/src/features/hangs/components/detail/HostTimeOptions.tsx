@@ -9,7 +9,7 @@ import { usePickTime } from '../../hooks/useHostActions';
 import { describeWhoCan } from '../../wording';
 
 /** The times on offer and who can make each, for the host to pick one. */
-export function TimesToPick({ hang, now }: { hang: Hang; now: Date }): ReactElement {
+export function HostTimeOptions({ hang, now }: { hang: Hang; now: Date }): ReactElement {
   const pick = usePickTime(hang.id);
 
   return (
