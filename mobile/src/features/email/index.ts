@@ -1,0 +1,1 @@
+export { EmailSwitches } from './components/EmailSwitches';
