@@ -2,7 +2,11 @@ export { CommunityHeading } from './components/CommunityHeading';
 export { FindCommunityPrompt } from './components/FindCommunityPrompt';
 export { NewHangsSwitch } from './components/NewHangsSwitch';
 export { describeCommunity } from './describeCommunity';
-export { listenForCommunityChanges, useMyCommunities } from './hooks/useCommunities';
+export {
+  listenForCommunityChanges,
+  useFirstCommunity,
+  useMyCommunities,
+} from './hooks/useCommunities';
 export { showCommunityChange } from './hooks/useCommunityActions';
 export { CommunitiesScreen } from './screens/CommunitiesScreen';
 export { CommunityScreen } from './screens/CommunityScreen';

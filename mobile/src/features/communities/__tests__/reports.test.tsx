@@ -56,9 +56,8 @@ describe('a report', () => {
     await tap('Block them too');
 
     await tap(/^Maple Court/);
-    await screen.findByRole('button', { name: 'Leave community' });
+    await shown('No messages yet');
     expect(screen.queryByText(SPAM)).toBeNull();
-    expect(await shown('No messages yet')).toBeOnTheScreen();
   });
 
   it('lets the admin hide its message', async () => {

@@ -19,13 +19,25 @@ export function listenForCommunityChanges({ live, refreshSoon }: Services): () =
   });
 }
 
-export function useMyCommunities(): PagedList<MyCommunity> {
+export function useMyCommunities({ enabled = true } = {}): PagedList<MyCommunity> {
   const { api } = useServices();
   return usePagedList({
     queryKey: keys.myCommunities,
     fetchPage: (cursor) => api.communities.mine(cursor),
     eagerPages: Infinity,
+    enabled,
   });
+}
+
+/**
+ * Null if the user has no community. For screens that do not list them: it stops fetching once one
+ * is known, so that a neighbour's join costs those screens no request.
+ */
+export function useFirstCommunity(): MyCommunity | null | undefined {
+  const { queryClient } = useServices();
+  const isKnown = findInLists(queryClient, keys.myCommunities, () => true) !== undefined;
+  const { data } = useMyCommunities({ enabled: !isKnown });
+  return data && (data[0] ?? null);
 }
 
 export function useCommunity(id: string): Loadable<Community> {

@@ -100,7 +100,7 @@ describe('"Show me on map"', () => {
 describe('the real map', () => {
   it("opens a pin's sheet", async () => {
     NativeModules.RNMapsAirModule = {};
-    const { MapCanvas } = jest.requireActual('../../mobile/src/services/device/map/MapCanvas');
+    const { MapCanvas } = jest.requireActual('../../../services/device/map/MapCanvas');
     const { community } = await createCommunity({ name: 'Bergen Lofts' });
     await openApp(await createUser(), { phone: { MapCanvas } });
     await openTab('Map');

@@ -10,7 +10,7 @@ import { showFailure } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import type { MapCanvasProps } from '../../../services/device/types';
 import { ignoreFailure } from '../../../utils/promises';
-import { useMyCommunities } from '../../communities';
+import { useFirstCommunity } from '../../communities';
 import { lastPosition, refreshPosition, useLocation } from '../../location';
 import { usePeopleOnMap, usePins } from '../hooks/useMapData';
 
@@ -24,8 +24,8 @@ export function PinMap({ MapCanvas, onChoose }: PinMapProps): ReactElement {
   const stack = useStack();
   const isInView = useIsFocused();
   const hasLocation = useLocation((location) => location.access === 'granted');
-  const home = useMyCommunities().data?.[0];
-  const [focus, setFocus] = useState<Position | null>(lastPosition() ?? home ?? null);
+  const ownCommunity = useFirstCommunity();
+  const [focus, setFocus] = useState<Position | null>(lastPosition() ?? ownCommunity ?? null);
   const [area, setArea] = useState<Area | null>(null);
   const pins = usePins(area);
   const people = usePeopleOnMap();
