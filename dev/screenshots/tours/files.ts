@@ -27,7 +27,7 @@ export async function tourFiles(stage: Stage, { people }: Neighbourhood): Promis
   await sam.picture('files-no-match');
 
   await sam.openTab('Activity');
-  await sam.tap('Start a hang');
+  await sam.tap(/^New hang$/);
   await addDocument(sam, 'Route along the river.pdf');
   await sam.control(/^Remove Route/).waitFor();
   await sam.page.route('**/files', () => undefined);

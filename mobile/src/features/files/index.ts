@@ -5,7 +5,7 @@ export { HangDocuments } from './components/HangDocuments';
 export { dropWithdrawnFiles } from './dropWithdrawnFiles';
 export { useAddHangDocument } from './hooks/useHangDocuments';
 export { useOpenableFile } from './hooks/useOpenableFile';
-export { pickFilesToSend, type KeptFile } from './pickFilesToSend';
+export { pickFilesToSend } from './pickFilesToSend';
 export { FilesScreen } from './screens/FilesScreen';
 export { useIsUploadingDocument } from './store/documentUploads';
 export { cancelDownloads } from './store/downloads';

@@ -12,8 +12,6 @@ import { t } from '../../i18n';
 import { pickDocuments } from '../../services/device/documentPicker';
 import type { FileService, PickedDocument } from '../../services/device/files/types';
 
-export type { KeptFile };
-
 interface PickOutcome {
   kept: KeptFile[];
   refusals: string[];

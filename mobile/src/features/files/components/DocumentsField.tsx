@@ -1,8 +1,7 @@
 import { MAX_HANG_DOCUMENTS, type Attachment } from '@stoopside/contract';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Button, Field, Text } from '../../../components/ui';
-import { colors } from '../../../core/theme';
+import { LinkRow, VStack } from '../../../components/ui';
 import { showFailure } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -41,7 +40,10 @@ export function DocumentsField({ value, onChange }: DocumentsFieldProps): ReactE
   }
 
   return (
-    <Field label={t('files.documents')} optional>
+    <VStack>
+      {count < MAX_HANG_DOCUMENTS && (
+        <LinkRow icon={Paperclip} title={t('files.addDocument')} detail={t('files.whoOpensDocuments')} onPress={() => void pickAndUpload().catch(showFailure)} />
+      )}
       {count > 0 && (
         <DocumentList
           documents={value}
@@ -49,18 +51,6 @@ export function DocumentsField({ value, onChange }: DocumentsFieldProps): ReactE
           onRemove={({ key }) => onChange(value.filter((document) => document.key !== key))}
         />
       )}
-      {count < MAX_HANG_DOCUMENTS && (
-        <Button
-          small
-          variant="secondary"
-          icon={Paperclip}
-          label={t('files.addDocument')}
-          onPress={() => void pickAndUpload().catch(showFailure)}
-        />
-      )}
-      <Text variant="caption" color={colors.textTertiary}>
-        {t('files.whoOpensDocuments')}
-      </Text>
-    </Field>
+    </VStack>
   );
 }

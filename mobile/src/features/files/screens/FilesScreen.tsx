@@ -2,6 +2,7 @@ import { FILE_FAMILIES, type ChatFile, type FileFamily } from '@stoopside/contra
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import {
   Chips,
   EmptyState,
@@ -26,11 +27,10 @@ function describeOrigin(
   now: Date,
 ): string {
   const who = isMe(sender.id) ? t('common.you') : sender.displayName;
-  const where = hangStartsAt
-    ? t('files.hangChat', { title: chatTitle, date: shortDate(hangStartsAt, now) })
-    : chatTitle;
+  const where = dotted(chatTitle, hangStartsAt && shortDate(hangStartsAt, now));
+  const sent = dotted(who, rowStamp(createdAt, now));
   // A direct chat is named after the other person, who is often the sender.
-  return dotted(who, where !== who && where, rowStamp(createdAt, now));
+  return chatTitle === who ? sent : `${sent}\n${where}`;
 }
 
 export function FilesScreen(): ReactElement {
@@ -43,12 +43,13 @@ export function FilesScreen(): ReactElement {
   const filters = (
     <VStack gap="md">
       <SearchField label={t('files.search')} value={typed} onChange={setTyped} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
       <Chips
         options={TYPE_FILTERS}
         value={family}
         labelOf={(option) => (option ? t(`files.families.${option}`) : t('files.allTypes'))}
         onChange={setFamily}
-      />
+      /></ScrollView>
     </VStack>
   );
   const empty =
