@@ -7,7 +7,6 @@ import type {
   Page,
   Position,
   Profile,
-  VisiblePerson,
 } from '@stoopside/contract';
 import type { Http } from './http';
 
@@ -60,17 +59,5 @@ export class PeopleApi {
 
   undoDismissal(userId: string): Promise<void> {
     return this.http.post(`/crew/suggestions/${userId}/restore`);
-  }
-
-  onMap(cursor?: string): Promise<Page<VisiblePerson>> {
-    return this.http.get('/presence', { cursor });
-  }
-
-  showMeOnMap(position: Position): Promise<VisiblePerson> {
-    return this.http.put('/presence', { ...position, consent: true });
-  }
-
-  hideMeOnMap(): Promise<void> {
-    return this.http.delete('/presence');
   }
 }

@@ -16,6 +16,7 @@ import {
 import type { ScreenProps } from '../../../core/routes';
 import { useAccount } from '../../../core/signIn';
 import { t } from '../../../i18n';
+import { EmailSwitches } from '../../email';
 import { AboutSection } from '../components/AboutSection';
 import { SignOutRow } from '../components/SignOutRow';
 import { useSwitchNotifications } from '../hooks/useAccountActions';
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </Group>
         </Section>
+        {isOn && <EmailSwitches />}
         <Section capitals title={t('settings.safety')}>
           <Group>
             <LinkRow
