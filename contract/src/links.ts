@@ -2,11 +2,12 @@
 import { findInviteCode, LINK_SCHEME } from './invites';
 import { idSchema } from './values';
 
-/** Each is followed by an id. That of `reports` is the community's. */
+/** Each is followed by an id. For `members` and `reports` it is the community's. */
 export const LINK_PREFIXES = {
   hang: '/h/',
   chat: '/open/chat/',
   community: '/open/community/',
+  members: '/open/members/',
   reports: '/open/reports/',
 };
 const UPDATES_PATH = '/open/updates';

@@ -25,9 +25,9 @@ function visibleStart({ hang, timeZone }: UpdateRow): string | null {
 
 /** Never a screen that would refuse the reader. */
 function linkFor({ kind, hang, community }: UpdateRow): ScreenLink {
-  if (community && kind !== 'removed_from_community') {
-    return { screen: kind === 'reported' ? 'reports' : 'community', id: community.id };
-  }
+  if (community && kind === 'reported') return { screen: 'reports', id: community.id };
+  if (community && kind === 'member_joined') return { screen: 'members', id: community.id };
+  if (community && kind === 'made_admin') return { screen: 'community', id: community.id };
   if (kind === 'chat_opened' && hang?.chatId && hang.readerState === 'joined') {
     return { screen: 'chat', id: hang.chatId };
   }

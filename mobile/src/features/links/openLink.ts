@@ -20,7 +20,9 @@ function routeFor(link: AppLink): Route {
     case 'chat':
       return route('Chat', { chatId: link.id });
     case 'community':
-      return route('Community', { communityId: link.id, tab: 'members' });
+      return route('Community', { communityId: link.id });
+    case 'members':
+      return route('ManageMembers', { communityId: link.id });
     case 'reports':
       return route('ReviewReports', { communityId: link.id });
     case 'updates':

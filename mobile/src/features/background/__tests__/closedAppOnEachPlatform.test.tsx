@@ -52,9 +52,10 @@ describe('in an open app', () => {
     await eventually(() => expect(system.scheduled.get(setup.hang.id)).toBe(before + HOUR_MS));
   });
 
-  it('a reminder goes when its hang is cancelled', async () => {
+  it('a reminder goes when its hang is cancelled, whichever screen is in front', async () => {
     const { hang, host, guest } = await createSeatedGuest();
     await openAppUntilReminded(guest);
+    await tap('Updates');
 
     await host.cancelHang(hang.id);
 

@@ -20,6 +20,7 @@ describe('the page behind a link', () => {
     { screen: 'hang', id },
     { screen: 'chat', id },
     { screen: 'community', id },
+    { screen: 'members', id },
     { screen: 'reports', id },
     { screen: 'updates' },
   ])('opens $screen in the app, with no sign-in', async (link) => {
