@@ -9,6 +9,7 @@ import { tourHangs } from './hangs';
 import { tourPlanning } from './hangsPlanning';
 import { tourLongText } from './longText';
 import { tourNewcomer } from './newcomer';
+import { tourNews } from './news';
 
 export const TOURS: Record<string, (stage: Stage, neighbourhood: Neighbourhood) => Promise<void>> =
   {
@@ -17,6 +18,7 @@ export const TOURS: Record<string, (stage: Stage, neighbourhood: Neighbourhood) 
     planning: tourPlanning,
     chats: tourChats,
     files: tourFiles,
+    news: tourNews,
     crew: tourCrew,
     communities: tourCommunities,
     account: tourAccount,
