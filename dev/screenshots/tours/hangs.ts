@@ -15,7 +15,7 @@ async function browse(sam: Visitor): Promise<void> {
     await sam.tap(/^Back$/);
   }
 
-  await sam.tap(/^Other$/);
+  await sam.tap(/^Walk$/);
   await sam.picture('hangs-activity-empty');
   await sam.tap(/^All$/, 'Updates');
   await sam.picture('hangs-updates');
@@ -65,5 +65,6 @@ export async function tourHangs(stage: Stage, { people, hangs }: Neighbourhood):
   await sam.tap('Cancel hang');
   await sam.type('Reason', 'The lounge is being painted.');
   await sam.tap('Cancel hang');
+  await sam.page.getByText('This hang was cancelled').scrollIntoViewIfNeeded();
   await sam.picture('hangs-detail-cancelled');
 }

@@ -13,13 +13,14 @@ async function hostWeekly(stage: Stage, { people, hangs }: Neighbourhood): Promi
   await leo.tap(/^Chess/, 'Tell guests');
   await leo.type('Message', "I'll bring two boards. Beginners are welcome.");
   await leo.picture('planning-tell-guests');
-  await leo.tap(/^Send$/, 'Your guests were told');
+  await leo.tap(/^Send$/, 'Your guests were told', /^Back$/, /^Chess/);
   await leo.picture('planning-weekly');
   await leo.tap('Edit', 'Tomorrow');
   await leo.picture('planning-weekly-move');
   await leo.tap(/^Back$/, 'Cancel hang');
   await leo.picture('planning-weekly-cancel');
   await leo.tap('Skip this week');
+  await leo.page.getByText('This week is skipped').scrollIntoViewIfNeeded();
   await leo.picture('planning-weekly-skipped');
 }
 

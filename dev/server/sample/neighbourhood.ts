@@ -1,5 +1,6 @@
 /** A sample neighbourhood, made through the API as its people would have made it. */
 import type { Context } from '../../../server/src/context';
+import { MailItem } from '../../../server/src/db/models';
 import { buildDocument } from '../../testing/documents';
 import { createPeople, createPlaces, type People, type Places } from './cast';
 import { createHangs, type Hangs } from './hangs';
@@ -49,5 +50,7 @@ export async function seedNeighbourhood(context: Context, url: string): Promise<
   for (const friend of [leo, maya, noor, priya]) await sam.addToCrew(friend.id);
   await fillChats(neighbourhood);
   await context.background.settled();
+  // Otherwise news of all this would fill the development inbox two minutes later.
+  await MailItem.destroy({ where: {} });
   return neighbourhood;
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS, type HangSummary } from '@stoopside/contract';
 import { Platform } from 'react-native';
 import { t } from '../../i18n';
+import type { Services } from '../../services';
 import type { Reminder } from '../../services/device/types';
 import { clockTime } from '../../utils/time';
 import { isGoing } from './status';
@@ -23,4 +24,15 @@ export function remindersFor(upcoming: HangSummary[], now: Date): Reminder[] {
     body: t('hangs.reminder', { time: clockTime(hang.startsAt) }),
     at: reminderTime(hang.startsAt, now),
   }));
+}
+
+/** Makes these hangs' reminders the only ones. The phone rings them by its own clock. */
+export function scheduleReminders(
+  { clock, device }: Services,
+  upcoming: HangSummary[],
+): Promise<void> {
+  const reminders = remindersFor(upcoming, clock.now());
+  return device.notifications.setReminders(
+    reminders.map((reminder) => ({ ...reminder, at: clock.toPhoneTime(reminder.at) })),
+  );
 }

@@ -43,7 +43,7 @@ export const hangs = {
   accept: 'Accept',
   cantMakeIt: "Can't make it",
   stillComing: 'Still coming?',
-  stillComingHint: 'If not, your seat goes to someone else.',
+  stillComingHint: 'A quick answer helps the host plan.',
   confirm: "I'm coming",
   noteToHost: 'Note to the host',
   noteToHostHint: 'Say hi, or what you can bring',
@@ -127,6 +127,7 @@ export const cancelHang = {
   reason: 'Reason',
   reasonHint: 'Rain, a cold, a change of plan…',
   weeklyQuestion: 'This hang repeats every week',
+  done: 'Cancelled, and everyone was told',
   skipWeek: 'Skip this week',
   stopRepeating: 'Cancel and stop repeating',
 } as const;

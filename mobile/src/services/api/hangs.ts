@@ -13,7 +13,6 @@ import type {
   NewHang,
   Page,
   Position,
-  UpdatePage,
 } from '@stoopside/contract';
 import type { Http } from './http';
 
@@ -96,13 +95,5 @@ export class HangsApi {
 
   setArrival(id: string, arrival: Arrival | null): Promise<Hang> {
     return this.http.put(`/hangs/${id}/arrival`, { arrival });
-  }
-
-  updates(cursor?: string): Promise<UpdatePage> {
-    return this.http.get('/updates', { cursor });
-  }
-
-  markUpdatesRead(upTo: string): Promise<void> {
-    return this.http.put('/updates/read', { upTo });
   }
 }

@@ -18,10 +18,6 @@ async function offerThursdayOrFriday() {
   return { hang, host, crew };
 }
 
-function tick(guest, hang, times) {
-  return guest.call('PUT', `/hangs/${hang.id}/availability`, { times });
-}
-
 describe('the form', () => {
   it('posts the three times that the host offers', async () => {
     const { host } = await createCrew();
@@ -62,7 +58,7 @@ describe('a guest', () => {
 
   it('answers in two taps, and sees who else can', async () => {
     const { hang, crew } = await offerThursdayOrFriday();
-    await tick(crew[1], hang, [THURSDAY]);
+    await crew[1].setAvailability(hang.id, [THURSDAY]);
     await openAppNow(crew[0]);
 
     await tap('1 invitation');
@@ -98,15 +94,15 @@ describe('the host', () => {
     const { hang, host, crew } = await offerThursdayOrFriday();
     await openMyHang(host);
 
-    await tick(crew[0], hang, [THURSDAY, FRIDAY]);
-    await tick(crew[1], hang, [FRIDAY]);
+    await crew[0].setAvailability(hang.id, [THURSDAY, FRIDAY]);
+    await crew[1].setAvailability(hang.id, [FRIDAY]);
 
     expect(await shown('Best time · 2 can: Ana, Ben')).toBeOnTheScreen();
   });
 
   it('picks in one tap, which seats those who can come', async () => {
     const { hang, host, crew } = await offerThursdayOrFriday();
-    await tick(crew[0], hang, [THURSDAY]);
+    await crew[0].setAvailability(hang.id, [THURSDAY]);
     await openMyHang(host);
 
     await tap('Pick Thu, 7:00 PM');

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@stoopside/contract';
 import {
+  buildDocument,
   createCommunity,
   openApp,
   postHang,
@@ -68,6 +69,17 @@ describe('posting a hang', () => {
         showNearby: false,
       },
     ]);
+  });
+
+  it('posts a document with the hang', async () => {
+    const { host, phone } = await openNewHang();
+    phone.willPick({ 'Route.pdf': buildDocument('pdf') });
+
+    await tap('Add a document');
+    await shown('Route.pdf');
+
+    const [{ id }] = await postAndRead(host);
+    expect((await host.getHang(id)).documents).toMatchObject([{ name: 'Route.pdf' }]);
   });
 
   it('still means now by "Now" after ten minutes of typing', async () => {

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@stoopside/contract';
 import {
   createCommunity,
   createMember,
@@ -7,9 +8,8 @@ import {
   shown,
   tap,
 } from '@stoopside/dev/app';
-import { COFFEE, openAppNow, openMyHang, passTime, postAndRead, row } from './hangSteps';
 import { createCrew, planWithCrew } from './crewSteps';
-import { SECOND_MS } from '@stoopside/contract';
+import { COFFEE, openAppNow, openMyHang, passTime, postAndRead, row } from './hangSteps';
 
 describe('planning with the Crew', () => {
   it('posts a private hang in four taps beyond choosing the people', async () => {

@@ -21,7 +21,7 @@ describe('"Tell guests"', () => {
   it('stays on the hang for a guest, latest first', async () => {
     const { hang, host, guests } = await createHang({ guests: 1 });
     for (const text of ['Door 1', 'Door 2', 'Door 3']) {
-      await host.call('POST', `/hangs/${hang.id}/announcements`, { text });
+      await host.tellGuests(hang.id, text);
     }
     await openMyHang(guests[0]);
 
@@ -101,7 +101,7 @@ describe('"Still coming?"', () => {
     const { hang, host, guest } = await createAskedGuest();
     await openMyHang(host);
 
-    await guest.call('POST', `/hangs/${hang.id}/confirm`);
+    await guest.confirmComing(hang.id);
 
     await eventually(() => expect(row(guest.name)).toHaveTextContent(/Confirmed/));
   });

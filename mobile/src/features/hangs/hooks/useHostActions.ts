@@ -36,7 +36,11 @@ export function useOpenToCommunity(hangId: string): Action<void, Hang> {
 }
 
 export function useCancelHang(hangId: string): Action<Cancellation, Hang> {
-  return useHangAction((hangs, cancellation) => hangs.cancel(hangId, cancellation));
+  return useHangAction(async (hangs, cancellation) => {
+    const hang = await hangs.cancel(hangId, cancellation);
+    showToast({ message: t('cancelHang.done') });
+    return hang;
+  });
 }
 
 export function useTellGuests(hangId: string): Action<string, Hang> {

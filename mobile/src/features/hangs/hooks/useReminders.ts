@@ -3,7 +3,8 @@ import { useAccount } from '../../../core/signIn';
 import { useServices, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
 import { useMayPrompt } from '../../map';
-import { remindersFor } from '../reminders';
+import { scheduleReminders } from '../reminders';
+import { isGoing } from '../status';
 import { useMyHangs } from './useHangLists';
 
 async function registerDevice({ api, device }: Services): Promise<void> {
@@ -14,31 +15,26 @@ async function registerDevice({ api, device }: Services): Promise<void> {
 /** Keeps the phone's reminders in step with the seats that the user holds. */
 export function useReminders(): void {
   const services = useServices();
-  const { clock } = services;
-  const { notifications } = services.device;
   const upcoming = useMyHangs('upcoming').data;
   const isEnabled = useAccount()?.notificationsEnabled ?? false;
   const mayPrompt = useMayPrompt();
 
   useEffect(() => {
     if (!upcoming) return;
-    const reminders = remindersFor(isEnabled ? upcoming : [], clock.now()).map((reminder) => ({
-      ...reminder,
-      at: clock.toPhoneTime(reminder.at),
-    }));
+    const hangs = isEnabled ? upcoming.filter(isGoing) : [];
     let isCurrent = true;
 
     async function schedule(): Promise<void> {
       // The phone asks for permission only now, when there is a hang to be reminded of.
-      if (reminders.length > 0 && mayPrompt) await notifications.requestPermission();
-      if (isCurrent) await notifications.setReminders(reminders);
+      if (hangs.length > 0 && mayPrompt) await services.device.notifications.requestPermission();
+      if (isCurrent) await scheduleReminders(services, hangs);
     }
 
     ignoreFailure(schedule());
     return () => {
       isCurrent = false;
     };
-  }, [clock, notifications, upcoming, isEnabled, mayPrompt]);
+  }, [services, upcoming, isEnabled, mayPrompt]);
 
   useEffect(() => {
     if (isEnabled) ignoreFailure(registerDevice(services));
