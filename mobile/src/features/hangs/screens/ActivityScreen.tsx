@@ -16,7 +16,7 @@ import { useStack } from '../../../core/routes';
 import { t } from '../../../i18n';
 import { keys, useNow, useRefresh } from '../../../services';
 import { withoutRepeats } from '../../../utils/lists';
-import { FindCommunityPrompt, useMyCommunities } from '../../communities';
+import { FindCommunityPrompt, useFirstCommunity } from '../../communities';
 import { LocationNotice, useLocation } from '../../location';
 import { UpdatesBell } from '../../updates';
 import { sectionRows, titleRow } from '../components/lists/boardRows';
@@ -28,7 +28,7 @@ const FILTERS = ['all', ...HANG_TYPES] as const;
 
 function NoOpenHangs({ type }: { type?: HangType }): ReactElement {
   const stack = useStack();
-  const isNewcomer = useMyCommunities().data?.length === 0;
+  const isNewcomer = useFirstCommunity() === null;
   if (isNewcomer) return <FindCommunityPrompt />;
 
   const start = { label: t('board.start'), onPress: () => stack.navigate('CreateHang', { type }) };
