@@ -160,13 +160,22 @@ export function may(action: HangAction, facts: HangFacts): boolean {
   return REQUIREMENTS[action].every(({ isMet }) => isMet(facts));
 }
 
-export function assertMay(action: HangAction, facts: HangFacts): void {
-  const unmet = REQUIREMENTS[action].find(({ isMet }) => !isMet(facts));
+function assertMet(requirements: Requirement[], facts: HangFacts): void {
+  const unmet = requirements.find(({ isMet }) => !isMet(facts));
   if (unmet) throw Refusal.from(unmet.refusal);
 }
 
-export function assertTimeIsSet(facts: HangFacts): void {
-  if (!TIME_SET.isMet(facts)) throw Refusal.from(TIME_SET.refusal);
+export function assertMay(action: HangAction, facts: HangFacts): void {
+  assertMet(REQUIREMENTS[action], facts);
+}
+
+export function assertMayMoveStart(facts: HangFacts): void {
+  assertMet([...REQUIREMENTS.edit, TIME_SET], facts);
+}
+
+/** Guests keep a past hang's documents, so the host can take one back at any time. */
+export function assertMayRemoveDocument(facts: HangFacts): void {
+  assertMet([HOST], facts);
 }
 
 export function allowedActions(facts: HangFacts): Record<HangAction, boolean> {

@@ -1,6 +1,6 @@
 import type { Hang as HangReply } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { assertMay } from '../../../policies/hangActions';
+import { assertMay, assertMayRemoveDocument } from '../../../policies/hangActions';
 import { attachDocuments, removeDocument } from '../../files/hangDocuments';
 import type { HangLookup } from '../queries/visibleHangs';
 import { changeHang } from './changeHang';
@@ -24,7 +24,7 @@ export function removeHangDocument(
   key: string,
 ): Promise<HangReply> {
   return changeHang(context, lookup, async (hang, facts) => {
-    assertMay('edit', facts);
+    assertMayRemoveDocument(facts);
     await removeDocument(context, hang, key);
     return SEATED_OR_INVITED;
   });

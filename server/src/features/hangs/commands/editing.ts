@@ -3,7 +3,7 @@ import type { HangChanges, Hang as HangReply, PlanChange } from '@stoopside/cont
 import { isSameDay } from 'date-fns';
 import type { Context } from '../../../context';
 import { HangParticipant, User, type Hang } from '../../../db/models';
-import { assertMay, assertTimeIsSet, type HangFacts } from '../../../policies/hangActions';
+import { assertMay, assertMayMoveStart, type HangFacts } from '../../../policies/hangActions';
 import { INVOLVED_STATES } from '../../../policies/hangStates';
 import { Refusal } from '../../../refusal';
 import { announceNewHang, recordUpdates } from '../../updates/commands';
@@ -66,7 +66,7 @@ export async function editHang(
   return changeHang(context, lookup, async (hang, facts) => {
     assertAllowed(changes, facts);
     const change = findPlanChange(hang, changes);
-    if (change.startsAt) assertTimeIsSet(facts);
+    if (change.startsAt) assertMayMoveStart(facts);
     const inviteOnly = changes.inviteOnly ?? hang.inviteOnly;
     const showNearby = (changes.showNearby ?? hang.showNearby) && !inviteOnly;
 
