@@ -4,6 +4,7 @@ import {
   gone,
   openTab,
   postHang,
+  screen,
   shown,
   tap,
   typeInto,
@@ -60,6 +61,21 @@ describe('the Crew tab', () => {
     await tap(/^Hosting coffee today/);
 
     expect(await shown('Ask to join')).toBeOnTheScreen();
+  });
+
+  it('opens an existing direct chat while offline', async () => {
+    const { me, zoe } = await createCrew();
+    await zoe.say((await zoe.openDirectChat(me.id)).id, 'Coffee soon?');
+    const phone = await openCrew(me);
+    await shown('Zoë');
+    await openTab('Chats');
+    await shown('Coffee soon?');
+    await openTab('Crew');
+    phone.setNetwork(false);
+
+    await tap('Message Zoë');
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
 
   it('starts a direct chat, which the other person sees from the first message', async () => {
