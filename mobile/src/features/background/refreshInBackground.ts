@@ -3,7 +3,7 @@ import type { HangSummary } from '@stoopside/contract';
 import { hasCode } from '../../core/errors';
 import { createServices, type Services } from '../../services';
 import type { Device } from '../../services/device/types';
-import { remindersFor } from '../hangs';
+import { scheduleReminders } from '../hangs';
 import { readStoredSession } from '../session';
 import { notifyOfNewUpdates } from '../updates';
 
@@ -13,15 +13,15 @@ async function fetchUpcomingHangs(services: Services, cursor?: string): Promise<
 }
 
 async function refreshNotifications(services: Services, token: string): Promise<void> {
-  const { api, clock, device } = services;
+  const { api, device } = services;
   const { notificationsEnabled } = await api.account.get();
-  if (!notificationsEnabled) return device.notifications.setReminders([]);
+  if (!notificationsEnabled) return scheduleReminders(services, []);
 
   const [upcoming, updates] = await Promise.all([fetchUpcomingHangs(services), api.updates.list()]);
   // The user may have opened the app and signed out meanwhile.
   if ((await readStoredSession(device.tokenVault))?.token !== token) return;
 
-  await device.notifications.setReminders(remindersFor(upcoming, clock.now()));
+  await scheduleReminders(services, upcoming);
   await notifyOfNewUpdates(device.notifications, updates.items);
 }
 
