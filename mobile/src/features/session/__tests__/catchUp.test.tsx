@@ -1,0 +1,121 @@
+import { SECOND_MS } from '@stoopside/contract';
+import {
+  createHang,
+  createMember,
+  gone,
+  openApp,
+  postHang,
+  screen,
+  server,
+  shown,
+  tap,
+} from '@stoopside/dev/app';
+import { dropConnection, requestsDuring, untilIdle } from '@stoopside/dev/app/idle';
+import { openAppBehindProxy } from '@stoopside/dev/app/network';
+
+describe('a return to the foreground', () => {
+  async function openThenLeave() {
+    const setup = await createHang();
+    const phone = await openApp(setup.host);
+    await untilIdle();
+    phone.setAppState('background');
+    return { ...setup, phone };
+  }
+
+  it('shows a hang that was posted meanwhile', async () => {
+    const { phone, admin, community } = await openThenLeave();
+    await postHang(admin, community, { title: 'Evening walk' });
+
+    phone.setAppState('active');
+
+    expect(await shown('Evening walk')).toBeOnTheScreen();
+  });
+
+  it('counts an Update that came meanwhile', async () => {
+    const { phone, admin, hang } = await openThenLeave();
+    await admin.askToJoin(hang.id);
+
+    phone.setAppState('active');
+
+    expect(await screen.findByLabelText('Updates, 1 unread')).toBeOnTheScreen();
+  });
+
+  it('counts a message that came meanwhile', async () => {
+    const { phone, admin, community } = await openThenLeave();
+    await admin.say(community.chatId, 'Hello');
+
+    phone.setAppState('active');
+
+    expect(await screen.findByLabelText('Chats, 1 unread')).toBeOnTheScreen();
+  });
+});
+
+describe('when each random wait comes out at half its longest', () => {
+  let random;
+  beforeEach(() => (random = jest.spyOn(Math, 'random').mockReturnValue(0.5)));
+  afterEach(() => random.mockRestore());
+
+  async function openActivity() {
+    const { community } = await createHang();
+    const me = await createMember(community);
+    const { phone, proxy } = await openAppBehindProxy(me);
+    await untilIdle();
+    const requestsIn = (seconds) =>
+      requestsDuring(proxy, () => phone.clock.advance(seconds * SECOND_MS));
+    const missEvents = () => server.context.live.emit([me.id], 'events:missed');
+    return { phone, proxy, requestsIn, missEvents };
+  }
+
+  it('a phone that the server dropped waits before it catches up', async () => {
+    const { proxy, requestsIn } = await openActivity();
+
+    expect(await requestsDuring(proxy, () => dropConnection(proxy))).toEqual([]);
+    expect(await requestsIn(2)).toEqual([]);
+    expect(await requestsIn(1)).toContain('GET /board/mine');
+  });
+
+  it('several reasons to catch up cause one catch-up', async () => {
+    const { requestsIn, missEvents } = await openActivity();
+
+    missEvents();
+    missEvents();
+
+    const requests = [...(await requestsIn(60)), ...(await requestsIn(60))];
+    expect(requests.filter((request) => request === 'GET /board/mine')).toHaveLength(1);
+  });
+
+  async function failToCatchUpOnBoard() {
+    const opened = await openActivity();
+    opened.proxy.cutAt('GET /board/mine');
+    opened.missEvents();
+    await opened.requestsIn(3);
+    return opened;
+  }
+
+  it('only what failed is asked for again', async () => {
+    const { requestsIn } = await failToCatchUpOnBoard();
+
+    expect(await requestsIn(5)).toEqual(['GET /board/mine']);
+  });
+
+  it('each failure doubles the wait', async () => {
+    const { requestsIn } = await failToCatchUpOnBoard();
+    await requestsIn(5);
+
+    expect(await requestsIn(9)).toEqual([]);
+    expect(await requestsIn(1)).toEqual(['GET /board/mine']);
+  });
+
+  it('"Offline" goes after a dead spot that the socket outlasted', async () => {
+    const { phone, proxy } = await openActivity();
+    await tap('Coffee on the steps');
+    await untilIdle();
+    proxy.cutAt('/requests');
+    await tap('Ask to join');
+    await shown('Offline');
+
+    phone.clock.advance(5 * SECOND_MS);
+
+    await gone('Offline');
+  });
+});
