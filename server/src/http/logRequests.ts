@@ -9,7 +9,8 @@ export function logRequests(log: Logger): RequestHandler {
       const route = request.route as { path: string } | undefined;
       const ms = Math.round(performance.now() - startedAt);
       const status = response.headersSent ? response.statusCode : null;
-      log.info({ method: request.method, route: route?.path, status, ms }, 'request');
+      const bytes = Number(response.getHeader('Content-Length') ?? 0);
+      log.info({ method: request.method, route: route?.path, status, bytes, ms }, 'request');
     });
     next();
   };
