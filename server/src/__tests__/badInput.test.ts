@@ -4,10 +4,10 @@ import { createDirectChat } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createSoundRequests, type SoundRequest } from './soundRequests';
+import { createValidRequests, type ValidRequest } from './validRequests';
 
-await useTestServer();
-const { user, requests } = await createSoundRequests();
+const { context } = await useTestServer();
+const { user, requests } = await createValidRequests();
 const { first: sender, chatId } = await createDirectChat();
 
 const SEED = 20;
@@ -40,7 +40,7 @@ const awkwardValue = fc.constantFrom<unknown>(
 const awkwardCursor = awkwardValue.map((value) =>
   Buffer.from(JSON.stringify([value, UNKNOWN_ID])).toString('base64url'),
 );
-const oddValue = fc.oneof({ arbitrary: awkwardValue, weight: 4 }, fc.jsonValue({ maxDepth: 2 }));
+const oddValue = fc.oneof({ arbitrary: awkwardValue, weight: 4 }, fc.array(awkwardValue, { minLength: 1, maxLength: 3 }), fc.jsonValue({ maxDepth: 2 }));
 
 function asText(value: unknown) {
   return encodeURIComponent(
@@ -49,7 +49,7 @@ function asText(value: unknown) {
 }
 
 /** The request with one of its fields, or one of the ids in its path, replaced by something odd. */
-function spoil([method, path, input = {}]: SoundRequest): fc.Arbitrary<SoundRequest>[] {
+function spoil([method, path, input = {}]: ValidRequest): fc.Arbitrary<ValidRequest>[] {
   const ids = path.match(ID_OR_CODE) ?? [];
   return [
     ...ids.map((id) => oddValue.map((value) => [method, path.replace(id, asText(value)), input])),
@@ -63,7 +63,7 @@ function spoil([method, path, input = {}]: SoundRequest): fc.Arbitrary<SoundRequ
   ];
 }
 
-function send([method, path, input = {}]: SoundRequest) {
+function send([method, path, input = {}]: ValidRequest) {
   if (method !== 'GET') return user.fetch(method, path, input);
   const given = Object.entries(input).filter(([, value]) => value !== undefined);
   return user.fetch(
@@ -76,23 +76,25 @@ describe('the routes', () => {
   it('never answer odd input with a 500', async () => {
     await fc.assert(
       fc.asyncProperty(fc.oneof(...requests.flatMap(spoil)), async (request) => {
+        // A 429 would hide what the route does with the input.
+        await context.db.query('DELETE FROM rate_limits');
         const reply = await send(request);
 
         expect(reply.status, await reply.text()).toBeLessThan(500);
       }),
-      { seed: SEED, numRuns: 600, endOnFailure: true },
+      { seed: SEED, numRuns: 1000, endOnFailure: true },
     );
   });
 });
 
 describe('a socket', () => {
-  const sound = () => ({ chatId, clientId: randomUUID(), text: 'Hello', attachment: null });
+  const validMessage = () => ({ chatId, clientId: randomUUID(), text: 'Hello', attachment: null });
   const oddPayload = fc.oneof(
     oddValue,
     fc.uint8Array(),
-    oddValue.map((key) => ({ ...sound(), attachment: { key } })),
-    ...Object.keys(sound()).map((field) =>
-      oddValue.map((value) => ({ ...sound(), [field]: value })),
+    oddValue.map((key) => ({ ...validMessage(), attachment: { key } })),
+    ...Object.keys(validMessage()).map((field) =>
+      oddValue.map((value) => ({ ...validMessage(), [field]: value })),
     ),
   );
 
@@ -124,7 +126,7 @@ describe('a socket', () => {
         client.socket.emit(event, ...parts);
       }
 
-      expect(await client.send(sound())).toMatchObject({ ok: true });
+      expect(await client.send(validMessage())).toMatchObject({ ok: true });
     },
   );
 
@@ -149,6 +151,6 @@ describe('a socket', () => {
     broken.socket.io.engine.write(frame);
 
     await broken.closed;
-    expect(await other.send(sound())).toMatchObject({ ok: true });
+    expect(await other.send(validMessage())).toMatchObject({ ok: true });
   });
 });

@@ -6,7 +6,7 @@ import { createServices, type Services } from '../../services';
 import { restoreCache } from '../../services/cache/persistence';
 import type { Device } from '../../services/device/types';
 import { stopAll } from '../../utils/stopAll';
-import { restoreOutbox } from '../chat';
+import { restoreUnsentWork } from '../chat';
 import { forgetUser } from './forgetUser';
 import { startSignedInWork } from './signedInWork';
 import { signOutOnServer } from './signOutOnServer';
@@ -48,7 +48,7 @@ export function keepSession(apiUrl: string, device: Device): () => void {
     const services = createServices(apiUrl, device, session?.token);
     if (session) {
       await restoreCache(services.queryClient).catch(device.reportCrash);
-      await restoreOutbox();
+      await restoreUnsentWork();
     }
     useSignIn.setState({ session });
     switchTo(services, session);

@@ -19,7 +19,6 @@ function listenForAccessChanges(services: Services): () => void {
 
 /** Opens the socket, and keeps the cache in step with the server. Returns a function that stops. */
 export function keepCacheCurrent(services: Services): () => void {
-  listenForMessages(services);
   listenForCommunityChanges(services);
   return stopAll([
     services.live.open(),
@@ -27,6 +26,7 @@ export function keepCacheCurrent(services: Services): () => void {
     listenForAccessChanges(services),
     listenForHangChanges(services),
     listenForUpdates(services),
+    listenForMessages(services),
   ]);
 }
 

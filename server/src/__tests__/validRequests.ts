@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@stoopside/contract';
-import { createHangWithChat, testServer } from '@stoopside/dev/testing';
+import { createHangWithChat, postHang, testServer } from '@stoopside/dev/testing';
 
-export type SoundRequest = [method: string, path: string, input?: Record<string, unknown>];
+export type ValidRequest = [method: string, path: string, input?: Record<string, unknown>];
 
 /** A person, and a well-formed request of theirs for each route that takes input. */
-export async function createSoundRequests() {
+export async function createValidRequests() {
   const { community, admin, host, guests, askers, hang, chatId } = await createHangWithChat({
     askers: 1,
   });
@@ -33,6 +34,12 @@ export async function createSoundRequests() {
     cap: 9,
     showNearby: true,
   };
+  const times = [later, testServer().clock.fromNow(HOUR_MS)];
+  const poll = { inviteOnly: true, inviteeIds: [userId], timeOptions: times, startsAt: times[1] };
+  const ownPoll = await postHang(host, community, poll);
+  const otherPoll = await postHang(admin, community, { ...poll, inviteeIds: [host.id] });
+  const ownFile = await host.upload('rules.txt', Buffer.from('No music after ten'));
+  const token = randomUUID();
   const place = { name: 'Elm House', placeType: 'gym', ...here, radiusM: 100, joinPolicy: 'open' };
   const ofCommunity = `/communities/${community.id}`;
   const ofHang = `/hangs/${hang.id}`;
@@ -44,13 +51,14 @@ export async function createSoundRequests() {
     '/presence',
     `${ofCommunity}/invites`,
     `${ofCommunity}/reports`,
+    `/users/${userId}/hangs-together`,
   ];
 
-  const requests: SoundRequest[] = [
-    ...lists.map((path): SoundRequest => ['GET', path, page]),
+  const requests: ValidRequest[] = [
+    ...lists.map((path): ValidRequest => ['GET', path, page]),
     ['POST', '/auth/code/request', { email: 'new@stoopside.test' }],
     ['POST', '/auth/code/verify', { email: 'new@stoopside.test', code: '123456' }],
-    ['POST', '/auth/social', { provider: 'apple', idToken: 'a.b.c', nonce: 'n' }],
+    ['POST', '/auth/social', { provider: 'apple', idToken: 'a.b.c', nonce: 'n', authorizationCode: 'c' }],
     [
       'PATCH',
       '/me',
@@ -63,7 +71,8 @@ export async function createSoundRequests() {
     ['GET', `/i/${invite.code}`],
     ['GET', '/communities/map', { north: 90, south: -90, east: 180, west: -180, ...page }],
     ['GET', '/communities/nearby', { ...here, ...page }],
-    ['GET', `${ofCommunity}/members`, { moderation: true, ...page }],
+    ['GET', `${ofCommunity}/members`, { moderation: true, search: 'per', ...page }],
+    ['GET', `${ofCommunity}/former-members`, { search: 'per', ...page }],
     ['GET', `${ofCommunity}/hangs`, { when: 'past', ...page }],
     ['GET', '/me/hangs', { when: 'upcoming', ...page }],
     ['GET', '/board/mine', { type: 'coffee', ...page }],
@@ -75,17 +84,51 @@ export async function createSoundRequests() {
     ['GET', `/chats/${chatId}/files`, { before: 9, ...page }],
     ['GET', '/reports/audience', subject],
     ['GET', ofHang, here],
+    ['GET', ofCommunity],
+    ['GET', `/i/${invite.code}/poster`],
+    ['GET', `/h/${hang.id}`],
+    ['GET', `/unsubscribe/${token}`],
+    ['POST', `/unsubscribe/${token}`],
+    ['GET', `/users/${userId}/hangs`, { ...here, ...page }],
+    ['GET', '/connections', { communityId: community.id, guestsOf: hang.id }],
+    ['GET', '/me/files', { search: 'notes', family: 'text', ...page }],
+    ['GET', `/chats/${chatId}`],
+    ['GET', `/chats/${chatId}/pins`],
+    ['PATCH', '/me/email-settings', { chats: true, updates: true }],
+    ['POST', '/hangs', { communityId: community.id, ...plan, ...poll, showNearby: false }],
+    ['POST', '/hangs', { communityId: community.id, ...plan, weekly: true, documentKeys: [ownFile.key], hostAgainOf: hang.id, clientId: undefined }],
+    ['POST', `${ofHang}/announcements`, { text: 'Side door', clientId: undefined }],
+    ['POST', `${ofHang}/documents`, { key: ownFile.key }],
+    ['DELETE', `${ofHang}/documents/${ownFile.key}`],
+    ['PUT', `${ofHang}/weekly`],
+    ['DELETE', `${ofHang}/weekly`],
+    ['POST', `${ofHang}/confirm`],
+    ['PUT', `/hangs/${otherPoll.id}/availability`, { times }],
+    ['POST', `/hangs/${ownPoll.id}/time`, { startsAt: later }],
+    ['POST', `/hangs/${ownPoll.id}/cancel`, { reason: 'Rain' }],
+    ['POST', `/files/${ownFile.key}/copy`],
+    ['POST', '/files/available', { keys: [file.key] }],
+    ['PUT', `/messages/${message.id}/pin`],
+    ['DELETE', `/messages/${message.id}/pin`],
+    ['DELETE', `/messages/${message.id}`],
+    ['PUT', `/chats/${chatId}/mute`],
+    ['DELETE', `/chats/${chatId}/mute`],
+    ['PUT', `${ofCommunity}/notifications`, { newHangs: true }],
+    ['POST', `${ofCommunity}/invites/share`],
+    ['POST', `${ofCommunity}/invites/poster`],
+    ['POST', `/crew/${userId}/restore`],
+    ['POST', `/crew/suggestions/${userId}/restore`],
     ['POST', '/hangs', { communityId: community.id, ...plan }],
-    ['PATCH', ofHang, plan],
+    ['PATCH', ofHang, { ...plan, inviteOnly: false, thisWeekOnly: true }],
     ['POST', `${ofHang}/requests`, { note: 'Hi', ...here }],
     ['POST', `${ofHang}/invitations`, { userIds: [admin.id] }],
     ['POST', `${ofHang}/participants/${askers[0].id}/approve`],
     ['PUT', `${ofHang}/arrival`, { arrival: 'here' }],
-    ['POST', '/communities', place],
+    ['POST', '/communities', { ...place, clientId: undefined }],
     ['PATCH', ofCommunity, place],
     ['POST', `${ofCommunity}/join`, { via: 'place', ...here, accuracyM: 5 }],
     ['PATCH', `${ofCommunity}/members/${userId}`, { role: 'member' }],
-    ['POST', `${ofCommunity}/invites`, { expiresAt: later, maxUses: 5 }],
+    ['POST', `${ofCommunity}/invites`, { expiresAt: later, maxUses: 5, clientId: undefined }],
     ['POST', '/invites/preview', { code: invite.code }],
     ['POST', '/invites/redeem', { code: invite.code }],
     ['DELETE', `/invites/${invite.id}`],
@@ -95,7 +138,7 @@ export async function createSoundRequests() {
     ['POST', '/chats/direct', { userId }],
     ['PUT', `/chats/${chatId}/read`, { seq: 1 }],
     ['PUT', '/presence', { ...here, consent: true }],
-    ['POST', '/reports', { ...subject, reason: 'spam', text: 'Again' }],
+    ['POST', '/reports', { ...subject, reason: 'spam', text: 'Again', clientId: undefined }],
     ['POST', `/reports/${report.id}/resolve`, { hideMessage: false }],
     ['PUT', `/blocks/${admin.id}`],
     ['DELETE', `${ofCommunity}/members/${askers[0].id}`],
