@@ -39,10 +39,7 @@ export async function untilIdle(): Promise<void> {
 }
 
 /** What the app requests during an action and because of it, in alphabetical order. */
-export async function requestsDuring(
-  proxy: ServerProxy,
-  action: () => unknown,
-): Promise<string[]> {
+export async function requestsDuring(proxy: ServerProxy, action: () => unknown): Promise<string[]> {
   await untilIdle();
   const before = proxy.requests().length;
   await action();

@@ -10,7 +10,7 @@ export { useDiscardQuestion } from './hooks/useDiscardQuestion';
 export { useDoubleTapGuard, type DoubleTapGuard } from './hooks/useDoubleTapGuard';
 export { useNow } from './hooks/useNow';
 export { usePagedList } from './hooks/usePagedList';
-export { useRefresh, useRefreshOnReturn } from './hooks/useRefresh';
+export { useRefresh } from './hooks/useRefresh';
 export { useShowMore } from './hooks/useShowMore';
 export { useStandingError } from './hooks/useStandingError';
 export { createServices, ServicesContext, useServices, type Services } from './services';

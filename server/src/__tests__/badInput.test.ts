@@ -40,7 +40,11 @@ const awkwardValue = fc.constantFrom<unknown>(
 const awkwardCursor = awkwardValue.map((value) =>
   Buffer.from(JSON.stringify([value, UNKNOWN_ID])).toString('base64url'),
 );
-const oddValue = fc.oneof({ arbitrary: awkwardValue, weight: 4 }, fc.array(awkwardValue, { minLength: 1, maxLength: 3 }), fc.jsonValue({ maxDepth: 2 }));
+const oddValue = fc.oneof(
+  { arbitrary: awkwardValue, weight: 4 },
+  fc.array(awkwardValue, { minLength: 1, maxLength: 3 }),
+  fc.jsonValue({ maxDepth: 2 }),
+);
 
 function asText(value: unknown) {
   return encodeURIComponent(

@@ -58,7 +58,11 @@ export async function createValidRequests() {
     ...lists.map((path): ValidRequest => ['GET', path, page]),
     ['POST', '/auth/code/request', { email: 'new@stoopside.test' }],
     ['POST', '/auth/code/verify', { email: 'new@stoopside.test', code: '123456' }],
-    ['POST', '/auth/social', { provider: 'apple', idToken: 'a.b.c', nonce: 'n', authorizationCode: 'c' }],
+    [
+      'POST',
+      '/auth/social',
+      { provider: 'apple', idToken: 'a.b.c', nonce: 'n', authorizationCode: 'c' },
+    ],
     [
       'PATCH',
       '/me',
@@ -96,7 +100,18 @@ export async function createValidRequests() {
     ['GET', `/chats/${chatId}/pins`],
     ['PATCH', '/me/email-settings', { chats: true, updates: true }],
     ['POST', '/hangs', { communityId: community.id, ...plan, ...poll, showNearby: false }],
-    ['POST', '/hangs', { communityId: community.id, ...plan, weekly: true, documentKeys: [ownFile.key], hostAgainOf: hang.id, clientId: undefined }],
+    [
+      'POST',
+      '/hangs',
+      {
+        communityId: community.id,
+        ...plan,
+        weekly: true,
+        documentKeys: [ownFile.key],
+        hostAgainOf: hang.id,
+        clientId: undefined,
+      },
+    ],
     ['POST', `${ofHang}/announcements`, { text: 'Side door', clientId: undefined }],
     ['POST', `${ofHang}/documents`, { key: ownFile.key }],
     ['DELETE', `${ofHang}/documents/${ownFile.key}`],

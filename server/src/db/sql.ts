@@ -5,11 +5,6 @@ const DEADLOCK_DETECTED = '40P01';
 /** The values of a statement's `$name` parameters. */
 export type Bindings = Record<string, unknown>;
 
-/** A time as replies give it. Parsing each into a Date, only to write it out again, slows long lists. */
-export function isoTime(time: string): string {
-  return `to_char(${time} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
 /** Every value goes in `bind`, and none into `sql`. */
 export function selectRows<Row extends object>(
   db: Sequelize,

@@ -35,7 +35,7 @@ function isSameKey(a: QueryKey, b: QueryKey): boolean {
 
 /** The most needed come first. It is -1 for a query that is not stored. */
 function rankOf(queryKey: QueryKey): number {
-  const id = String(queryKey[1]);
+  const [, id = '', communityId = ''] = queryKey.map(String);
   const keptOffline = [
     keys.myHangs('upcoming'),
     keys.myHangs('past'),
@@ -49,8 +49,8 @@ function rankOf(queryKey: QueryKey): number {
     keys.pins(id),
     keys.chatFiles(id),
     keys.members(id),
-    keys.communityHangs(id, 'upcoming'),
-    keys.communityHangs(id, 'past'),
+    keys.communityHangs(communityId, 'upcoming'),
+    keys.communityHangs(communityId, 'past'),
     keys.history(id),
     keys.myFiles({}),
     keys.hang(id),

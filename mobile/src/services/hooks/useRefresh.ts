@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
@@ -9,10 +8,4 @@ export function useRefresh(queryKey: QueryKey): () => Promise<void> {
     () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }),
     [queryClient, queryKey],
   );
-}
-
-/** A tab stays mounted, so what no live event covers is loaded again when it comes back into view. */
-export function useRefreshOnReturn(queryKey: QueryKey): void {
-  const refresh = useRefresh(queryKey);
-  useFocusEffect(useCallback(() => void refresh(), [refresh]));
 }

@@ -103,7 +103,8 @@ function asDrawn([list], page) {
   if (list === 'updates' && !screen.queryByRole('heading', { name: 'Updates' })) {
     return page.unreadCount;
   }
-  if (list === 'chats') return { ...page, items: Object.fromEntries(page.items.map((chat) => [chat.id, chat])) };
+  if (list === 'chats')
+    return { ...page, items: Object.fromEntries(page.items.map((chat) => [chat.id, chat])) };
   if (list !== 'hangs') return page;
   return page.items.map((hang) => ({ ...hang, participants: hang.participants.slice(0, 3) }));
 }
@@ -154,11 +155,20 @@ it.each([
     minLength: CHANGES_PER_ROUND,
     maxLength: CHANGES_PER_ROUND,
   });
-  for (const changes of fc.sample(round, { seed: seed + Number(process.env.S ?? 0), numRuns: ROUNDS, unbiased: true })) {
+  for (const changes of fc.sample(round, {
+    seed: seed + Number(process.env.S ?? 0),
+    numRuns: ROUNDS,
+    unbiased: true,
+  })) {
     for (const change of changes) await play(world, change);
     await untilIdle();
 
     const { held, fresh } = await readHeldAndFresh(world.me);
-    try { expect(held).toMatchObject(fresh); } catch (e) { e.message = 'Error after ' + changes.map(c=>c.name) + '\n' + e.message; throw e; }
+    try {
+      expect(held).toMatchObject(fresh);
+    } catch (e) {
+      e.message = 'Error after ' + changes.map((c) => c.name) + '\n' + e.message;
+      throw e;
+    }
   }
 });

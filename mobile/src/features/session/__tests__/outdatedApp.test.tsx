@@ -1,4 +1,12 @@
-import { createCommunity, createUser, openApp, server, shown, tap, typeInto } from '@stoopside/dev/app';
+import {
+  createCommunity,
+  createUser,
+  openApp,
+  server,
+  shown,
+  tap,
+  typeInto,
+} from '@stoopside/dev/app';
 import { delivered, openChat, send } from '@stoopside/dev/app/chatting';
 
 const playStoreUrl = 'https://store.example/stoopside';

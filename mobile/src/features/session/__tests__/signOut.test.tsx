@@ -5,7 +5,6 @@ import {
   createCommunity,
   createDirectChat,
   createHangWithChat,
-  createMember,
   createUser,
   eventually,
   openApp,
@@ -44,7 +43,7 @@ function sessionEnded(user) {
 describe('signing out', () => {
   /** Leaves lists, a reminder, a download, an unsent message and file, and a draft behind. */
   async function leaveThingsAndSignOut() {
-    const { community, host } = await createHangWithChat();
+    const { community, admin, host } = await createHangWithChat();
     await host.say(community.chatId, await host.upload('Lease.pdf', buildDocument('pdf')));
     const phone = await openApp(host);
     await openChat('Maple Court');
@@ -59,7 +58,7 @@ describe('signing out', () => {
     await tap('Back');
     await signOut();
     phone.setNetwork(true);
-    return { phone, community, host };
+    return { phone, community, admin, host };
   }
 
   it('leaves no list, unsent message, file or reminder on the phone', async () => {
@@ -71,14 +70,14 @@ describe('signing out', () => {
   });
 
   it("sends and shows none of the last person's words in a chat that the next one shares", async () => {
-    const { community, host } = await leaveThingsAndSignOut();
+    const { community, admin } = await leaveThingsAndSignOut();
 
-    await signIn(await createMember(community));
+    await signIn(admin);
 
     await openChat('Maple Court');
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
     await send('New here');
-    await delivered(host, community.chatId, ['Lease.pdf', 'New here']);
+    await delivered(admin, community.chatId, ['Lease.pdf', 'New here']);
     await conversationReads(['Lease.pdf', 'New here']);
   });
 

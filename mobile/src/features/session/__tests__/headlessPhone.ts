@@ -1,11 +1,10 @@
-/** The app's own socket, cache, listeners and catch-up, with Activity in view but not drawn. */
+/** For benchmarks: the app's socket, cache, listeners and catch-up, with Activity not drawn. */
 import type { Page, Position } from '@stoopside/contract';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
-import { keepCacheCurrent } from '../../../mobile/src/features/session/signedInWork';
-import { createServices, keys, type Services } from '../../../mobile/src/services';
-import { toInfiniteOptions, type ListQuery } from '../../../mobile/src/services/cache/listQuery';
-import { clock } from '../../../mobile/src/services/device/clock';
-import { TestDevice } from '../../acceptance/support/testDevice';
+import { keepCacheCurrent } from '../signedInWork';
+import { createServices, keys, type Services } from '../../../services';
+import { toInfiniteOptions, type ListQuery } from '../../../services/cache/listQuery';
+import type { Device } from '../../../services/device/types';
 
 function listsOnActivity({ api }: Services, position: Position): ListQuery<Page<unknown>>[] {
   return [
@@ -23,14 +22,17 @@ export class HeadlessPhone {
   private readonly services: Services;
   private readonly shownLists: ListQuery<Page<unknown>>[];
 
-  constructor(apiUrl: string, token: string, position: Position) {
-    this.services = createServices(apiUrl, { ...new TestDevice(), clock }, token);
+  constructor(apiUrl: string, device: Device, token: string, position: Position) {
+    this.services = createServices(apiUrl, device, token);
     this.services.live.socket.onAny(() => (this.eventCount += 1));
     this.stop = keepCacheCurrent(this.services);
 
     this.shownLists = listsOnActivity(this.services, position);
     for (const list of this.shownLists) {
-      const observer = new InfiniteQueryObserver(this.services.queryClient, toInfiniteOptions(list));
+      const observer = new InfiniteQueryObserver(
+        this.services.queryClient,
+        toInfiniteOptions(list),
+      );
       observer.subscribe(() => undefined);
     }
   }
