@@ -12,5 +12,4 @@ export { useNow } from './hooks/useNow';
 export { usePagedList } from './hooks/usePagedList';
 export { useRefresh } from './hooks/useRefresh';
 export { useShowMore } from './hooks/useShowMore';
-export { useStandingError } from './hooks/useStandingError';
 export { createServices, ServicesContext, useServices, type Services } from './services';

@@ -19,11 +19,11 @@ function listenForAccessChanges(services: Services): () => void {
 
 /** Opens the socket, and keeps the cache in step with the server. Returns a function that stops. */
 export function keepCacheCurrent(services: Services): () => void {
-  listenForCommunityChanges(services);
   return stopAll([
     services.live.open(),
     keepCatchingUp(services),
     listenForAccessChanges(services),
+    listenForCommunityChanges(services),
     listenForHangChanges(services),
     listenForUpdates(services),
     listenForMessages(services),

@@ -155,20 +155,11 @@ it.each([
     minLength: CHANGES_PER_ROUND,
     maxLength: CHANGES_PER_ROUND,
   });
-  for (const changes of fc.sample(round, {
-    seed: seed + Number(process.env.S ?? 0),
-    numRuns: ROUNDS,
-    unbiased: true,
-  })) {
+  for (const changes of fc.sample(round, { seed, numRuns: ROUNDS, unbiased: true })) {
     for (const change of changes) await play(world, change);
     await untilIdle();
 
     const { held, fresh } = await readHeldAndFresh(world.me);
-    try {
-      expect(held).toMatchObject(fresh);
-    } catch (e) {
-      e.message = 'Error after ' + changes.map((c) => c.name) + '\n' + e.message;
-      throw e;
-    }
+    expect(held).toMatchObject(fresh);
   }
 });
