@@ -79,6 +79,7 @@ export function optionalText(range: Range): OptionalSchema {
   return optional(requiredText(range));
 }
 
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -86,7 +87,9 @@ const POP_DIRECTIONAL_ISOLATE = '\u2069';
 export function isolate(text: string): string {
   // JavaScript cannot ask for a letter's direction, but a Latin one never runs right to left.
   const mayRunRightToLeft = /(?!\p{Script=Latin})[\p{Letter}\p{Bidi_Control}]/u.test(text);
-  return mayRunRightToLeft ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text;
+  if (!mayRunRightToLeft) return text;
+  // Without the mark, some renderers take a sentence's direction from a name at its start.
+  return LEFT_TO_RIGHT_MARK + FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
 // Letters whose stroke or ligature is not a separate mark in Unicode.

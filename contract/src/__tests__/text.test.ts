@@ -130,7 +130,7 @@ describe('a name or title', () => {
 
 describe('text inside a sentence', () => {
   it.each(['مريم', 'דנה 2', 'Sam\u202e'])('is isolated when it is %j', (text) => {
-    expect(isolate(text)).toBe(`\u2068${text}\u2069`);
+    expect(isolate(text)).toBe(`\u200e\u2068${text}\u2069`);
   });
 
   it('is left alone in Latin letters', () => {

@@ -10,7 +10,13 @@ import {
 } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
-import { addOutsideAsker, addOutsideGuest, goToExpiry, goToStart, idsOf } from '../../hangs/__tests__/setups';
+import {
+  addOutsideAsker,
+  addOutsideGuest,
+  goToExpiry,
+  goToStart,
+  idsOf,
+} from '../../hangs/__tests__/setups';
 
 await useTestServer();
 
