@@ -43,7 +43,7 @@ export interface AdminReport {
   reason: ReportReason;
   text: string | null;
   messageId: string | null;
-  /** The reported message as it was then. Null if it is from before this admin joined a home. */
+  /** As it was when reported. Null if long deleted, or from before this admin joined a home. */
   message: { text: string | null; fileName: string | null } | null;
   /** The hang that it was made from, as that was then. */
   hang: { title: string; note: string | null } | null;

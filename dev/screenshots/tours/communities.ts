@@ -11,6 +11,7 @@ async function administer(sam: Visitor): Promise<void> {
   await sam.picture('communities-invites');
   await sam.tap(/^Back$/, 'Reports');
   await sam.picture('communities-reports');
+  sam.page.once('dialog', (question) => void question.accept());
   await sam.tap('Hide message');
   await sam.picture('communities-report-acted-on');
   await sam.tap(/^Back$/, 'Edit community');

@@ -50,7 +50,7 @@ export const admin = {
   memberLists: { current: 'Members', former: 'Left lately' },
   joined: 'Joined {{date}}',
   joinedVia: {
-    creator: 'Started the community {{date}}',
+    creator: 'Created it {{date}}',
     map: 'Joined from the map {{date}}',
     place: 'Joined at the place {{date}}',
     link: 'Joined by link {{date}}',

@@ -67,7 +67,7 @@ async function requireLocationServices(): Promise<void> {
 /** The library has no timeout of its own, and indoors a fix may never come. */
 async function readCurrentFix(accuracy: Location.Accuracy): Promise<Location.LocationObject> {
   try {
-    // Google's accuracy dialog pauses the app, whose return would read, and so ask, again.
+    // Google's accuracy dialog would loop: closing it resumes the app, which takes a new reading.
     const fix = Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false });
     return await withTimeout(fix, FIX_TIMEOUT_MS);
   } catch {

@@ -1,5 +1,4 @@
 import type { MyCommunity } from '@stoopside/contract';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { CountBadge, IconTile, Row } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
@@ -11,20 +10,16 @@ export function CommunityRow({ community }: { community: MyCommunity }): ReactEl
   const stack = useStack();
   const { id, name, placeType, unreadCount } = community;
   const openReports = describeOpenReports(community);
-  const detail = dotted(describeCommunity(community), openReports);
+  const detail = openReports ?? describeCommunity(community);
 
   return (
     <Row
       title={name}
       detail={detail}
+      detailColor={openReports && colors.danger}
       aria-label={dotted(withUnread(name, unreadCount), detail)}
       leading={<IconTile {...placeIcon(placeType)} />}
-      trailing={
-        <>
-          {openReports !== undefined && <Flag size={18} color={colors.danger} />}
-          <CountBadge count={unreadCount} />
-        </>
-      }
+      trailing={<CountBadge count={unreadCount} />}
       onPress={() => stack.navigate('Community', { communityId: id })}
     />
   );

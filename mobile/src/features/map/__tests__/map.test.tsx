@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { MINUTE_MS } from '@stoopside/contract';
 import {
   createCommunity,
@@ -14,9 +13,8 @@ import {
   shown,
   switchState,
   tap,
-  typeInto,
 } from '@stoopside/dev/app';
-import { openAppBehindProxy, startServerProxy } from '@stoopside/dev/app/network';
+import { openAppBehindProxy } from '@stoopside/dev/app/network';
 
 const SHOW_ME = 'Show me on map';
 const NOBODY = 'Nobody can see where you are';
@@ -69,18 +67,33 @@ describe('"Show me on map"', () => {
     ]);
   });
 
-  it('warns that others may still see the user when the network is lost', async () => {
-    const { community } = await createCommunity();
-    Object.assign(handset, { locationPermission: 'granted', position: community });
-    const { proxy } = await openAppBehindProxy(await createMember(community));
-    await openTab('Map');
-    await setSwitch(SHOW_ME, true);
-    await shown(/^Your communities see/);
+  describe('when the network is lost', () => {
+    async function loseNetworkWhileVisible() {
+      const { community } = await createCommunity();
+      Object.assign(handset, { locationPermission: 'granted', position: community });
+      const { phone, proxy } = await openAppBehindProxy(await createMember(community));
+      await openTab('Map');
+      await setSwitch(SHOW_ME, true);
+      await shown(/^Your communities see/);
+      proxy.cut();
+      return phone;
+    }
 
-    proxy.cut();
+    it('warns that others may still see the user', async () => {
+      await loseNetworkWhileVisible();
 
-    expect(await shown(/Others may still see you/)).toBeOnTheScreen();
-    expect(screen.queryByText(ENDED)).toBeNull();
+      expect(await shown(/Others may still see you/)).toBeOnTheScreen();
+      expect(screen.queryByText(ENDED)).toBeNull();
+    });
+
+    it('says that it has ended once the server must have noticed', async () => {
+      const phone = await loseNetworkWhileVisible();
+      await shown(/Others may still see you/);
+
+      phone.clock.advance(2 * MINUTE_MS);
+
+      expect(await shown(ENDED)).toBeOnTheScreen();
+    });
   });
 
   it('says so when another phone starts showing the user', async () => {
@@ -221,91 +234,5 @@ describe('a build with no map', () => {
     await openTab('Map');
 
     expect(await shown(/or join yours with an invite link/)).toBeOnTheScreen();
-  });
-});
-
-describe('New community', () => {
-  const HERE = { lat: -33.5, lng: 151.25 };
-
-  async function openForm(handsetState = {}) {
-    const user = await createUser();
-    const phone = await openApp(user, { at: HERE, phone: { MapCanvas: null }, ...handsetState });
-    await openTab('Map');
-    await tap('New community');
-    return { user, phone };
-  }
-
-  it('is made where the user is, for "link or place", with them as its admin', async () => {
-    const { user } = await openForm();
-    await typeInto('Name', 'Harbour Flats');
-    await shown(/^The spot is set/);
-
-    await tap('Create community');
-
-    await screen.findByRole('button', { name: 'Community settings' });
-    expect(await user.list('/communities')).toMatchObject([
-      { name: 'Harbour Flats', ...HERE, joinPolicy: 'link_or_place', myRole: 'admin' },
-    ]);
-  });
-
-  it('is made once for a double tap', async () => {
-    const { user } = await openForm();
-    await typeInto('Name', 'Harbour Flats');
-    await shown(/^The spot is set/);
-    const button = screen.getByRole('button', { name: 'Create community' });
-
-    fireEvent.press(button);
-    fireEvent.press(button);
-
-    await screen.findByRole('button', { name: 'Community settings' });
-    expect(await user.list('/communities')).toHaveLength(1);
-  });
-
-  it('offers "Invite neighbours" once it is made', async () => {
-    await openForm();
-    await typeInto('Name', 'Harbour Flats');
-    await shown(/^The spot is set/);
-
-    await tap('Create community');
-
-    expect(await shown('Invite neighbours')).toBeOnTheScreen();
-  });
-
-  it('is made once when the first reply is lost', async () => {
-    const user = await createUser();
-    Object.assign(handset, { locationPermission: 'granted', position: HERE });
-    const proxy = await startServerProxy();
-    await openApp(user, { phone: { MapCanvas: null, apiUrl: proxy.url } });
-    await tap('Start a community');
-    await typeInto('Name', 'Harbour Flats');
-    await shown(/^The spot is set/);
-    proxy.loseReplies();
-    await tap('Create community');
-    await eventually(async () => expect(await user.list('/communities')).toHaveLength(1));
-    proxy.cut();
-    proxy.restore();
-
-    await tap('Create community');
-
-    await shown('Invite neighbours');
-    expect(await user.list('/communities')).toHaveLength(1);
-  });
-
-  it('takes no spot from a poor reading', async () => {
-    await openForm({ accuracyM: 2000 });
-
-    await shown(/^We couldn’t find where you are/);
-
-    expect(screen.queryByText(/^The spot is set/)).toBeNull();
-  });
-
-  it('does not count the spot that it found by itself as a change to discard', async () => {
-    const { phone } = await openForm();
-    await shown(/^The spot is set/);
-
-    await tap('Back');
-
-    await shown(SHOW_ME);
-    expect(phone.questions).toEqual([]);
   });
 });

@@ -9,7 +9,7 @@ import { useVisibilityStatus } from '../store/visibility';
 
 type Summary = 'visible' | 'visibleElsewhere' | 'ending' | 'offHere' | 'hidden';
 
-/** Says `hidden` only on the server's word, since another phone may be showing the user. */
+/** It is `hidden` only when the server says so, since another phone may be showing the user. */
 function useSummary(): Summary {
   const status = useVisibilityStatus();
   const isOffline = useIsOffline();

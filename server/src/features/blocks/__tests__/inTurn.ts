@@ -7,8 +7,8 @@ const WAITING_FOR_LOCKS = `
   FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 /**
- * Stages the closest of races: the actions queue behind one locked row in the order given, and
- * are let go together.
+ * Makes the actions race in a known order: each waits behind one locked row, which is released
+ * once all of them are waiting.
  */
 export async function inTurn(table: string, id: string, actions: (() => Promise<unknown>)[]) {
   const { context, databaseUrl } = testServer();
