@@ -11,9 +11,9 @@ const STYLE = `
   .address { overflow-wrap: anywhere; }
   @media print {
     body { background: none; font-size: 16pt; }
-    main { max-width: 170mm; padding: 8mm 0 0; }
-    h1 { margin: 4mm 0; font-size: 30pt; }
-    svg { width: 105mm; }
+    main { max-width: 170mm; padding: 0; }
+    h1 { margin: 4mm 0; font-size: 26pt; }
+    svg { width: 95mm; }
     .hint { display: none; }
   }`;
 

@@ -1,5 +1,4 @@
 import { isHome, metersBetween, WORST_PLACE_ACCURACY_M, type JoinInput } from '@stoopside/contract';
-import { Op } from 'sequelize';
 import { LOCKED } from '../db/locks';
 import { Community, Membership, type Chat } from '../db/models';
 import { Refusal } from '../refusal';

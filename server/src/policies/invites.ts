@@ -1,6 +1,6 @@
 import type { Invite } from '@stoopside/contract';
 import type { Context } from '../context';
-import { InviteLink, type Membership } from '../db/models';
+import { InviteLink } from '../db/models';
 import { Refusal } from '../refusal';
 import { findMembership } from './communities';
 
