@@ -9,7 +9,7 @@ import { startSmtpInbox } from '../smtpInbox';
 await buildProductionServer();
 const server = await useTestServer();
 const inbox = await startSmtpInbox();
-afterAll(inbox.close);
+afterAll(() => inbox.close());
 
 function runOperator(...words) {
   return promisify(execFile)(process.execPath, [OPERATOR_ENTRY, ...words], {
