@@ -42,7 +42,12 @@ export function DocumentsField({ value, onChange }: DocumentsFieldProps): ReactE
   return (
     <VStack>
       {count < MAX_HANG_DOCUMENTS && (
-        <LinkRow icon={Paperclip} title={t('files.addDocument')} detail={t('files.whoOpensDocuments')} onPress={() => void pickAndUpload().catch(showFailure)} />
+        <LinkRow
+          icon={Paperclip}
+          title={t('files.addDocument')}
+          detail={t('files.whoOpensDocuments')}
+          onPress={() => void pickAndUpload().catch(showFailure)}
+        />
       )}
       {count > 0 && (
         <DocumentList

@@ -1,6 +1,7 @@
 import type { Attachment, Hang } from '@stoopside/contract';
 import type { ReactElement } from 'react';
 import { Section } from '../../../components/ui';
+import { isMe } from '../../../core/signIn';
 import { t } from '../../../i18n';
 import { useAsk } from '../../../services';
 import { useRemoveHangDocument } from '../hooks/useHangDocuments';
@@ -23,7 +24,7 @@ export function HangDocuments({ hang }: { hang: Hang }): ReactElement | null {
       <DocumentList
         documents={documents}
         uploads={uploads}
-        onRemove={hang.can.edit ? askToRemove : undefined}
+        onRemove={isMe(hang.hostId) ? askToRemove : undefined}
       />
     </Section>
   );

@@ -43,13 +43,18 @@ export function FilesScreen(): ReactElement {
   const filters = (
     <VStack gap="md">
       <SearchField label={t('files.search')} value={typed} onChange={setTyped} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-      <Chips
-        options={TYPE_FILTERS}
-        value={family}
-        labelOf={(option) => (option ? t(`files.families.${option}`) : t('files.allTypes'))}
-        onChange={setFamily}
-      /></ScrollView>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Chips
+          options={TYPE_FILTERS}
+          value={family}
+          labelOf={(option) => (option ? t(`files.families.${option}`) : t('files.allTypes'))}
+          onChange={setFamily}
+        />
+      </ScrollView>
     </VStack>
   );
   const empty =

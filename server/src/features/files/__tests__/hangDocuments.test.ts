@@ -144,6 +144,13 @@ describe('a document', () => {
     expect(await listStoredFiles()).not.toContain(document.key);
   });
 
+  it('can still be taken back after the hang has expired', async () => {
+    const { hang, host, document } = await createHangWithDocument();
+    server.clock.advance(DAY_MS);
+
+    expect(await detach(host, hang, document)).toMatchObject({ documents: [] });
+  });
+
   it('comes along to a hang that is hosted again, as a copy of its own', async () => {
     const { community, hang, host, document } = await createHangWithDocument();
 
