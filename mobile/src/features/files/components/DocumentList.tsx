@@ -1,7 +1,7 @@
 import type { Attachment } from '@stoopside/contract';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Group, HStack, IconButton } from '../../../components/ui';
 import { t } from '../../../i18n';
@@ -13,9 +13,15 @@ interface DocumentListProps {
   documents: Attachment[];
   uploads: DocumentUpload[];
   onRemove?: (document: Attachment) => void;
+  children?: ReactNode;
 }
 
-export function DocumentList({ documents, uploads, onRemove }: DocumentListProps): ReactElement {
+export function DocumentList({
+  documents,
+  uploads,
+  onRemove,
+  children,
+}: DocumentListProps): ReactElement {
   return (
     <Group>
       {documents.map((document) => (
@@ -45,6 +51,7 @@ export function DocumentList({ documents, uploads, onRemove }: DocumentListProps
           />
         </HStack>
       ))}
+      {children}
     </Group>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_HANG_DOCUMENTS, type Attachment } from '@stoopside/contract';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { LinkRow, VStack } from '../../../components/ui';
+import { LinkRow } from '../../../components/ui';
 import { showFailure } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -40,7 +40,11 @@ export function DocumentsField({ value, onChange }: DocumentsFieldProps): ReactE
   }
 
   return (
-    <VStack>
+    <DocumentList
+      documents={value}
+      uploads={uploads}
+      onRemove={({ key }) => onChange(value.filter((document) => document.key !== key))}
+    >
       {count < MAX_HANG_DOCUMENTS && (
         <LinkRow
           icon={Paperclip}
@@ -49,13 +53,6 @@ export function DocumentsField({ value, onChange }: DocumentsFieldProps): ReactE
           onPress={() => void pickAndUpload().catch(showFailure)}
         />
       )}
-      {count > 0 && (
-        <DocumentList
-          documents={value}
-          uploads={uploads}
-          onRemove={({ key }) => onChange(value.filter((document) => document.key !== key))}
-        />
-      )}
-    </VStack>
+    </DocumentList>
   );
 }

@@ -2,7 +2,7 @@ import { FILE_FAMILIES, type ChatFile, type FileFamily } from '@stoopside/contra
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   Chips,
   EmptyState,
@@ -13,6 +13,7 @@ import {
   VStack,
 } from '../../../components/ui';
 import { isMe } from '../../../core/signIn';
+import { space } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useNow } from '../../../services';
 import { rowStamp, shortDate } from '../../../utils/time';
@@ -47,6 +48,8 @@ export function FilesScreen(): ReactElement {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.types}
+        contentContainerStyle={styles.typesContent}
       >
         <Chips
           options={TYPE_FILTERS}
@@ -76,3 +79,9 @@ export function FilesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row runs to the screen's edges, where a cut chip shows that it scrolls.
+  types: { marginHorizontal: -space.lg },
+  typesContent: { paddingHorizontal: space.lg },
+});
