@@ -1,6 +1,6 @@
 export { keys } from './cache/keys';
 export { findInLists, placeInList, removeFromLists, updateLists, updatePages } from './cache/lists';
-export { finishLoading, refreshAfterAccessChange, refreshEverything } from './cache/refresh';
+export { markEverythingStale, refreshAfterAccessChange, refreshEverything } from './cache/refresh';
 export type { DetailQuery } from './cache/refresher';
 export { watchConnectivity } from './connectivity';
 export { useAsk } from './hooks/useAsk';

@@ -14,6 +14,7 @@ export function limitWrites(limits: RateLimits): Router {
   router.put('/me/photo', exempt);
   // The app sends these by itself.
   router.put(['/chats/:id/read', '/updates/read'], exempt);
+  router.post('/files/available', exempt);
   router.delete('/auth/session', exempt);
 
   router.use(async ({ method, userId }, _response, next) => {

@@ -2,13 +2,34 @@
 import { MINUTE_MS, SECOND_MS } from '@stoopside/contract';
 import { shouldBeConnected, useConnectivity } from '../../core/connectivity';
 import { isTemporaryFailure } from '../../core/errors';
-import { finishLoading, refreshEverything, type Services } from '../../services';
+import { markEverythingStale, type Services } from '../../services';
 import { stopAll } from '../../utils/stopAll';
-import { prefetchOfflineLists } from './offlineLists';
+import {
+  loadScreen,
+  loadScreenOneByOne,
+  prefetchHangsAndChats,
+  prefetchOtherTabs,
+} from './loadStale';
 import { syncAccount } from './syncAccount';
 
 const FIRST_BACKOFF_MS = 5 * SECOND_MS;
 const MAX_BACKOFF_MS = MINUTE_MS;
+
+async function loadForWaitingUser(services: Services): Promise<void> {
+  await loadScreen(services.queryClient);
+  await Promise.all([
+    syncAccount(services),
+    prefetchHangsAndChats(services),
+    prefetchOtherTabs(services),
+  ]);
+}
+
+/** For a server that has just restarted or failed, and that every other phone is asking too. */
+async function loadSparingly(services: Services): Promise<void> {
+  await loadScreenOneByOne(services.queryClient);
+  await prefetchHangsAndChats(services);
+  await syncAccount(services);
+}
 
 /** Returns a function that stops catching up. */
 export function keepCatchingUp(services: Services): () => void {
@@ -19,28 +40,24 @@ export function keepCatchingUp(services: Services): () => void {
   let backoffMs = FIRST_BACKOFF_MS;
   let cancelTimer: (() => void) | undefined;
 
-  async function load(): Promise<void> {
-    const loadScreen = hasMissedEvents ? refreshEverything : finishLoading;
-    hasMissedEvents = false;
-    await loadScreen(queryClient);
-    // A timer means that something failed. The rest can wait for a server that is struggling.
-    if (cancelTimer) return;
-
-    await Promise.all([syncAccount(services), prefetchOfflineLists(services)]);
-    if (!cancelTimer) backoffMs = FIRST_BACKOFF_MS;
-  }
-
-  function catchUpNow(): void {
+  function catchUp(load: (services: Services) => Promise<void>): void {
     cancelTimer?.();
     cancelTimer = undefined;
     // Without a socket, the next `connect` catches up.
-    if (live.socket.connected) load().catch(catchUpLater);
+    if (!live.socket.connected) return;
+
+    if (hasMissedEvents) markEverythingStale(queryClient);
+    hasMissedEvents = false;
+    load(services).then(() => {
+      const hasFailed = cancelTimer !== undefined;
+      if (!hasFailed) backoffMs = FIRST_BACKOFF_MS;
+    }, catchUpLater);
   }
 
   /** The wait is random because a restart of the server reaches every phone at the same moment. */
   function catchUpLater(): void {
     if (cancelTimer || !live.socket.connected) return;
-    cancelTimer = clock.after(Math.random() * backoffMs, catchUpNow);
+    cancelTimer = clock.after(Math.random() * backoffMs, () => catchUp(loadSparingly));
     backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
   }
 
@@ -50,7 +67,7 @@ export function keepCatchingUp(services: Services): () => void {
 
   return stopAll([
     live.on('connect', () => {
-      if (isUserWaiting) catchUpNow();
+      if (isUserWaiting) catchUp(loadForWaitingUser);
       else catchUpLater();
       isUserWaiting = false;
     }),

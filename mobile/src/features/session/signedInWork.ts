@@ -9,12 +9,11 @@ import { watchLocationAccess } from '../location';
 import { watchMapVisibility } from '../map';
 import { keepUpdateMarks, listenForUpdates } from '../updates';
 import { keepCatchingUp } from './catchUp';
-import { prefetchOfflineLists } from './offlineLists';
+import { prefetchHangsAndChats, prefetchOtherTabs } from './loadStale';
 
-function listenForAccessChanges(services: Services): () => void {
-  return services.live.on('access:changed', () => {
-    void refreshAfterAccessChange(services.queryClient).then(() => prefetchOfflineLists(services));
-  });
+async function reloadAfterAccessChange(services: Services): Promise<void> {
+  await refreshAfterAccessChange(services.queryClient);
+  await Promise.all([prefetchHangsAndChats(services), prefetchOtherTabs(services)]);
 }
 
 /** Opens the socket, and keeps the cache in step with the server. Returns a function that stops. */
@@ -22,7 +21,7 @@ export function keepCacheCurrent(services: Services): () => void {
   return stopAll([
     services.live.open(),
     keepCatchingUp(services),
-    listenForAccessChanges(services),
+    services.live.on('access:changed', () => void reloadAfterAccessChange(services)),
     listenForCommunityChanges(services),
     listenForHangChanges(services),
     listenForUpdates(services),

@@ -2,13 +2,20 @@
  * A query is active only while its screen is in view. So a refresh fetches what is showing, and
  * marks the rest stale, to be fetched when it is next shown.
  */
-import { partialMatchKey, type QueryClient, type QueryFilters } from '@tanstack/react-query';
+import {
+  partialMatchKey,
+  type InvalidateQueryFilters,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { ignoreFailure } from '../../utils/promises';
 import { keys } from './keys';
 import { isKeptOffline } from './persistence';
 
 /** A request under way may have been answered before the change, so it is made again afterwards. */
-export async function refresh(queryClient: QueryClient, filters: QueryFilters = {}): Promise<void> {
+export async function refresh(
+  queryClient: QueryClient,
+  filters: InvalidateQueryFilters,
+): Promise<void> {
   const underWay = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
   await Promise.allSettled([
     queryClient.invalidateQueries(filters, { cancelRefetch: false }),
@@ -20,23 +27,16 @@ export async function refresh(queryClient: QueryClient, filters: QueryFilters = 
   );
 }
 
-/** For when events may have been missed. What is kept for offline reading stays until replaced. */
 export function refreshEverything(queryClient: QueryClient): Promise<void> {
+  return refresh(queryClient, {});
+}
+
+/** For when events may have been missed. What is kept for offline reading stays until replaced. */
+export function markEverythingStale(queryClient: QueryClient): void {
   queryClient.removeQueries({
     predicate: (query) => query.getObserversCount() === 0 && !isKeptOffline(query.queryKey),
   });
-  return refresh(queryClient);
-}
-
-/** Waits for what the screen in view is loading, and tries again what it failed to load. */
-export function finishLoading(queryClient: QueryClient): Promise<void> {
-  return queryClient.refetchQueries(
-    {
-      type: 'active',
-      predicate: ({ state }) => state.isInvalidated || state.fetchStatus === 'fetching',
-    },
-    { cancelRefetch: false },
-  );
+  void refresh(queryClient, { refetchType: 'none' });
 }
 
 /**

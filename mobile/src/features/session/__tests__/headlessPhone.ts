@@ -29,10 +29,11 @@ export class HeadlessPhone {
 
     this.shownLists = listsOnActivity(this.services, position);
     for (const list of this.shownLists) {
-      const observer = new InfiniteQueryObserver(
-        this.services.queryClient,
-        toInfiniteOptions(list),
-      );
+      const observer = new InfiniteQueryObserver(this.services.queryClient, {
+        ...toInfiniteOptions(list),
+        // It only spares drawing, and all these phones share one thread.
+        structuralSharing: false,
+      });
       observer.subscribe(() => undefined);
     }
   }

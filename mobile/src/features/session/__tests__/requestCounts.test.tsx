@@ -127,7 +127,7 @@ describe("a change of a community's members", () => {
   });
 });
 
-it('a restart of the server costs a phone eight requests', async () => {
+it('a restart of the server costs a phone six requests', async () => {
   const { phone, proxy } = await openAsBystander();
 
   const requests = await requestsDuring(proxy, async () => {
@@ -135,5 +135,5 @@ it('a restart of the server costs a phone eight requests', async () => {
     phone.clock.advance(5 * SECOND_MS);
   });
 
-  expect(requests).toEqual([...FIRST_SCREEN, 'GET /communities', 'GET /crew', 'GET /me'].sort());
+  expect(requests).toEqual([...FIRST_SCREEN, 'GET /me'].sort());
 });
