@@ -37,8 +37,9 @@ export function readStart(context: Context, field: string, time: string): Date {
 
 function readTimeOptions(context: Context, input: NewHang): Date[] | null {
   if (!input.timeOptions) return null;
-  if (!input.inviteOnly)
+  if (!input.inviteOnly) {
     throw invalidField('timeOptions', 'Only a private hang can offer several times');
+  }
   if (input.weekly) throw invalidField('weekly', 'A hang can repeat once its time is picked');
 
   const options = input.timeOptions.map((time) => readStart(context, 'timeOptions', time));

@@ -27,8 +27,9 @@ export async function startSeries(hang: Hang): Promise<void> {
 export async function moveSeries(hang: Hang, change: PlanChange): Promise<void> {
   const { id: latestHangId, hostId, startsAt, placeText } = hang;
   const where = { hostId, latestHangId, active: true };
-  if (change.startsAt)
+  if (change.startsAt) {
     await HangSeries.update({ firstStart: startsAt, latestStart: startsAt }, { where });
+  }
   if (change.placeText) await HangSeries.update({ placeText }, { where });
 }
 
