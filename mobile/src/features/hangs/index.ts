@@ -3,7 +3,7 @@ export { CommunityHangs } from './components/lists/CommunityHangs';
 export { HangCard } from './components/lists/HangCard';
 export { useReminders } from './hooks/useReminders';
 export { listenForHangChanges } from './liveChanges';
-export { remindersFor, scheduleReminders } from './reminders';
+export { scheduleReminders } from './reminders';
 export { ActivityScreen } from './screens/ActivityScreen';
 export { CancelHangScreen } from './screens/CancelHangScreen';
 export { CreateHangScreen } from './screens/CreateHangScreen';

@@ -3,6 +3,7 @@ import {
   createCommunity,
   createMember,
   eventually,
+  openTab,
   postHang,
   screen,
   shown,
@@ -29,6 +30,19 @@ describe('planning with the Crew', () => {
     await tap('New hang');
 
     expect(await screen.findByRole('radio', { name: 'The community' })).toBeChecked();
+  });
+
+  it('starts a new hang from a profile with that person invited', async () => {
+    const { host } = await createCrew();
+    await openAppNow(host);
+    await openTab('Crew');
+    await tap('Ana');
+
+    await tap('Invite to a hang');
+    await tap('New hang');
+
+    const [{ id }] = await postAndRead(host);
+    expect((await host.getHang(id)).invited).toMatchObject([{ displayName: 'Ana' }]);
   });
 
   it('asks before Back drops the people picked', async () => {
