@@ -1,7 +1,7 @@
 /** Adding to the mail queue. Each `queue…` function runs in the transaction that caused the mail. */
 import { MINUTE_MS, SECOND_MS } from '@stoopside/contract';
 import type { Context } from '../../context';
-import { MailItem, type Update } from '../../db/models';
+import { MailItem } from '../../db/models';
 import { afterCommit } from '../../db/transaction';
 import { shiftTime } from '../../services/clock';
 import { sendDueMail } from './send';
@@ -10,17 +10,13 @@ import { sendDueMail } from './send';
 const CONFIRMATION_TIMEOUT_MS = 10 * SECOND_MS;
 const UNREAD_MESSAGE_DELAY_MS = 2 * MINUTE_MS;
 
-export async function queueUpdateMail(context: Context, updates: Update[]): Promise<void> {
-  const createdAt = context.clock.now();
-  const dueAt = shiftTime(createdAt, CONFIRMATION_TIMEOUT_MS);
-  const items = updates.map(({ id, userId, kind }) => ({
-    userId,
-    updateId: id,
-    isNewHang: kind === 'posted',
-    dueAt,
-    createdAt,
-  }));
-  await MailItem.bulkCreate(items, { returning: false });
+export async function queueUpdateMail(context: Context, updateIds: string[]): Promise<void> {
+  const dueAt = shiftTime(context.clock.now(), CONFIRMATION_TIMEOUT_MS);
+  await context.db.query(
+    `INSERT INTO mail_items (user_id, update_id, is_new_hang, due_at, created_at)
+     SELECT user_id, id, kind = 'posted', $dueAt, created_at FROM updates WHERE id = ANY($updateIds)`,
+    { bind: { updateIds, dueAt } },
+  );
 }
 
 /** For updates that no phone was sent, and so none will confirm. */

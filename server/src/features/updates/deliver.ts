@@ -2,7 +2,8 @@
 import { isSilentUpdate, type PushPayload } from '@stoopside/contract';
 import type { CreationAttributes } from 'sequelize';
 import type { Context } from '../../context';
-import { Update } from '../../db/models';
+import type { Update } from '../../db/models';
+import { selectIds } from '../../db/sql';
 import { afterCommit } from '../../db/transaction';
 import { findVisibleUpdates } from '../../policies/updates';
 import { presentUpdatePush } from '../../presenters/updates';
@@ -14,8 +15,30 @@ function isMailed({ kind, details }: UpdateContent): boolean {
   return kind === 'member_joined' ? details?.isReturn === true : !isSilentUpdate(kind);
 }
 
-async function pushUpdates(context: Context, updates: Update[]): Promise<void> {
-  const ids = updates.map((update) => update.id);
+/** In SQL, because building a model for each of 1,000 members holds up other replies. */
+function insertUpdates(
+  context: Context,
+  userIds: string[],
+  {
+    kind,
+    hangId = null,
+    communityId = null,
+    actorId = null,
+    change = null,
+    details = {},
+  }: UpdateContent,
+): Promise<string[]> {
+  return selectIds(
+    context.db,
+    `INSERT INTO updates (id, user_id, kind, hang_id, community_id, actor_id, change, details, created_at)
+     SELECT gen_random_uuid(), user_id, $kind, $hangId, $communityId, $actorId, $change, $details, $now
+     FROM unnest($userIds::uuid[]) user_id
+     RETURNING id`,
+    { userIds, kind, hangId, communityId, actorId, change, details, now: context.clock.now() },
+  );
+}
+
+async function pushUpdates(context: Context, ids: string[]): Promise<void> {
   const unpushedIds = new Set(ids);
   const rows = await findVisibleUpdates(context, ids);
 
@@ -39,19 +62,15 @@ export async function deliverUpdate(
   const userIds = to.filter((userId) => userId !== content.actorId);
   if (userIds.length === 0) return;
 
-  const createdAt = context.clock.now();
-  const updates = await Update.bulkCreate(
-    userIds.map((userId) => ({ ...content, userId, createdAt })),
-    { returning: false },
-  );
-  if (isMailed(content)) await queueUpdateMail(context, updates);
+  const ids = await insertUpdates(context, userIds, content);
+  if (isMailed(content)) await queueUpdateMail(context, ids);
 
   afterCommit('announce updates', () => {
     if (content.kind !== 'posted') context.live.emit(userIds, 'updates:changed');
     else context.live.emit(userIds, 'updates:changed', { unreadCountChanged: false });
   });
   if (!isSilentUpdate(content.kind)) {
-    afterCommit('push updates', () => pushUpdates(context, updates));
+    afterCommit('push updates', () => pushUpdates(context, ids));
   }
 }
 

@@ -75,7 +75,7 @@ describe('an Update’s text', () => {
 
     await asker.askToJoin(hang.id);
 
-    expect((await latestUpdate(host)).text).toContain('\u2068ليلى\u2069 asked to join');
+    expect((await latestUpdate(host)).text).toBe('\u200e\u2068ليلى\u2069 asked to join');
   });
 });
 
