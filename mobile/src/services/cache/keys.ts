@@ -46,6 +46,7 @@ export const keys = {
   profile: (userId: string): QueryKey => ['people', 'profile', userId],
   connections: (filter: object): QueryKey => ['people', 'connections', filter],
 
+  account: ['account'],
   appRelease: ['appRelease'],
   blocked: ['blocked'],
   reportAudience: (subject: object): QueryKey => ['reportAudience', subject],
