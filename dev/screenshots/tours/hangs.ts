@@ -1,7 +1,15 @@
 import { MINUTE_MS } from '@stoopside/contract';
 import type { Neighbourhood } from '../../server/sample/neighbourhood';
-import { testServer } from '../../testing';
+import { buildDocument, testServer } from '../../testing';
 import { Visitor, type Stage } from '../visitor';
+
+async function attachDocument(visitor: Visitor): Promise<void> {
+  const chooser = visitor.page.waitForEvent('filechooser');
+  await visitor.tap('Add a document');
+  const buffer = Buffer.from(buildDocument('pdf'));
+  await (await chooser).setFiles({ name: 'Menu.pdf', mimeType: 'application/pdf', buffer });
+  await visitor.page.getByText('Menu.pdf').waitFor();
+}
 
 async function browse(sam: Visitor): Promise<void> {
   await sam.picture('hangs-activity');
@@ -22,6 +30,7 @@ async function browse(sam: Visitor): Promise<void> {
   await sam.tap(/^Back$/, 'New hang');
   await sam.picture('hangs-create');
   await sam.tap('Limit the group: more');
+  await attachDocument(sam);
   await sam.scrollTo('Every week');
   await sam.picture('hangs-create-end');
   await sam.tap('Post hang');
