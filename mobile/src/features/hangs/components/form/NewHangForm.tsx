@@ -90,8 +90,8 @@ export function NewHangForm({
             onChange={weekly.onChange}
           />
         )}
-        <DocumentsField value={documents.value} onChange={documents.onChange} />
       </Group>
+      <DocumentsField value={documents.value} onChange={documents.onChange} />
     </FormScreen>
   );
 }
