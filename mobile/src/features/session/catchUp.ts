@@ -48,10 +48,10 @@ export function keepCatchingUp(services: Services): () => void {
 
     if (hasMissedEvents) markEverythingStale(queryClient);
     hasMissedEvents = false;
-    load(services).then(() => {
+    void load(services).then(() => {
       const hasFailed = cancelTimer !== undefined;
       if (!hasFailed) backoffMs = FIRST_BACKOFF_MS;
-    }, catchUpLater);
+    });
   }
 
   /** The wait is random because a restart of the server reaches every phone at the same moment. */

@@ -1,9 +1,13 @@
 /** The steps of catching up. Each fetches only what is missing, marked stale or has failed to load. */
-import type { Page } from '@stoopside/contract';
+import { SECOND_MS, type Page } from '@stoopside/contract';
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import { keys, type Services } from '../../services';
 import { toInfiniteOptions, type ListQuery } from '../../services/cache/listQuery';
 import { lastPosition } from '../location';
+
+const SLOW_REPLY_MS = 2 * SECOND_MS;
+/** After a slow reply, the pause is up to this many times as long. */
+const PAUSE_FACTOR = 6;
 
 const UNFINISHED_ON_SCREEN: QueryFilters = {
   type: 'active',
@@ -16,9 +20,15 @@ export function loadScreen(queryClient: QueryClient, only?: QueryFilters): Promi
 }
 
 /** The slower the server answers, the less often it is asked. */
-export async function loadScreenOneByOne(queryClient: QueryClient): Promise<void> {
+export async function loadScreenOneByOne({ queryClient, clock }: Services): Promise<void> {
   for (const { queryKey } of queryClient.getQueryCache().findAll(UNFINISHED_ON_SCREEN)) {
+    const startedAt = clock.now().getTime();
     await loadScreen(queryClient, { queryKey, exact: true });
+
+    const replyMs = clock.now().getTime() - startedAt;
+    if (replyMs < SLOW_REPLY_MS) continue;
+    const pauseMs = Math.random() * PAUSE_FACTOR * replyMs;
+    await new Promise<void>((resolve) => clock.after(pauseMs, resolve));
   }
 }
 

@@ -1,9 +1,11 @@
+import type { Account } from '@stoopside/contract';
 import { getCalendars } from 'expo-localization';
+import { useConnectivity } from '../../core/connectivity';
 import { setAccount, useSignIn } from '../../core/signIn';
-import type { Services } from '../../services';
+import { keys, type Services } from '../../services';
 
-/** Fetches the account, and reports the phone's time zone, in which e-mails give their times. */
-export async function syncAccount({ api }: Services): Promise<void> {
+/** Also reports the phone's time zone, in which e-mails give their times. */
+async function fetchAccount({ api }: Services): Promise<Account> {
   const { session } = useSignIn.getState();
   const { timeZone } = getCalendars()[0];
 
@@ -12,4 +14,14 @@ export async function syncAccount({ api }: Services): Promise<void> {
 
   // This reply may be older than a change that the user has saved meanwhile.
   if (useSignIn.getState().session === session) setAccount(account);
+  return account;
+}
+
+/** Fetches the account if it is stale, or if the app needs a reply to learn that it is online. */
+export function syncAccount(services: Services): Promise<void> {
+  return services.queryClient.prefetchQuery({
+    queryKey: keys.account,
+    queryFn: () => fetchAccount(services),
+    staleTime: useConnectivity.getState().serverAnswers ? Infinity : 0,
+  });
 }

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@stoopside/contract';
 import {
   createHang,
   createMember,
+  eventually,
   gone,
   openApp,
   postHang,
@@ -84,6 +85,20 @@ describe('when each random wait comes out at half its longest', () => {
     expect(requests.filter((request) => request === 'GET /board/mine')).toHaveLength(1);
   });
 
+  it('a slow reply is followed by a pause three times as long', async () => {
+    const { phone, proxy, requestsIn, missEvents } = await openActivity();
+    await requestsDuring(proxy, missEvents);
+    proxy.holdAt('application/json');
+    phone.clock.advance(3 * SECOND_MS);
+    await eventually(() => expect(proxy.isHolding()).toBe(true));
+
+    phone.clock.advance(10 * SECOND_MS);
+    proxy.restore();
+
+    expect(await requestsIn(29)).toEqual([]);
+    expect(await requestsIn(10)).toContain('GET /me');
+  });
+
   async function failToCatchUpOnBoard() {
     const opened = await openActivity();
     opened.proxy.cutAt('GET /board/mine');
@@ -92,10 +107,12 @@ describe('when each random wait comes out at half its longest', () => {
     return opened;
   }
 
-  it('the lists that did load are not asked for again', async () => {
-    const { requestsIn } = await failToCatchUpOnBoard();
+  it('only what failed is asked for again', async () => {
+    const { proxy, requestsIn } = await failToCatchUpOnBoard();
 
-    expect(await requestsIn(5)).toEqual(['GET /board/mine', 'GET /me']);
+    proxy.restore();
+
+    expect(await requestsIn(5)).toEqual(['GET /board/mine']);
   });
 
   it('each failure doubles the wait', async () => {
