@@ -45,7 +45,7 @@ export function markEverythingStale(queryClient: QueryClient): void {
  */
 export function refreshAfterAccessChange(queryClient: QueryClient): Promise<void> {
   const cache = queryClient.getQueryCache();
-  const refreshing = refresh(queryClient);
+  const refreshing = refreshEverything(queryClient);
   for (const query of cache.findAll({ type: 'inactive' })) {
     // These follow the list of chats, which says which of them changed.
     if (partialMatchKey(query.queryKey, keys.histories)) continue;
