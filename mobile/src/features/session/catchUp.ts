@@ -26,7 +26,7 @@ async function loadForWaitingUser(services: Services): Promise<void> {
 
 /** For a server that has just restarted or failed, and that every other phone is asking too. */
 async function loadSparingly(services: Services): Promise<void> {
-  await loadScreenOneByOne(services.queryClient);
+  await loadScreenOneByOne(services);
   await prefetchHangsAndChats(services);
   await syncAccount(services);
 }
