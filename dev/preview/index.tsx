@@ -1,5 +1,6 @@
 /** The browser entry, for looking at screens. It hands the app stand-ins for what only a phone has. */
 import './followNewMessages';
+import './measureInvertedList';
 import './phoneLike.css';
 import './webSocketToken';
 import { registerRootComponent } from 'expo';

@@ -15,3 +15,8 @@ div:has(+ input[role='switch']) {
 svg {
   flex-shrink: 0;
 }
+
+/* FlashList holds a list still by itself, and the browser would do it a second time. */
+* {
+  overflow-anchor: none;
+}
