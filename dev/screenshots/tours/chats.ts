@@ -37,11 +37,11 @@ async function tourMessages(sam: Visitor): Promise<void> {
   await longPress(sam, 'Scores.xlsx');
   await sam.tap('Delete for everyone');
   await send(sam, 'Scores are at https://games.example/maple now');
-  await sam.tap('Mute');
-  await sam.picture('chats-pinned-deleted-muted');
+  await sam.picture('chats-pinned-and-deleted');
   await sam.tap('2 pinned');
   await sam.picture('chats-pins');
-  await sam.tap(/^Back$/);
+  await sam.tap(/^Back$/, 'Mute');
+  await sam.picture('chats-muted');
 }
 
 async function tourSending(sam: Visitor): Promise<void> {

@@ -3,13 +3,9 @@ import { t } from '../../i18n';
 import { shortDate } from '../../utils/time';
 import { dotted } from '../../utils/words';
 
-/** Each week of a weekly hang has a chat of the same name, so a hang's chat goes with its date. */
-export function chatDate({ hang }: Chat, now: Date): string | undefined {
-  return hang ? shortDate(hang.startsAt, now) : undefined;
-}
-
-export function chatName(chat: Chat, now: Date): string {
-  return dotted(chat.title, chatDate(chat, now));
+/** A hang's chat goes with its date, since each week of a weekly hang has one of the same title. */
+export function chatName({ title, hang }: Chat, now: Date): string {
+  return dotted(title, hang && shortDate(hang.startsAt, now));
 }
 
 /** A message on one line. */

@@ -3,7 +3,7 @@ export const chat = {
   noneHint: 'Every community has a chat, and so can a hang of three or more.',
   empty: 'No messages yet',
   emptyHint: 'Say hello, or share a document.',
-  startsAtJoining: 'In a home, you see the chat from when you joined, and anything pinned.',
+  startsAtJoining: 'You see this chat from when you joined, and anything pinned.',
   olderNotLoaded: "Couldn't load earlier messages",
   communityChat: 'Community chat',
   people_one: '{{count}} person',

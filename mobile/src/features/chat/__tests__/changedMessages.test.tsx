@@ -1,5 +1,4 @@
 import {
-  createUser,
   eventually,
   gone,
   longPress,
@@ -176,7 +175,7 @@ describe('a block made while the app is open', () => {
   it('leaves the chats that it did not touch readable offline', async () => {
     const { chatId, admin, member } = await createNeighbours();
     await sayAll(admin, chatId, ['Earlier', 'Later']);
-    const gym = await createNeighbours({ name: 'Iron Gym', admin: await createUser() });
+    const gym = await createNeighbours({ name: 'Iron Gym', placeType: 'gym' });
     await member.joinCommunity(gym.community.id);
     await gym.rex.say(gym.chatId, 'Rude words');
     const phone = await openApp(member);

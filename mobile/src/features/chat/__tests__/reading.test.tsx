@@ -79,7 +79,7 @@ describe('an open chat', () => {
 });
 
 describe("a home's chat", () => {
-  const STARTS_HERE = /you see the chat from when you joined/;
+  const STARTS_HERE = /You see this chat from when you joined/;
 
   async function joinLate() {
     const { community, chatId, admin } = await createNeighbours();

@@ -54,11 +54,16 @@ export function MessageList({
   const newestSeen = received[missedCount];
   useMarkRead(chatId, newestSeen?.seq);
 
+  // `scrollToOffset` would be cut short when the list moves to make room for a new message.
+  function scrollTo(index: number): void {
+    void list.current?.scrollToIndex({ index, viewOffset: -space.sm, animated: true });
+  }
+
   const notSentIndex = timeline.findIndex((entry) => !isSent(entry) && entry.isStopped);
   const [newest] = timeline;
   const justWrittenId = newest && !isSent(newest) ? newest.clientId : undefined;
   useEffect(() => {
-    if (justWrittenId) list.current?.scrollToOffset({ offset: 0, animated: true });
+    if (justWrittenId) scrollTo(0);
   }, [justWrittenId]);
 
   function trackScroll(offset: number): void {
@@ -106,9 +111,7 @@ export function MessageList({
             icon={CircleAlert}
             label={t('chat.notSent')}
             accessibilityLabel={t('chat.showNotSent')}
-            onPress={() =>
-              void list.current?.scrollToIndex({ index: notSentIndex, animated: true })
-            }
+            onPress={() => scrollTo(notSentIndex)}
           />
         </View>
       )}
@@ -119,7 +122,7 @@ export function MessageList({
             variant="surface"
             label={withUnread(t('chat.jumpToLatest'), missedCount)}
             count={missedCount}
-            onPress={() => list.current?.scrollToOffset({ offset: 0, animated: true })}
+            onPress={() => scrollTo(0)}
           />
         </View>
       )}
