@@ -8,5 +8,3 @@ export { ChooseChatScreen } from './screens/ChooseChatScreen';
 export { clearUnsentWork, restoreUnsentWork } from './store/unsentWork';
 export { listenForMessages } from './sync/incoming';
 export { startSending } from './sync/outgoing';
-export { useChats as useOfflineChats } from './hooks/useChats';
-export { restoreUnsentWork as restoreOutbox } from './store/unsentWork';

@@ -1,12 +1,4 @@
-import {
-  eventually,
-  gone,
-  longPress,
-  openApp,
-  screen,
-  shown,
-  tap,
-} from '@stoopside/dev/app';
+import { eventually, gone, longPress, openApp, screen, shown, tap } from '@stoopside/dev/app';
 import {
   conversationReads,
   numbered,

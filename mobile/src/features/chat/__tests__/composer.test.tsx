@@ -216,3 +216,13 @@ describe('"Send to a chat"', () => {
     expect(screen.queryByText('Send to a chat')).toBeNull();
   });
 });
+
+it('a document from another app is not kept if no chat is chosen for it', async () => {
+  const { phone } = await openEmptyDirectChat();
+  phone.files.handIn({ uri: 'data:text/plain,Notes', name: 'Notes.txt', release: () => undefined });
+  await shown('Send to');
+
+  await tap('Back');
+
+  expect(phone.files.held.size).toBe(0);
+});

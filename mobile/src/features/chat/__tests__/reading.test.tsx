@@ -15,13 +15,14 @@ import {
   delivered,
   longConversationReads,
   numbered,
+  openChat,
   sayAll,
   scrollBack,
   send,
 } from '@stoopside/dev/app/chatting';
 import { stored, storedText } from '@stoopside/dev/app/storage';
 import { fireEvent } from '@testing-library/react-native';
-import { createNeighbours, openAppAtChat, openEmptyDirectChat } from './chatSteps';
+import { createNeighbours, openAppAtChat, openEmptyDirectChat, sayFile } from './chatSteps';
 
 /** Opens, as a member, a chat in which the admin has said these things. */
 async function openChatWith(texts) {
@@ -76,6 +77,20 @@ describe('an open chat', () => {
     await shown('No files yet');
     expect(screen.getByText('Maple Court')).toBeOnTheScreen();
   });
+});
+
+it("a chat's Files shows what was last seen after a restart with no network", async () => {
+  const { phone, admin, chatId } = await openChatWith(['Hello']);
+  await sayFile(admin, chatId);
+  await tap(/^Files$/);
+  await stored('"chatFiles"');
+  phone.setNetwork(false);
+  phone.restart();
+  await openChat('Maple Court');
+
+  await tap(/^Files$/);
+
+  expect(await screen.findByLabelText('Share Rules.pdf')).toBeOnTheScreen();
 });
 
 describe("a home's chat", () => {

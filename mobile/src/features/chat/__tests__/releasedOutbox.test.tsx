@@ -27,8 +27,9 @@ async function upgradePhone() {
   phone.token = secureStore['stoopside.token'];
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
   for (const { file } of JSON.parse(asyncStorage['stoopside.outbox']).state.unsent) {
-    if (file)
+    if (file) {
       phone.files.held.set(file.id, new Blob([readReleasedFile(`phone/outbox/${file.id}`)]));
+    }
   }
   phone.start();
 }

@@ -5,7 +5,6 @@ import {
   conversationReads,
   delivered,
   numbered,
-  openChat,
   sayAll,
   send,
 } from '@stoopside/dev/app/chatting';

@@ -2,14 +2,7 @@ import type { Chat } from '@stoopside/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Badge,
-  CountBadge,
-  HStack,
-  Row,
-  Text,
-  VStack,
-} from '../../../components/ui';
+import { Badge, CountBadge, HStack, Row, Text, VStack } from '../../../components/ui';
 import { isMe } from '../../../core/signIn';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';

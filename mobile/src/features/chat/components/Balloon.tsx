@@ -1,1 +1,0 @@
-export { ChatBubble as Balloon } from './ChatBubble';
