@@ -8,8 +8,6 @@ import { Text } from '../Text';
 export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   titleColor?: string;
-  /** Follows the title, and stays whole when that is cut short. */
-  titleSuffix?: string;
   detail?: string;
   detailColor?: string;
   /** Cuts the title and detail to one line each. */
@@ -25,7 +23,6 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
 export function Row({
   title,
   titleColor,
-  titleSuffix,
   detail,
   detailColor = colors.textTertiary,
   compact,
@@ -40,16 +37,9 @@ export function Row({
     <>
       {leading}
       <VStack fill>
-        <HStack gap="xs">
-          <Text variant="label" color={titleColor} numberOfLines={numberOfLines}>
-            {title}
-          </Text>
-          {titleSuffix !== undefined && (
-            <Text variant="caption" color={colors.textTertiary} style={styles.titleSuffix}>
-              {titleSuffix}
-            </Text>
-          )}
-        </HStack>
+        <Text variant="label" color={titleColor} numberOfLines={numberOfLines}>
+          {title}
+        </Text>
         {Boolean(detail) && (
           <Text variant="caption" color={detailColor} numberOfLines={numberOfLines}>
             {detail}
@@ -83,5 +73,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 10,
   },
-  titleSuffix: { flexShrink: 0 },
 });
