@@ -1,6 +1,6 @@
 import type { Writable } from 'node:stream';
 
-export const BATCH_MS = 10;
+export const BATCH_MS = 20;
 
 export interface WriteBatcher {
   /** Call it just before each write to the connection. */
