@@ -32,6 +32,17 @@ describe('a return to the foreground', () => {
     expect(await shown('Evening walk')).toBeOnTheScreen();
   });
 
+  it('connects again after Back had closed the app and left its process alive', async () => {
+    const { phone, admin, community } = await openThenLeave();
+    screen.unmount();
+    phone.start();
+    await untilIdle();
+
+    await postHang(admin, community, { title: 'Evening walk' });
+
+    expect(await shown('Evening walk')).toBeOnTheScreen();
+  });
+
   it('counts an Update that came meanwhile', async () => {
     const { phone, admin, hang } = await openThenLeave();
     await admin.askToJoin(hang.id);
