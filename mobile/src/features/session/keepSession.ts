@@ -19,6 +19,7 @@ export const useSessionServices = create<{ services: Services | null }>(() => ({
 export function keepSession(apiUrl: string, device: Device): () => void {
   let stopServices: (() => void) | undefined;
   let stopSigningOut: (() => void) | undefined;
+  let isStopped = false;
   let storageQueue = Promise.resolve();
 
   /** One after another, so that a slow wipe cannot erase the next person's sign-in. */
@@ -50,6 +51,8 @@ export function keepSession(apiUrl: string, device: Device): () => void {
       await restoreCache(services.queryClient).catch(device.reportCrash);
       await restoreUnsentWork();
     }
+    if (isStopped) return;
+
     useSignIn.setState({ session });
     switchTo(services, session);
     await hideSplashScreen();
@@ -72,6 +75,7 @@ export function keepSession(apiUrl: string, device: Device): () => void {
   void restoreSession();
 
   return () => {
+    isStopped = true;
     stopWatching();
     stopServices?.();
     stopSigningOut?.();

@@ -20,7 +20,8 @@ export function loadScreen(queryClient: QueryClient, only?: QueryFilters): Promi
 }
 
 /** The slower the server answers, the less often it is asked. */
-export async function loadScreenOneByOne({ queryClient, clock }: Services): Promise<void> {
+export async function loadScreenOneByOne({ queryClient, device }: Services): Promise<void> {
+  const { clock } = device;
   for (const { queryKey } of queryClient.getQueryCache().findAll(UNFINISHED_ON_SCREEN)) {
     const startedAt = clock.now().getTime();
     await loadScreen(queryClient, { queryKey, exact: true });
