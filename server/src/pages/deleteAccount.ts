@@ -50,7 +50,7 @@ export function renderOutcome(email: string, wasDeleted: boolean): string {
   if (wasDeleted) {
     return renderPage(
       'Your account is deleted',
-      `<p>You are signed out everywhere. Signing in with ${address} would start a new account.</p>`,
+      `<p>The account of ${address} is erased, and you are signed out everywhere.</p>`,
     );
   }
   return renderPage(

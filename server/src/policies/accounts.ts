@@ -5,11 +5,30 @@ import { LOCKED } from '../db/locks';
 import { User, type Session } from '../db/models';
 import { Refusal } from '../refusal';
 import { shiftTime } from '../services/clock';
+import { sha256 } from '../services/secrets';
 
 const MAX_SESSION_IDLE_MS = 90 * DAY_MS;
 
 export function sessionActiveAt(now: Date): WhereOptions<Session> {
   return { lastUsedAt: { [Op.gt]: shiftTime(now, -MAX_SESSION_IDLE_MS) } };
+}
+
+export function emailAuthId(email: string): string {
+  return `email:${email}`;
+}
+
+function suspendedAuthId(authId: string): string {
+  return `suspended:${sha256(authId)}`;
+}
+
+/** A suspended account keeps a hash, so that deleting it and signing up again lifts nothing. */
+export function authIdAfterDeletion({ id, authId, suspendedAt }: User): string {
+  return suspendedAt ? suspendedAuthId(authId) : `deleted:${id}`;
+}
+
+/** Also finds an account that was deleted while suspended. */
+export function knownBy(authId: string): WhereOptions<User> {
+  return { authId: [authId, suspendedAuthId(authId)] };
 }
 
 export function notSignedIn(): Refusal {

@@ -1,4 +1,4 @@
-import type { SocialProvider, SocialSignInInput } from '@stoopside/contract';
+import { emailSchema, type SocialProvider, type SocialSignInInput } from '@stoopside/contract';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { Refusal } from '../refusal';
 import type { AppleAuth } from './appleAuth';
@@ -52,9 +52,9 @@ function nonceMatches({ provider, nonce }: SocialSignInInput, claims: JWTPayload
 
 function vouchedEmail(provider: SocialProvider, claims: JWTPayload): string | null {
   const isVerified = claims.email_verified === true || claims.email_verified === 'true';
-  if (typeof claims.email !== 'string' || !isVerified) return null;
+  const { data: email } = emailSchema.safeParse(claims.email);
+  if (!email || !isVerified) return null;
 
-  const email = claims.email.trim().toLowerCase();
   // Google checked any other address only once, and it may have changed hands since.
   const isKeptByGoogle = email.endsWith('@gmail.com') || Boolean(claims.hd);
   return provider === 'apple' || isKeptByGoogle ? email : null;

@@ -1,9 +1,11 @@
 import { emailSchema, idSchema } from '@stoopside/contract';
+import type { WhereOptions } from 'sequelize';
 import type { Context } from '../../context';
-import { Report, User } from '../../db/models';
+import { Report, type User } from '../../db/models';
+import { emailAuthId, knownBy } from '../../policies/accounts';
 import { presentReportToOperator } from '../../presenters/reportsForOperator';
 import { Refusal } from '../../refusal';
-import { deleteMessage, reinstateAccount, resolveReport, suspendAccount } from './commands';
+import { deleteMessage, liftSuspension, resolveReport, suspendAccount } from './commands';
 
 const USAGE = `Usage: npm run operator -- <command>
   reports                      list the open reports, oldest first
@@ -18,13 +20,9 @@ function readId(argument: string | undefined): string {
   return id.data;
 }
 
-async function findAccountId(argument: string | undefined): Promise<string> {
+function readAccount(argument: string | undefined): WhereOptions<User> {
   const email = emailSchema.safeParse(argument);
-  const identity = email.success ? { email: email.data } : { id: readId(argument) };
-  const [user, another] = await User.findAll({ where: { ...identity, deletedAt: null } });
-  if (!user) throw new Refusal('not_found', 'There is no such account');
-  if (another) throw new Refusal('invalid_input', 'Several accounts have this address. Give an id');
-  return user.id;
+  return email.success ? knownBy(emailAuthId(email.data)) : { id: readId(argument) };
 }
 
 async function listOpenReports(): Promise<string> {
@@ -51,10 +49,10 @@ export async function runCommand(context: Context, words: string[]): Promise<str
       await deleteMessage(context, readId(argument));
       return 'The message is deleted.';
     case 'suspend':
-      await suspendAccount(context, await findAccountId(argument));
+      await suspendAccount(context, readAccount(argument));
       return 'The account is suspended.';
     case 'lift':
-      await reinstateAccount(context, await findAccountId(argument));
+      await liftSuspension(context, readAccount(argument));
       return 'The suspension is lifted.';
     default:
       throw new Refusal('invalid_input', USAGE);

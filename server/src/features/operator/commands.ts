@@ -1,9 +1,13 @@
 /** These check no permission: whoever can run them has the database's address. */
+import type { WhereOptions } from 'sequelize';
 import type { Context } from '../../context';
-import { Report } from '../../db/models';
+import { LOCKED } from '../../db/locks';
+import { Report, User } from '../../db/models';
 import { inTransaction } from '../../db/transaction';
+import { authIdAfterDeletion } from '../../policies/accounts';
 import { reportNotFound } from '../../policies/reports';
-import { liftSuspension, suspendSignIn } from '../auth/commands/suspension';
+import { Refusal } from '../../refusal';
+import { signOutEverywhere } from '../auth/commands/sessions';
 import { eraseMessage } from '../chats/commands/deletion';
 import { withdrawFromHangs } from '../hangs/commands/withdrawal';
 import { erasePresence } from '../presence/commands';
@@ -22,15 +26,31 @@ export function deleteMessage(context: Context, messageId: string): Promise<void
   return inTransaction(context, () => eraseMessage(context, messageId));
 }
 
-export function suspendAccount(context: Context, userId: string): Promise<void> {
+function accountNotFound(): Refusal {
+  return new Refusal('not_found', 'There is no such account');
+}
+
+export function suspendAccount(context: Context, where: WhereOptions<User>): Promise<void> {
   return inTransaction(context, async () => {
-    await suspendSignIn(context, userId);
-    await erasePresence(context, userId);
-    await withdrawFromHangs(context, { userId, byUserId: userId });
+    const user = await User.findOne({ where, ...LOCKED });
+    if (!user || user.deletedAt) throw accountNotFound();
+
+    await user.update({ suspendedAt: context.clock.now() });
+    await signOutEverywhere(context, user.id);
+    await erasePresence(context, user.id);
+    await withdrawFromHangs(context, { userId: user.id, byUserId: user.id });
     await passReportsToOperator(context);
   });
 }
 
-export function reinstateAccount(context: Context, userId: string): Promise<void> {
-  return inTransaction(context, () => liftSuspension(userId));
+/** If the account was deleted meanwhile, its address can start a new one. */
+export function liftSuspension(context: Context, where: WhereOptions<User>): Promise<void> {
+  return inTransaction(context, async () => {
+    const user = await User.findOne({ where, ...LOCKED });
+    if (!user) throw accountNotFound();
+
+    user.suspendedAt = null;
+    if (user.deletedAt) user.authId = authIdAfterDeletion(user);
+    await user.save();
+  });
 }

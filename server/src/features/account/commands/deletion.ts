@@ -1,12 +1,11 @@
 import { PLACEHOLDER_NAMES, type CodeVerifyInput } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { Block, ChatRead, HangParticipant, HangSeries, type User } from '../../../db/models';
+import { Block, ChatRead, HangParticipant, HangSeries, User } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
-import { lockAccount } from '../../../policies/accounts';
+import { authIdAfterDeletion, emailAuthId, lockAccount } from '../../../policies/accounts';
 import { forgetEmail, redeemCode } from '../../auth/commands/codes';
 import { signOutEverywhere } from '../../auth/commands/sessions';
 import { eraseSocialLogins } from '../../auth/commands/social';
-import { findEmailOwner } from '../../auth/commands/users';
 import { reviseChatsShowing } from '../../chats/commands/revise';
 import { quitAllCommunities } from '../../communities/commands/leaving';
 import { eraseCrewLinks } from '../../crew/commands';
@@ -18,7 +17,7 @@ import { eraseUpdatesAndMail } from '../../updates/commands';
 /** The user's row stays, because their messages and past hangs refer to it. */
 async function eraseProfile(context: Context, user: User): Promise<void> {
   await user.update({
-    authId: `deleted:${user.id}`,
+    authId: authIdAfterDeletion(user),
     email: null,
     displayName: PLACEHOLDER_NAMES.deleted,
     searchName: '',
@@ -67,7 +66,7 @@ export async function deleteAccountWithCode(
   input: CodeVerifyInput,
 ): Promise<boolean> {
   await redeemCode(context, input);
-  const user = await findEmailOwner(input.email);
+  const user = await User.findOne({ where: { authId: emailAuthId(input.email) } });
   if (user) await deleteAccount(context, user.id);
   return user !== null;
 }

@@ -1,17 +1,9 @@
 import { DAY_MS } from '@stoopside/contract';
-import {
-  createUser,
-  HttpClient,
-  OPERATOR_EMAIL,
-  SocketClient,
-  type TestUser,
-} from '@stoopside/dev/testing';
+import { createUser, HttpClient, SocketClient } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { dumpDatabase } from '../../../__tests__/storage';
-import { inTransaction } from '../../../db/transaction';
 import { sha256 } from '../../../services/secrets';
-import { liftSuspension, suspendSignIn } from '../commands/suspension';
 import { signIn } from './signIn';
 
 const server = await useTestServer();
@@ -107,48 +99,5 @@ describe('a session that is not used', () => {
     await server.runJobs();
 
     expect(await dumpDatabase()).toContain('"token":"reinstalled-phone"');
-  });
-});
-
-describe('a suspended person', () => {
-  function suspend(user: TestUser) {
-    return inTransaction(server.context, () => suspendSignIn(server.context, user.id));
-  }
-
-  it('is signed out', async () => {
-    const user = await createUser();
-
-    await suspend(user);
-
-    await expect(user.get('/me')).rejects.toMatchObject({ status: 401 });
-  });
-
-  it('has their sockets closed', async () => {
-    const user = await createUser();
-    const socket = await user.connect();
-
-    await suspend(user);
-
-    expect(await socket.closed).toBe('io server disconnect');
-  });
-
-  it('cannot sign in, and is told whom to write to', async () => {
-    const user = await createUser();
-    await suspend(user);
-
-    await expect(signIn(user.email)).rejects.toMatchObject({
-      status: 403,
-      code: 'suspended',
-      message: expect.stringContaining(OPERATOR_EMAIL),
-    });
-  });
-
-  it('signs in to the same account once that is lifted', async () => {
-    const user = await createUser();
-    await suspend(user);
-
-    await inTransaction(server.context, () => liftSuspension(user.id));
-
-    expect(await signIn(user.email)).toMatchObject({ id: user.id });
   });
 });

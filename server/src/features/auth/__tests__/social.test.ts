@@ -13,9 +13,8 @@ import { useTestServer } from '@stoopside/dev/testing/vitest';
 import * as jose from 'jose';
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { dumpDatabase } from '../../../__tests__/storage';
-import { inTransaction } from '../../../db/transaction';
 import { sha256 } from '../../../services/secrets';
-import { suspendSignIn } from '../commands/suspension';
+import { runCommand } from '../../operator/commandLine';
 
 const REFUSED = { status: 401, code: 'social_token_refused' };
 
@@ -125,7 +124,7 @@ describe.each([
   it('is refused for a suspended account', async () => {
     const claims = { sub: randomUUID() };
     const { user } = await signInWith(provider, claims);
-    await inTransaction(server.context, () => suspendSignIn(server.context, user.id));
+    await runCommand(server.context, ['suspend', user.id]);
 
     await expect(signInWith(provider, claims)).rejects.toMatchObject({ code: 'suspended' });
   });
@@ -170,6 +169,17 @@ describe('social sign-in', () => {
     const owner = await createUser({ email });
 
     const { user } = await signInWith(provider, { email: email.toUpperCase(), ...claims });
+
+    expect(user.id).toBe(owner.id);
+  });
+
+  it('joins an international domain to the account of its punycode form', async () => {
+    const owner = await createUser({ email: 'name@xn--bcher-kva.example' });
+
+    const { user } = await signInWith('apple', {
+      email: 'name@bücher.example',
+      email_verified: true,
+    });
 
     expect(user.id).toBe(owner.id);
   });

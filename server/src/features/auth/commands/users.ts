@@ -1,10 +1,7 @@
 import type { Context } from '../../../context';
 import { lockByName, LOCKED } from '../../../db/locks';
 import { User } from '../../../db/models';
-
-function emailAuthId(email: string): string {
-  return `email:${email}`;
-}
+import { assertNotSuspended, emailAuthId, knownBy } from '../../../policies/accounts';
 
 export async function findOrCreateUser(
   context: Context,
@@ -12,14 +9,13 @@ export async function findOrCreateUser(
   email: string | null,
 ): Promise<User> {
   await lockByName(context.db, authId);
-  const known = await User.findOne({ where: { authId }, ...LOCKED });
-  return known ?? User.create({ authId, email, createdAt: context.clock.now() });
+  const known = await User.findOne({ where: knownBy(authId), ...LOCKED });
+  if (!known) return User.create({ authId, email, createdAt: context.clock.now() });
+
+  assertNotSuspended(context, known);
+  return known;
 }
 
 export function findOrCreateEmailOwner(context: Context, email: string): Promise<User> {
   return findOrCreateUser(context, emailAuthId(email), email);
-}
-
-export function findEmailOwner(email: string): Promise<User | null> {
-  return User.findOne({ where: { authId: emailAuthId(email) } });
 }

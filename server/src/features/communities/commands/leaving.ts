@@ -89,7 +89,9 @@ async function replaceLastAdmin(
 
   const successor = await Membership.scope('active').findOne({
     where: { communityId: community.id },
-    order: ['joinedAt', 'userId'],
+    include: 'user',
+    // Someone who is suspended could not act as an admin, so they come last.
+    order: [['user', 'suspendedAt', 'NULLS FIRST'], 'joinedAt', 'userId'],
   });
   if (successor) await promote(context, successor);
   else await deleteCommunityRecords(context, community, formerMemberId);
