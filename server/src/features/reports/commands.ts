@@ -27,23 +27,26 @@ async function notifyReaders(context: Context, report: Report): Promise<void> {
   announceToReaders(context, communityId, readerIds);
 }
 
+async function findEarlierTry(reporterId: string, { clientId }: NewReport): Promise<Report | null> {
+  return clientId ? Report.findOne({ where: { reporterId, clientId } }) : null;
+}
+
 export async function createReport(
   context: Context,
   reporterId: string,
   input: NewReport,
 ): Promise<Created<ReportReceipt>> {
-  await context.limits.spend('reports', reporterId);
+  if (!(await findEarlierTry(reporterId, input))) await context.limits.spend('reports', reporterId);
 
   return inTransaction(context, async () => {
     await lockAccount(reporterId);
-    const { clientId } = input;
-    const earlier = clientId && (await Report.findOne({ where: { reporterId, clientId } }));
+    const earlier = await findEarlierTry(reporterId, input);
     if (earlier) return { created: presentReceipt(earlier), isRepeat: true };
 
     const { message, hang, communityId } = await routeReport(context, reporterId, input);
     const report = await Report.create({
       reporterId,
-      clientId,
+      clientId: input.clientId,
       targetUserId: input.targetUserId,
       reason: input.reason,
       text: input.text,

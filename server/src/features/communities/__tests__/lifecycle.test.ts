@@ -85,6 +85,17 @@ describe('creating a community', () => {
 
     await expect(createCommunity({ admin })).rejects.toMatchObject({ status: 429 });
   });
+
+  it('answers a repeat of their 20th', async () => {
+    const admin = await createUser();
+    for (let made = 0; made < 19; made += 1) await createCommunity({ admin });
+    const fields = { admin, clientId: randomUUID() };
+    const first = await createCommunity(fields);
+
+    const repeat = await createCommunity(fields);
+
+    expect(repeat.community).toEqual(first.community);
+  });
 });
 
 describe('admins', () => {

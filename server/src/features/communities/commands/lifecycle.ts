@@ -18,18 +18,23 @@ import { getCommunity, getCommunityChat } from '../queries/communities';
 import { announceLostAccess, announceToMembers } from './announce';
 import { addMember } from './joining';
 
+async function findEarlierTry(
+  createdBy: string,
+  { clientId }: NewCommunity,
+): Promise<Community | null> {
+  return clientId ? Community.findOne({ where: { createdBy, clientId } }) : null;
+}
+
 export async function createCommunity(
   context: Context,
   userId: string,
   input: NewCommunity,
 ): Promise<Created<CommunityReply>> {
-  await context.limits.spend('communities', userId);
+  if (!(await findEarlierTry(userId, input))) await context.limits.spend('communities', userId);
 
   const { id, isRepeat } = await inTransaction(context, async () => {
     await lockAccount(userId);
-    const { clientId } = input;
-    const earlier =
-      clientId && (await Community.findOne({ where: { createdBy: userId, clientId } }));
+    const earlier = await findEarlierTry(userId, input);
     if (earlier) return { id: earlier.id, isRepeat: true };
 
     const createdAt = context.clock.now();

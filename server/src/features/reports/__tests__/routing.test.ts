@@ -258,4 +258,14 @@ describe('a report', () => {
 
     await expect(first.report(subject)).rejects.toMatchObject({ status: 429 });
   });
+
+  it('is answered as a repeat of their 30th', async () => {
+    const { community, first, second } = await createDirectChat();
+    const subject = { targetUserId: second.id, communityId: community.id };
+    for (let made = 0; made < 29; made += 1) await first.report(subject);
+    const last = { ...subject, clientId: randomUUID() };
+    const receipt = await first.report(last);
+
+    expect(await first.report(last)).toEqual(receipt);
+  });
 });
