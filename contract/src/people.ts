@@ -55,7 +55,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-function isPlaceholderName(name: string): boolean {
+export function isPlaceholderName(name: string): boolean {
   const folded = foldForSearch(name.normalize('NFKC'));
   return Object.values(PLACEHOLDER_NAMES).map(foldForSearch).includes(folded);
 }

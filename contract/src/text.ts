@@ -38,7 +38,7 @@ export function tidyLine(text: string): string {
 }
 
 /** Any number of lines, with at most one blank line in a row and none at either end. */
-function tidyText(text: string): string {
+export function tidyText(text: string): string {
   return text
     .split(LINE_BREAK)
     .map((line) => (VISIBLE.test(line) ? line : ''))
