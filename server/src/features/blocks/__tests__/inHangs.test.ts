@@ -2,7 +2,6 @@ import { createFullHang, createHang } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { inTurn } from './inTurn';
-import { unblock } from './neighbours';
 
 await useTestServer();
 
@@ -14,7 +13,7 @@ describe.each([
   async function blockAndUnblock(host, guest) {
     const [blocker, blocked] = order(host, guest);
     await blocker.block(blocked.id);
-    await unblock(blocker, blocked);
+    await blocker.unblock(blocked.id);
   }
 
   it('ends the request, which can be made again after an unblock', async () => {

@@ -29,10 +29,6 @@ export function showOnMap(person, { lat, lng }) {
   return person.call('PUT', '/presence', { lat, lng, consent: true });
 }
 
-export function unblock(blocker, blocked) {
-  return blocker.call('DELETE', `/blocks/${blocked.id}`);
-}
-
 export async function postHangWith(host, guests, community, fields = {}) {
   const hang = await postHang(host, community, fields);
   for (const guest of guests) {
