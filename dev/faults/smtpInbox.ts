@@ -10,6 +10,12 @@ const MAX_CONNECTIONS = 10;
 export interface ReceivedMail extends ParsedMail {
   /** From the envelope, which is what decides where a mail goes. */
   recipients: string[];
+  wasEncrypted: boolean;
+}
+
+interface InboxOptions {
+  /** Offers STARTTLS, with smtp-server's own self-signed certificate. */
+  offersTls?: boolean;
 }
 
 export class SmtpInbox {
@@ -17,11 +23,14 @@ export class SmtpInbox {
   answerRecipient?: (address: string) => number | undefined | Promise<undefined>;
   /** The most connections that were open at once. */
   peakConnections = 0;
+  onMail?: (mail: ReceivedMail) => void;
 
   private port = 0;
   private server?: SMTPServer;
   private readonly unread = new Set<ReceivedMail>();
   private readonly arrivals = new EventEmitter().setMaxListeners(0);
+
+  constructor(private readonly options: InboxOptions) {}
 
   get url(): string {
     return `smtp://127.0.0.1:${this.port}`;
@@ -30,7 +39,7 @@ export class SmtpInbox {
   /** After `close`, it opens again on the same port. */
   async open(): Promise<void> {
     const server = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
+      disabledCommands: this.options.offersTls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
       maxClients: MAX_CONNECTIONS,
@@ -45,8 +54,10 @@ export class SmtpInbox {
       },
       onData: (stream, session, done) => {
         const recipients = session.envelope.rcptTo.map(({ address }) => address);
-        simpleParser(stream).then((mail) => {
-          this.unread.add({ ...mail, recipients });
+        simpleParser(stream).then((parsed) => {
+          const mail = { ...parsed, recipients, wasEncrypted: session.secure };
+          this.unread.add(mail);
+          this.onMail?.(mail);
           this.arrivals.emit('mail');
           done();
         }, done);
@@ -80,8 +91,13 @@ export class SmtpInbox {
   }
 }
 
-export async function startSmtpInbox(): Promise<SmtpInbox> {
-  const inbox = new SmtpInbox();
+export async function startSmtpInbox(options: InboxOptions = {}): Promise<SmtpInbox> {
+  const inbox = new SmtpInbox(options);
   await inbox.open();
   return inbox;
+}
+
+/** A header's value as it was sent. The name is in lower case. */
+export function headerOf(mail: ReceivedMail, name: string): string | undefined {
+  return mail.headerLines.find(({ key }) => key === name)?.line.replace(/^[^:]+:\s*/, '');
 }

@@ -24,9 +24,10 @@ export async function clearMail(): Promise<void> {
   testServer().mailbox.sent.length = 0;
 }
 
-export async function mailTo(person: TestUser): Promise<Mail[]> {
-  await testServer().settled();
-  return testServer().mailbox.to(person.email);
+export async function mailTo(person: TestUser, inText = ''): Promise<Mail[]> {
+  const { mailbox, settled } = testServer();
+  await settled();
+  return mailbox.to(person.email).filter(({ text }) => text.includes(inText));
 }
 
 /** The text of every e-mail that an action brings a person. It moves the clock a few minutes. */

@@ -18,11 +18,11 @@ export const MAX_SMTP_CONNECTIONS = 5;
 const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
 
 const THIS_MACHINE = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
-const TLS_PARAMETERS = ['requireTLS', 'ignoreTLS', 'opportunisticTLS'];
+const TLS_WAIVER = /[?&](requireTLS=false|ignoreTLS=true|opportunisticTLS=true)(&|$)/;
 
 export function requiresTls(smtpUrl: string): boolean {
-  const { hostname, searchParams } = new URL(smtpUrl);
-  return !THIS_MACHINE.test(hostname) && !TLS_PARAMETERS.some((name) => searchParams.has(name));
+  const { hostname, search } = new URL(smtpUrl);
+  return !THIS_MACHINE.test(hostname) && !TLS_WAIVER.test(search);
 }
 
 /** Codes from 550 up refuse the mailbox. Lower ones, such as 530, are about our own settings. */

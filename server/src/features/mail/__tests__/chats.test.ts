@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@stoopside/contract';
 import { createDirectChat, createHangWithChat, type TestUser } from '@stoopside/dev/testing';
 import { letTimePass, mailCausedBy, mailTo, sendWaitingMail } from '@stoopside/dev/testing/mail';
-import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 import { linksIn } from './links';
 
-const server = await useTestServer();
+const { server } = await useSmtpServer();
 
 function markRead(reader: TestUser, { chatId, seq }) {
   return reader.call('PUT', `/chats/${chatId}/read`, { seq });

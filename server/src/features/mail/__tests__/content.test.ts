@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stoopside/contract';
 import { createHang, postHang, type TestUser } from '@stoopside/dev/testing';
 import { clearMail, letTimePass, mailCausedBy, mailTo } from '@stoopside/dev/testing/mail';
-import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 import { Email, MailItem, User } from '../../../db/models';
 import { linksIn } from './links';
 
-const server = await useTestServer({ config: { publicUrl: 'https://stoopside.test' } });
+const { server, inbox } = await useSmtpServer();
 
 describe('an e-mail', () => {
   it('names the hang and what happened in its subject', async () => {
@@ -68,10 +68,10 @@ describe('an e-mail', () => {
     server.clock.freeze();
     const { hang, host, guests } = await createHang({ guests: 1, placeText: 'Lobby' });
     await clearMail();
-    server.mailbox.isDown = true;
+    inbox.answerRecipient = () => 451;
     await host.editHang(hang.id, { placeText: 'Roof' });
     await server.settled();
-    server.mailbox.isDown = false;
+    inbox.answerRecipient = undefined;
 
     await host.editHang(hang.id, { placeText: 'Garden' });
 
@@ -188,9 +188,9 @@ it('sends nothing for a change that is rolled back', async () => {
   expect(await mailCausedBy(approve, askers[0])).toBe('');
 });
 
-it('lets an action succeed while the mail server is down', async () => {
+it('lets an action succeed while the mail server refuses mail', async () => {
   const { hang, admin } = await createHang();
-  server.mailbox.isDown = true;
+  inbox.answerRecipient = () => 451;
 
   expect(await admin.askToJoin(hang.id)).toMatchObject({ myState: 'requested' });
 });

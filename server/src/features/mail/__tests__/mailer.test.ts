@@ -5,8 +5,8 @@ import { createSmtpMailer, requiresTls } from '../../../services/mailer';
 const FROM = 'hello@stoopside.test';
 const MAIL = { to: 'maya@stoopside.test', subject: 'Hello', text: 'Hello' };
 
-async function openInbox() {
-  const inbox = await startSmtpInbox();
+async function openInbox(options = {}) {
+  const inbox = await startSmtpInbox(options);
   onTestFinished(() => inbox.close());
   return inbox;
 }
@@ -23,6 +23,7 @@ it('sends a burst through at most five connections', async () => {
 describe('TLS', () => {
   it.each([
     ['smtp://mail.example:587', true],
+    ['smtp://mail.example?ignoreTLS=false', true],
     ['smtp://localhost.example', true],
     ['smtp://127.0.0.1.example', true],
     ['smtp://localhost:25', false],
@@ -47,5 +48,20 @@ describe('TLS', () => {
     await mailer.send(MAIL);
 
     expect(inbox.to(MAIL.to)).toHaveLength(1);
+  });
+
+  it('encrypts mail to a server that offers STARTTLS', async () => {
+    const inbox = await openInbox({ offersTls: true });
+    const mailer = createSmtpMailer(`${inbox.url}?tls.rejectUnauthorized=false`, FROM);
+
+    await mailer.send(MAIL);
+
+    expect(inbox.to(MAIL.to)).toMatchObject([{ wasEncrypted: true }]);
+  });
+
+  it('keeps mail from a server whose certificate is not trusted', async () => {
+    const inbox = await openInbox({ offersTls: true });
+
+    await expect(createSmtpMailer(inbox.url, FROM).send(MAIL)).rejects.toThrow(/certificate/);
   });
 });

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stoopside/contract';
 import { createCommunity, createMember, postHang } from '@stoopside/dev/testing';
 import { letTimePass, mailCausedBy, mailTo, sendWaitingMail } from '@stoopside/dev/testing/mail';
-import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 
-const server = await useTestServer();
+const { server } = await useSmtpServer();
 
 it('e-mails a hang that was posted for now', async () => {
   const { community, admin } = await createCommunity();

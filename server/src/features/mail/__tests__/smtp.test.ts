@@ -1,12 +1,13 @@
 import { SECOND_MS } from '@stoopside/contract';
+import { headerOf } from '@stoopside/dev/faults/smtpInbox';
 import { createCommunity, createHang, createMember, postHang } from '@stoopside/dev/testing';
 import { HttpClient } from '@stoopside/dev/testing';
-import { letTimePass, sendWaitingMail } from '@stoopside/dev/testing/mail';
+import { letTimePass, mailTo, sendWaitingMail } from '@stoopside/dev/testing/mail';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 import { linksIn } from './links';
-import { useSmtpServer } from './useSmtpServer';
 
-const { server, inbox, mailTo } = await useSmtpServer();
+const { server, inbox } = await useSmtpServer();
 
 describe('a new hang', () => {
   it('is one e-mail to a member whose app is closed, with a link that opens it', async () => {
@@ -114,14 +115,10 @@ describe('news that comes in a burst', () => {
 });
 
 describe('one-click unsubscribe', () => {
-  function headerOf(mail, name: string): string | undefined {
-    return mail.headerLines.find(({ key }) => key === name)?.line.replace(/^[^:]+:\s*/, '');
-  }
-
   it('is in the headers, with the same link as the text', async () => {
     const { admin } = await createHang();
 
-    const [mail] = await mailTo(admin);
+    const mail = await inbox.take(admin.email);
 
     const link = /\S+\/unsubscribe\/\w{48}$/m.exec(mail.text)?.[0];
     expect(headerOf(mail, 'list-unsubscribe')).toBe(`<${link}>`);
@@ -142,7 +139,7 @@ describe('one-click unsubscribe', () => {
     await sendWaitingMail();
     const [mail] = await mailTo(guests[0], 'Bring a mug');
     const body = new URLSearchParams({ 'List-Unsubscribe': 'One-Click' });
-    await fetch(headerOf(mail, 'list-unsubscribe').slice(1, -1), { method: 'POST', body });
+    await fetch(mail.unsubscribeUrl, { method: 'POST', body });
 
     await host.cancelHang(hang.id);
 

@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@stoopside/contract';
 import { createCommunity, createHang, createMember, postHang } from '@stoopside/dev/testing';
 import { HttpClient, OPERATOR_EMAIL, type TestUser } from '@stoopside/dev/testing';
-import { letTimePass, sendWaitingMail } from '@stoopside/dev/testing/mail';
+import { letTimePass, mailTo, sendWaitingMail } from '@stoopside/dev/testing/mail';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 import { createCrowdedHang } from './crowdedHang';
-import { useSmtpServer } from './useSmtpServer';
 
-const { server, inbox, mailTo } = await useSmtpServer();
+const { server, inbox } = await useSmtpServer();
 
 describe('a cancellation reaches 50 of 50 guests once', () => {
   const ONE_EACH = Array(50).fill(1);

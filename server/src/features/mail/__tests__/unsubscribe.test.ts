@@ -2,10 +2,10 @@ import { DAY_MS } from '@stoopside/contract';
 import { createCommunity, createDirectChat, createHang, createUser } from '@stoopside/dev/testing';
 import type { TestUser } from '@stoopside/dev/testing';
 import { letTimePass, mailCausedBy, mailTo, sendWaitingMail } from '@stoopside/dev/testing/mail';
-import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 
-const server = await useTestServer();
+const { server } = await useSmtpServer();
 const BOTH_ON = { chats: true, updates: true };
 
 async function latestLinkFor(person: TestUser) {

@@ -1,11 +1,11 @@
 import { findAppLink } from '@stoopside/contract';
 import { createCommunity, createDirectChat, createMember } from '@stoopside/dev/testing';
 import { mailCausedBy } from '@stoopside/dev/testing/mail';
-import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 import { latestUpdate } from './latestUpdate';
 
-await useTestServer();
+await useSmtpServer();
 
 describe('a report', () => {
   async function prepareReport() {

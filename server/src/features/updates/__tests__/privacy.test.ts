@@ -2,11 +2,11 @@ import { findAppLink } from '@stoopside/contract';
 import { createCommunity, createHang, createMember, postHang } from '@stoopside/dev/testing';
 import type { TestUser } from '@stoopside/dev/testing';
 import { mailCausedBy } from '@stoopside/dev/testing/mail';
-import { useTestServer } from '@stoopside/dev/testing/vitest';
+import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
 import { latestUpdate } from './latestUpdate';
 
-const server = await useTestServer();
+const { server } = await useSmtpServer();
 
 /** All that a person has been told after an action: in Updates, notifications and e-mails. */
 async function newsAfter(action: () => Promise<unknown>, person: TestUser) {
