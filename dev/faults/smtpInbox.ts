@@ -41,6 +41,7 @@ export class SmtpInbox {
     const server = new SMTPServer({
       disabledCommands: this.options.offersTls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
+      logger: false,
       closeTimeout: 1,
       maxClients: MAX_CONNECTIONS,
       onConnect: (_session, done) => {

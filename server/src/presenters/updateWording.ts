@@ -68,6 +68,12 @@ function describeCancellation({ isWeekly, quote }: Facts): string {
   return quote ? `${news}: ${quoted(quote)}` : news;
 }
 
+function describeInvitation({ name, start, isWeekly }: Facts): string {
+  if (!start) return `${name} invited you. Finding a time: which can you make?`;
+  // It arrives just as the week before has ended or been cancelled, under the same title.
+  return isWeekly ? `${name} invited you for ${start}` : `${name} invited you`;
+}
+
 function describePick({ name, start, state }: Facts): string {
   const pick = `${name} picked ${start ?? 'a time'}`;
   if (state === 'joined') return `${pick}. You're in!`;
@@ -95,8 +101,7 @@ const SENTENCES: Record<UpdateKind, (facts: Facts) => string> = {
   running_late: ({ name }) => `${name} is running late`,
   cancelled: describeCancellation,
   chat_opened: ({ name }) => `${name} opened the group chat`,
-  invited: ({ name, start }) =>
-    start ? `${name} invited you` : `${name} invited you. Finding a time: which can you make?`,
+  invited: describeInvitation,
   invitation_accepted: ({ name, state }) =>
     state === 'waitlisted'
       ? `${name} wants to come, and is on the waitlist`

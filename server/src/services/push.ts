@@ -4,8 +4,7 @@ import type { Live } from './live';
 
 export interface PushSender {
   register: (token: string, platform: string, userId: string) => Promise<void>;
-  /** Resolves to whether there was a phone to send it to. */
-  send: (userId: string, payload: PushPayload) => Promise<boolean>;
+  send: (userId: string, payload: PushPayload) => Promise<void>;
 }
 
 /** With no push vendor, this reaches only the phones that have the app open. */
@@ -15,9 +14,7 @@ export function createLivePushSender(live: Live): PushSender {
       await DeviceToken.upsert({ token, platform, userId });
     },
     async send(userId, payload) {
-      const isConnected = await live.isConnected(userId);
-      if (isConnected) live.notify(userId, payload);
-      return isConnected;
+      if (await live.isConnected(userId)) live.notify(userId, payload);
     },
   };
 }

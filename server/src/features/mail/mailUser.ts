@@ -16,17 +16,16 @@ const MAX_DAILY_NEW_HANG_EMAILS = 2;
 type Kinds = Pick<Email, 'hasUpdates' | 'hasChats' | 'newHangCommunityIds'>;
 
 function kindsIn({ updates, chats, newHangs }: News): Kinds {
-  const communityIds = newHangs.flatMap(({ hang }) => hang?.communityId ?? []);
   return {
     hasUpdates: updates.length > 0,
     hasChats: chats.length > 0,
-    newHangCommunityIds: [...new Set(communityIds)],
+    newHangCommunityIds: [...new Set(newHangs.map(({ community }) => community.id))],
   };
 }
 
 async function isWorthAnEmail(context: Context, userId: string, news: News): Promise<boolean> {
   if (news.updates.length > 0 || news.chats.length > 0) return true;
-  if (news.newHangs.length === 0) return false;
+  if (news.newHangs.every(({ isRidingAlong }) => isRidingAlong)) return false;
 
   const sentAt = { [Op.gt]: shiftTime(context.clock.now(), -DAY_MS) };
   const where = { userId, sentAt, hasUpdates: false, hasChats: false };
@@ -34,7 +33,7 @@ async function isWorthAnEmail(context: Context, userId: string, news: News): Pro
 }
 
 async function keepOnlyNewHangs(items: MailItem[], { newHangs }: News): Promise<void> {
-  const kept = items.filter((item) => newHangs.some(({ id }) => id === item.updateId));
+  const kept = items.filter((item) => newHangs.some(({ update }) => update.id === item.updateId));
   await removeItems(items.filter((item) => !kept.includes(item)));
   await holdForNextEmail(kept);
 }
@@ -46,7 +45,7 @@ export async function mailUser(context: Context, userId: string, items: MailItem
   const news = await findMailableNews(context, userId, items);
   if (!(await isWorthAnEmail(context, userId, news))) return keepOnlyNewHangs(items, news);
 
-  // Stored first, so that the unsubscribe link works even if this process dies while sending.
+  // A send that seems to fail may still arrive, so its unsubscribe link is stored first, and kept.
   const token = randomBytes(24).toString('hex');
   const email = await Email.create({
     tokenHash: sha256(token),
@@ -54,7 +53,8 @@ export async function mailUser(context: Context, userId: string, items: MailItem
     ...kindsIn(news),
     createdAt: context.clock.now(),
   });
-  await context.mailer.send(writeNewsMail(context, user.email, news, token));
+  const reader = { email: user.email, timeZone: user.timeZone };
+  await context.mailer.send(writeNewsMail(context, reader, news, token));
 
   await inTransaction(context, async () => {
     await Email.update({ sentAt: context.clock.now() }, { where: { tokenHash: email.tokenHash } });

@@ -19,7 +19,7 @@ export async function queueUpdateMail(context: Context, updateIds: string[]): Pr
   );
 }
 
-/** For updates that no phone was sent, and so none will confirm. */
+/** For updates whose readers have no app open to confirm them. */
 export async function mailUpdatesNow(context: Context, updateIds: string[]): Promise<void> {
   if (updateIds.length === 0) return;
   const where = { updateId: updateIds };
@@ -27,8 +27,8 @@ export async function mailUpdatesNow(context: Context, updateIds: string[]): Pro
   if (count > 0) await sendDueMail(context);
 }
 
-export async function cancelUpdateMail(updateId: string): Promise<void> {
-  await MailItem.destroy({ where: { updateId } });
+export async function cancelUpdateMail(updateIds: string[]): Promise<void> {
+  await MailItem.destroy({ where: { updateId: updateIds } });
 }
 
 export async function queueMessageMail(

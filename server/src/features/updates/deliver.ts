@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Update } from '../../db/models';
 import { selectIds } from '../../db/sql';
 import { afterCommit } from '../../db/transaction';
+import { listOutdatedIds } from '../../policies/mail';
 import { findVisibleUpdates } from '../../policies/updates';
 import { presentUpdatePush } from '../../presenters/updates';
 import { cancelUpdateMail, mailUpdatesNow, queueUpdateMail } from '../mail/queue';
@@ -39,18 +40,15 @@ function insertUpdates(
 }
 
 async function pushUpdates(context: Context, ids: string[]): Promise<void> {
-  const unpushedIds = new Set(ids);
-  const rows = await findVisibleUpdates(context, ids);
+  const { background, live, push } = context;
+  const rows = (await findVisibleUpdates(context, ids)).filter((row) => row.notificationsEnabled);
+  for (const row of rows) {
+    background.run('push an update', () => push.send(row.userId, presentUpdatePush(context, row)));
+  }
 
-  await Promise.all(
-    rows
-      .filter((row) => row.notificationsEnabled)
-      .map(async (row) => {
-        const wasSent = await context.push.send(row.userId, presentUpdatePush(context, row));
-        if (wasSent) unpushedIds.delete(row.id);
-      }),
-  );
-  await mailUpdatesNow(context, [...unpushedIds]);
+  const areConnected = await Promise.all(rows.map(({ userId }) => live.isConnected(userId)));
+  const unreachedIds = rows.filter((_row, index) => !areConnected[index]).map(({ id }) => id);
+  await mailUpdatesNow(context, unreachedIds);
 }
 
 /** Stores each person's update and its e-mail in the current transaction, and sends afterwards. */
@@ -77,5 +75,7 @@ export async function deliverUpdate(
 /** A phone has received this notification. A message is still e-mailed if it stays unread. */
 export function confirmNotification(context: Context, payload: PushPayload): void {
   if (payload.kind === 'message') return;
-  context.background.run('cancel an e-mail', () => cancelUpdateMail(payload.updateId));
+  context.background.run('cancel an e-mail', async () => {
+    await cancelUpdateMail([payload.updateId, ...(await listOutdatedIds(payload))]);
+  });
 }

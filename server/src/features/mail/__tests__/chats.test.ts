@@ -63,14 +63,16 @@ describe('a chat’s e-mail', () => {
   });
 
   it('says who wrote, where, and the latest message', async () => {
-    const { host, guests, chatId } = await createHangWithChat({ title: 'Tea' });
+    server.clock.freeze('2031-03-03T16:00:00Z');
+    const fields = { title: 'Tea', startsAt: '2031-03-03T18:00:00Z' };
+    const { host, guests, chatId } = await createHangWithChat(fields);
     async function talk() {
       await host.say(chatId, 'Who has milk?');
       await guests[0].say(chatId, 'I do');
     }
 
-    expect(await mailCausedBy(talk, guests[1])).toContain(
-      `${host.name} and ${guests[0].name} wrote in Tea\n“I do”`,
+    expect(await mailCausedBy(talk, guests[1])).toMatch(
+      new RegExp(`${host.name} and ${guests[0].name} wrote in Tea · Mon, Mar 3, 6:00.PM\n“I do”`),
     );
   });
 
@@ -113,6 +115,17 @@ describe('a chat’s e-mail', () => {
     const message = await first.say(chatId, 'Hi');
     await sendWaitingMail();
     await markRead(second, message);
+
+    expect(await mailCausedBy(() => first.say(chatId, 'Coffee?'), second)).toContain('Coffee?');
+  });
+
+  it('comes again for the next message once the chat is unmuted', async () => {
+    const { first, second, chatId } = await createDirectChat();
+    await second.call('PUT', `/chats/${chatId}/mute`);
+    await first.say(chatId, 'Hi');
+    await sendWaitingMail();
+
+    await second.call('DELETE', `/chats/${chatId}/mute`);
 
     expect(await mailCausedBy(() => first.say(chatId, 'Coffee?'), second)).toContain('Coffee?');
   });

@@ -145,17 +145,51 @@ describe('news that waits to be e-mailed', () => {
     expect(text).not.toContain('Flat 4B');
   });
 
+  /** Opens the guest's app, which confirms the news that the action brings. */
+  async function showInApp(guest: TestUser, action: () => Promise<unknown>) {
+    await server.settled();
+    const socket = await guest.connect();
+    await action();
+    await socket.waitFor('notification');
+    await socket.roundTrip();
+  }
+
   it('of a lost seat is left out once the app has shown that the seat is back', async () => {
     const { guest, host, hang } = await createWaitingNews();
     await host.decide(hang.id, guest.id, 'remove');
-    await server.settled();
-    const socket = await guest.connect();
 
-    await host.decide(hang.id, guest.id, 'approve');
-    await socket.waitFor('notification');
-    await socket.roundTrip();
+    await showInApp(guest, () => host.decide(hang.id, guest.id, 'approve'));
 
     expect(await nextMailTo(guest)).not.toContain('no longer have a seat');
+  });
+
+  it('of a seat is left out once the app has shown that it is lost', async () => {
+    const { guest, host, hang } = await createWaitingNews();
+    await host.decide(hang.id, guest.id, 'remove');
+    await host.decide(hang.id, guest.id, 'approve');
+
+    await showInApp(guest, () => host.decide(hang.id, guest.id, 'remove'));
+
+    expect(await nextMailTo(guest)).not.toContain("You're in");
+  });
+
+  it.each([
+    ['a later place', ({ host, hang }) => host.editHang(hang.id, { placeText: 'Roof' })],
+    ['that the hang is cancelled', ({ host, hang }) => host.cancelHang(hang.id)],
+  ])('of a place is left out once the app has shown %s', async (_news, act) => {
+    const setup = await createWaitingNews();
+
+    await showInApp(setup.guest, () => act(setup));
+
+    expect(await nextMailTo(setup.guest)).toBe('');
+  });
+
+  it('of a place still goes when the app has shown only a later note', async () => {
+    const { guest, host, hang } = await createWaitingNews();
+
+    await showInApp(guest, () => host.editHang(hang.id, { note: 'Bring a mug' }));
+
+    expect(await nextMailTo(guest)).toContain('Flat 4B');
   });
 
   it('leaves nothing in the queue when its reader deletes their account', async () => {

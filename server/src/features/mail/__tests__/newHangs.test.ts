@@ -1,8 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stoopside/contract';
-import { createCommunity, createMember, postHang } from '@stoopside/dev/testing';
+import { createCommunity, createHang, createMember, postHang } from '@stoopside/dev/testing';
 import { letTimePass, mailCausedBy, mailTo, sendWaitingMail } from '@stoopside/dev/testing/mail';
 import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
+import { MailItem } from '../../../db/models';
 
 const { server } = await useSmtpServer();
 
@@ -15,18 +16,27 @@ it('e-mails a hang that was posted for now', async () => {
   expect(await mailTo(member)).toHaveLength(1);
 });
 
+it('names the community of a new hang', async () => {
+  const { host, admin } = await createHang({ title: 'Tea' });
+
+  expect(await mailTo(admin)).toMatchObject([
+    { subject: `Tea: ${host.name} posted a new hang in Maple Court` },
+  ]);
+});
+
 describe('a person’s third new hang in a day', () => {
-  async function postThreeHangs() {
+  async function postThreeHangs(startsInMs = 2 * HOUR_MS) {
     const { community, admin: host } = await createCommunity();
     const member = await createMember(community);
+    const startsAt = server.clock.fromNow(startsInMs);
     const hangs = [];
     for (const title of ['First', 'Second', 'Third']) {
-      hangs.push(await postHang(host, community, { title }));
+      hangs.push(await postHang(host, community, { title, startsAt }));
       await sendWaitingMail();
     }
     const chat = await host.openDirectChat(member.id);
     const readNextMail = () => mailCausedBy(() => host.say(chat.id, 'Hello'), member);
-    return { community, host, member, third: hangs[2], readNextMail };
+    return { community, host, member, chat, third: hangs[2], readNextMail };
   }
 
   it('causes no e-mail', async () => {
@@ -63,6 +73,25 @@ describe('a person’s third new hang in a day', () => {
     await member.call('PUT', `/communities/${community.id}/notifications`, { newHangs: false });
 
     expect(await readNextMail()).not.toContain('Third');
+  });
+
+  it('does not go alone when the message that it would ride with has been read', async () => {
+    const { host, member, chat } = await postThreeHangs(3 * DAY_MS);
+    await letTimePass(DAY_MS);
+    async function writeAndRead() {
+      const { seq } = await host.say(chat.id, 'Hello');
+      await member.call('PUT', `/chats/${chat.id}/read`, { seq });
+    }
+
+    expect(await mailCausedBy(writeAndRead, member)).toBe('');
+  });
+
+  it('leaves the queue though they never get another e-mail', async () => {
+    const { member } = await postThreeHangs();
+
+    await letTimePass(91 * DAY_MS);
+
+    expect(await MailItem.count({ where: { userId: member.id } })).toBe(0);
   });
 
   it('does not hold back the next day’s first', async () => {

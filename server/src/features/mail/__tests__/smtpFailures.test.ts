@@ -4,6 +4,7 @@ import { HttpClient, OPERATOR_EMAIL, type TestUser } from '@stoopside/dev/testin
 import { letTimePass, mailTo, sendWaitingMail } from '@stoopside/dev/testing/mail';
 import { useSmtpServer } from '@stoopside/dev/testing/smtp';
 import { describe, expect, it } from 'vitest';
+import { Email } from '../../../db/models';
 import { createCrowdedHang } from './crowdedHang';
 
 const { server, inbox } = await useSmtpServer();
@@ -110,6 +111,16 @@ describe('a refused e-mail', () => {
 
     expect(server.logLines).toContainEqual(expect.stringMatching(`${host.id}.*recipient refused`));
     expect(server.logLines.join()).not.toContain(host.email);
+  });
+
+  it('leaves no record after 90 days', async () => {
+    const { hang, host, admin } = await createHang();
+    refuse(host.email, 550);
+
+    await admin.askToJoin(hang.id);
+    await letTimePass(91 * DAY_MS);
+
+    expect(await Email.count({ where: { userId: host.id } })).toBe(0);
   });
 
   it('is kept if the server only wants us to log in', async () => {

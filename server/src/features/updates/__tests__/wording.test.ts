@@ -58,6 +58,16 @@ describe('an Update’s text', () => {
     );
   });
 
+  it('says which week an invitation to a weekly hang is for', async () => {
+    server.clock.freeze('2031-03-01T00:00:00Z');
+    const fields = { weekly: true, startsAt: '2031-03-03T18:00:00Z' };
+    const { hang, host, guests } = await createHang({ guests: 1, ...fields });
+
+    await host.cancelHang(hang.id);
+
+    expect((await latestUpdate(guests[0])).text).toMatch(/invited you for Mon, Mar 10, 6:00\sPM$/);
+  });
+
   it('says that someone who accepted an invitation to a full hang is on the waitlist', async () => {
     const { hang, host, admin } = await createFullHang();
     await host.inviteToHang(hang.id, [admin.id]);
