@@ -7,7 +7,7 @@ export const updates = `
     ADD CHECK (num_nonnulls(hang_id, community_id) = 1);
   DROP INDEX updates_unread;
   CREATE INDEX updates_counted ON updates (user_id) WHERE NOT read AND kind <> 'posted';
-  CREATE INDEX updates_read ON updates (created_at) WHERE read;
+  CREATE INDEX updates_uncounted ON updates (created_at) WHERE read OR kind = 'posted';
 
   CREATE TABLE new_hang_notices (
     hang_id uuid PRIMARY KEY REFERENCES hangs,

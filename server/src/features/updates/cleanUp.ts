@@ -5,13 +5,14 @@ import { destroyInBatches } from '../../db/destroyInBatches';
 import { NewHangNotice, Update } from '../../db/models';
 import { shiftTime } from '../../services/clock';
 
-const READ_UPDATES_KEPT_MS = 90 * DAY_MS;
+const UPDATES_KEPT_MS = 90 * DAY_MS;
 
 export async function removeOldUpdates(context: Context): Promise<void> {
   const now = context.clock.now();
   await destroyInBatches(Update, {
-    read: true,
-    createdAt: { [Op.lt]: shiftTime(now, -READ_UPDATES_KEPT_MS) },
+    // The bell does not count new hangs, so most members never mark them read.
+    [Op.or]: [{ read: true }, { kind: 'posted' }],
+    createdAt: { [Op.lt]: shiftTime(now, -UPDATES_KEPT_MS) },
   });
   await destroyInBatches(NewHangNotice, {
     membersTold: true,

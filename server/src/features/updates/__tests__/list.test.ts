@@ -1,5 +1,5 @@
 import { DAY_MS, type Update } from '@stoopside/contract';
-import { createHang, eventsDuring } from '@stoopside/dev/testing';
+import { createHang, eventsDuring, type TestUser } from '@stoopside/dev/testing';
 import { letTimePass } from '@stoopside/dev/testing/mail';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
@@ -96,6 +96,14 @@ describe('marking Updates read', () => {
 });
 
 describe('an old Update', () => {
+  async function listAfter(days: number, person: TestUser) {
+    await letTimePass(45 * DAY_MS);
+    // A session that is unused for 90 days ends.
+    await person.get('/me');
+    await letTimePass((days - 45) * DAY_MS);
+    return person.list('/updates');
+  }
+
   it.each([
     { outcome: 'is kept', state: 'read', days: 89, count: 1 },
     { outcome: 'is removed', state: 'read', days: 91, count: 0 },
@@ -104,11 +112,12 @@ describe('an old Update', () => {
     const { host } = await createHang({ askers: 1 });
     if (state === 'read') await host.call('PUT', '/updates/read');
 
-    await letTimePass(45 * DAY_MS);
-    // A session that is unused for 90 days ends.
-    await host.get('/me');
-    await letTimePass((days - 45) * DAY_MS);
+    expect(await listAfter(days, host)).toHaveLength(count);
+  });
 
-    expect(await host.list('/updates')).toHaveLength(count);
+  it('of a new hang is removed though it was never read', async () => {
+    const { admin } = await createHang();
+
+    expect(await listAfter(91, admin)).toMatchObject([{ kind: 'member_joined' }]);
   });
 });
