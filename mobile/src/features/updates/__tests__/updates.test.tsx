@@ -2,8 +2,7 @@ import { createCommunity, createHang, createHangWithChat, createMember } from '@
 import { eventually, openApp, postHang, screen, server, shown, tap } from '@stoopside/dev/app';
 import { testing } from '@stoopside/dev/app';
 import { openAppBehindProxy } from '@stoopside/dev/app/network';
-import { keys, updateLists } from '../../../services';
-import { useSessionServices } from '../../session/keepSession';
+import { startNewerServer } from './newerServer';
 
 function findBell(name) {
   return screen.findByRole('button', { name });
@@ -127,24 +126,30 @@ describe('the list', () => {
 
     expect(await shown(`${admin.name} posted a new hang`)).toBeOnTheScreen();
   });
+});
 
-  it('shows the text of an Update whose kind and link this app does not know', async () => {
-    const { host } = await createHang({ askers: 1 });
-    const [known] = await host.list('/updates');
-    const unknown = { kind: 'raffle_won', hangType: null, actor: null, url: 'https://x.test/r/1' };
-    await openApp(host);
-    await findBell('Updates, 1 unread');
-    updateLists(useSessionServices.getState().services.queryClient, keys.updates, () => ({
-      ...known,
-      ...unknown,
-      text: 'You won the raffle',
-      read: true,
-    }));
+describe('an Update whose kind and link this app does not know', () => {
+  async function receiveUnknownUpdate() {
+    const { hang, host, community } = await createHang();
+    const apiUrl = await startNewerServer({ '"asked"': '"waved"', '/h/': '/w/' });
+    await openApp(host, { phone: { apiUrl } });
+    await shown(hang.title);
+    await (await createMember(community, { name: 'Noor' })).askToJoin(hang.id);
+  }
 
-    await tap(/^Updates/);
-    await tap('You won the raffle');
+  it('shows its text as a notification', async () => {
+    await receiveUnknownUpdate();
 
-    expect(await shown('You won the raffle')).toBeOnTheScreen();
+    expect(await shown('Noor asked to join')).toBeOnTheScreen();
+  });
+
+  it('opens the list, which shows its text', async () => {
+    await receiveUnknownUpdate();
+
+    await tap('Open');
+
+    expect(await screen.findByRole('button', { name: /^Noor asked to join/ })).toBeOnTheScreen();
+    expect(await shown('New')).toBeOnTheScreen();
   });
 });
 
