@@ -26,11 +26,6 @@ export function currentToken(): string | undefined {
   return useSignIn.getState().session?.token;
 }
 
-export function authorizationHeader(): Record<string, string> {
-  const token = currentToken();
-  return token ? { Authorization: `Bearer ${token}` } : {};
-}
-
 /** Needs no subscription: every screen is replaced when another person signs in. */
 export function isMe(userId: string): boolean {
   return useSignIn.getState().session?.user.id === userId;

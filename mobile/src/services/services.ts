@@ -4,6 +4,7 @@ import { createApi, type Api } from './api';
 import { Http } from './api/http';
 import { createQueryClient } from './cache/queryClient';
 import { createRefresher, type Refresher } from './cache/refresher';
+import { headersFor } from './caller';
 import type { Device } from './device/types';
 import { LiveConnection } from './liveConnection';
 import { ServerClock } from './serverClock';
@@ -11,6 +12,8 @@ import { ServerClock } from './serverClock';
 /** Each sign-in has its own, so nothing that one person loaded can reach the next. */
 export interface Services extends Refresher {
   apiUrl: string;
+  /** For a download, which the phone makes without `api`. */
+  apiHeaders: Record<string, string>;
   api: Api;
   live: LiveConnection;
   queryClient: QueryClient;
@@ -29,6 +32,7 @@ export function createServices(apiUrl: string, device: Device, token?: string): 
 
   return {
     apiUrl,
+    apiHeaders: headersFor(caller),
     api: createApi(http),
     live,
     queryClient,

@@ -25,8 +25,15 @@ describe('with 1.9.0 as the lowest app version', () => {
     expect(reply.status).toBe(status);
   });
 
-  it('a client that gives no version is served', async () => {
-    expect(await user.get('/me')).toMatchObject({ id: user.id });
+  it('a signed-in client that gives no version counts as the first release', async () => {
+    await expect(user.get('/me')).rejects.toMatchObject({
+      status: 426,
+      message: 'Update Stoopside to go on',
+    });
+  });
+
+  it.each(['/health', '/terms'])('%s needs no version', async (path) => {
+    expect((await fetch(server.url + path)).status).toBe(200);
   });
 
   it("an outdated app's socket is refused", async () => {

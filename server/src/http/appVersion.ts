@@ -6,12 +6,15 @@ import { Refusal } from '../refusal';
 
 const versionOrder = new Intl.Collator('en', { numeric: true });
 
-/** A client that gives no version is not the app, and is let through. */
+/** The one release of the app that does not send its version. */
+const FIRST_VERSION = '1.0.0';
+
+/** A client with neither a version nor a token may be a browser or a health check, and is served. */
 export function requireSupportedApp(
   { minAppVersion }: ServerConfig,
   headers: IncomingHttpHeaders,
 ): void {
-  const version = headers[APP_VERSION_HEADER];
+  const version = headers[APP_VERSION_HEADER] ?? (headers.authorization && FIRST_VERSION);
   if (!minAppVersion || typeof version !== 'string') return;
   if (versionOrder.compare(version, minAppVersion) < 0) {
     throw new Refusal('app_outdated', 'Update Stoopside to go on');

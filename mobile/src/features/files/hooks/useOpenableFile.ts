@@ -1,6 +1,5 @@
 import type { Attachment } from '@stoopside/contract';
 import { messageOf } from '../../../core/errors';
-import { authorizationHeader } from '../../../core/signIn';
 import { t } from '../../../i18n';
 import { useServices, type Services } from '../../../services';
 import { setDownload, useDownloads, type DownloadState } from '../store/downloads';
@@ -12,7 +11,7 @@ interface FileControls extends DownloadState {
 
 /** Uses the saved copy, downloading it first if there is none. */
 async function openOrShare(
-  { api, device }: Services,
+  { api, apiHeaders, device }: Services,
   attachment: Attachment,
   to: 'open' | 'share',
 ): Promise<void> {
@@ -27,7 +26,7 @@ async function openOrShare(
     setDownload(key, { cancel, progress: 0 });
     return device.files.download(attachment, {
       url: api.files.url(key),
-      headers: authorizationHeader(),
+      headers: apiHeaders,
       signal: controller.signal,
       onProgress(progress) {
         if (useDownloads.getState()[key]?.cancel === cancel) setDownload(key, { cancel, progress });

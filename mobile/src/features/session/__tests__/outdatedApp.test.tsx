@@ -10,9 +10,9 @@ import {
 import { delivered, openChat, send } from '@stoopside/dev/app/chatting';
 
 const playStoreUrl = 'https://store.example/stoopside';
-Object.assign(server.context.config, { minAppVersion: '2.0.0', playStoreUrl });
+Object.assign(server.context.config, { minAppVersion: '1.0.0', playStoreUrl });
 
-const OLD_APP = { phone: { appVersion: '1.9.0' } };
+const OLD_APP = { phone: { appVersion: '0.9.0' } };
 
 describe('an app below the lowest version', () => {
   it('asks to be updated', async () => {
@@ -40,16 +40,16 @@ describe('an app below the lowest version', () => {
 
   it('sends its unsent messages once it is updated', async () => {
     const { community, admin } = await createCommunity();
-    const phone = await openApp(admin, { phone: { appVersion: '2.0.0' } });
+    const phone = await openApp(admin, { phone: { appVersion: '1.0.0' } });
     await openChat('Maple Court');
     phone.setNetwork(false);
     await send('Still here');
-    phone.appVersion = '1.9.0';
+    phone.appVersion = '0.9.0';
     phone.restart();
     phone.setNetwork(true);
     await shown('Update Stoopside');
 
-    phone.appVersion = '2.0.0';
+    phone.appVersion = '1.0.0';
     phone.restart();
 
     await delivered(admin, community.chatId, ['Still here']);
