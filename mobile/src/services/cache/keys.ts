@@ -26,6 +26,7 @@ export const keys = {
   chatFiles: (chatId: string): QueryKey => ['chatFiles', chatId],
   allMyFiles: ['myFiles'],
   myFiles: (filter: object): QueryKey => ['myFiles', filter],
+  savedFiles: ['savedFiles'],
   pins: (chatId: string): QueryKey => ['pins', chatId],
 
   myCommunities: ['myCommunities'],
