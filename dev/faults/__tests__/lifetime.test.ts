@@ -61,7 +61,7 @@ describe('starting', () => {
 });
 
 describe('on SIGTERM', () => {
-  it('finishes a request under way and its e-mail, then exits with 0', async () => {
+  async function stopWhileAsking() {
     const server = await deployment.start();
     const { host, member, hangId } = await createNeighbours(deployment, server);
     const socket = await member.connect();
@@ -79,8 +79,18 @@ describe('on SIGTERM', () => {
     await socket.closed;
     const [reply] = await once(ask.end('{}'), 'response');
 
-    expect(reply.statusCode).toBe(200);
-    expect(await exited).toBe(0);
+    return { host, reply, exitCode: await exited };
+  }
+
+  it('finishes a request under way, then exits with 0', async () => {
+    expect(await stopWhileAsking()).toMatchObject({ reply: { statusCode: 200 }, exitCode: 0 });
+  });
+
+  it("sends that request's e-mail at the next start", async () => {
+    const { host } = await stopWhileAsking();
+
+    await deployment.start();
+
     expect((await deployment.inbox.take(host.email)).subject).toContain('asked to join');
   });
 

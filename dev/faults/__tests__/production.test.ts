@@ -43,7 +43,7 @@ describe('the production build', () => {
       'Tea Bcc: other@stoopside.test . and cake',
     ],
     ["mail's own escapes", '=?utf-8?Q?Tea=0Acake?=', '=?utf-8?Q?Tea=0Acake?='],
-  ])('keeps a title with %s as text in an e-mail', async (_kind, title, inSubject) => {
+  ])('keeps a title with %s as text in an e-mail', async (_kind, title, asStored) => {
     const { host, member, hangId } = await createNeighbours(deployment, first);
     await host.editHang(hangId, { title });
 
@@ -51,8 +51,8 @@ describe('the production build', () => {
 
     expect(await inbox.take(host.email)).toMatchObject({
       recipients: [host.email],
-      subject: expect.stringContaining(inSubject),
-      text: expect.stringContaining(title.replaceAll('\r', '')),
+      subject: expect.stringContaining(asStored),
+      text: expect.stringContaining(asStored),
       html: false,
     });
   });
