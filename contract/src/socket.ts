@@ -17,7 +17,13 @@ export interface EventsToPhone {
   'message:new': (message: Message) => void;
   'presence:update': (payload: { userId: string; presence: VisiblePerson | null }) => void;
   'hang:changed': (payload: { hangId: string }) => void;
-  'chat:changed': (payload: { chatId: string }) => void;
+  'chat:changed': (payload: {
+    chatId: string;
+    /** Set if all that changed is this message, which was deleted or hidden. */
+    seq?: number;
+    /** Set if all that changed is someone's name or photo. */
+    profileChanged?: true;
+  }) => void;
   /** The user has read a chat, perhaps on another phone. `unreadCount` is what is left in it. */
   'chat:read': (payload: { chatId: string; seq: number; unreadCount: number }) => void;
   'pins:changed': (payload: { chatId: string }) => void;

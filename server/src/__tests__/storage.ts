@@ -18,6 +18,7 @@ export async function dumpDatabase(): Promise<string> {
 
 /** The name of every file anywhere in the files folder. */
 export async function listStoredFiles(): Promise<string[]> {
+  await testServer().settled();
   const entries = await readdir(testServer().filesDir, { recursive: true, withFileTypes: true });
   return entries
     .filter((entry) => entry.isFile())

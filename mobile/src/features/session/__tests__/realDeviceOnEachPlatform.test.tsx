@@ -29,6 +29,7 @@ Object.assign(requireNativeModule('ExpoSecureStore'), {
   deleteValueWithKeyAsync: async (key) => keychain.delete(key),
 });
 Object.assign(requireNativeModule('ExpoNotificationScheduler'), {
+  getAllScheduledNotificationsAsync: async () => [],
   scheduleNotificationAsync: async (id) => reminders.add(id),
   cancelAllScheduledNotificationsAsync: async () => reminders.clear(),
 });
