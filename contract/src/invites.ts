@@ -6,7 +6,7 @@ import { idSchema, timeSchema, wholeNumber } from './values';
 export const LINK_SCHEME = 'stoopside';
 export const INVITE_CODE_LENGTH = 10;
 export const DEFAULT_INVITE_DAYS = 30;
-export const INVITE_USES: Range = { min: 1, max: 100_000 };
+const INVITE_USES: Range = { min: 1, max: 100_000 };
 
 export interface Invite {
   id: string;
@@ -26,7 +26,7 @@ const CODE = `[a-z0-9]{${INVITE_CODE_LENGTH}}`;
 // A mail scanner wraps a link in one of its own, percent-encoded. Two scanners encode it twice.
 const SLASH = '(?:/|%2F|%252F)';
 const CODE_IN_LINK = new RegExp(`${SLASH}(?:i|invite)${SLASH}(${CODE})(?![a-z0-9])`, 'i');
-const CODE_ALONE = new RegExp(`^\\W*(${CODE})\\W*$`, 'i');
+const CODE_ALONE = new RegExp(`^[^a-z0-9]*(${CODE})[^a-z0-9]*$`, 'i');
 
 /** Finds the code in a link, in a sentence that holds a link, or typed by itself. */
 export function findInviteCode(text: string): string | null {

@@ -19,8 +19,11 @@ const USELESS_INVISIBLES =
 // They shape only emoji and the letters and marks of scripts without case.
 const INVISIBLES_WITH_NOTHING_TO_SHAPE =
   /(^|[^\p{Emoji}\p{Other_Letter}\p{Mark}\p{Default_Ignorable_Code_Point}])\p{Default_Ignorable_Code_Point}+/gu;
-// Digits count as emoji, and ideographs have no case, but neither is ever joined.
-const JOINERS_WITH_NOTHING_TO_JOIN = /([\p{ASCII}\p{Ideographic}])\p{Join_Control}+/gu;
+// Digits count as emoji, and Chinese, Japanese and Korean have no case, but none is ever joined.
+const JOINERS_WITH_NOTHING_TO_JOIN =
+  /([\p{ASCII}\p{Ideographic}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}])\p{Join_Control}+/gu;
+// Tag characters have one use: after a black flag, they spell a region such as Wales.
+const TAGS_OUTSIDE_A_FLAG = /(🏴[\u{e0020}-\u{e007f}]+)|[\u{e0020}-\u{e007f}]/gu;
 
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -32,6 +35,7 @@ export function tidyLine(text: string): string {
   return text
     .replace(BREAKS_AND_CONTROLS, ' ')
     .replace(USELESS_INVISIBLES, '')
+    .replace(TAGS_OUTSIDE_A_FLAG, '$1')
     .replace(INVISIBLES_WITH_NOTHING_TO_SHAPE, '$1')
     .replace(JOINERS_WITH_NOTHING_TO_JOIN, '$1')
     .trim();

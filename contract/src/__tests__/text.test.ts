@@ -89,9 +89,16 @@ describe('a name or title', () => {
     });
   });
 
-  it.each(['李明', '4B'])('loses a joiner that does nothing in %s', (plain) => {
+  it.each(['李明', '4B', '민수', 'さくら'])('loses a joiner that does nothing in %s', (plain) => {
     expect(name.parse([...plain].join('\u200d'))).toBe(plain);
   });
+
+  it.each(['李明', '4B', 'مريم'])(
+    'loses a tag character that is part of no flag in %s',
+    (plain) => {
+      expect(name.parse([...plain].join('\u{e0041}'))).toBe(plain);
+    },
+  );
 
   it('loses direction marks in a right-to-left script too', () => {
     expect(name.parse('\u202bمريم\u202e\u200f')).toBe('مريم');

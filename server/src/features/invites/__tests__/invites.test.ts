@@ -203,11 +203,14 @@ describe('the invite page', () => {
     expect(html).toContain(`href="stoopside://invite/${link.code}"`);
   });
 
-  it.each(['.', ')', ').', '>', '。'])('opens with %s stuck to its address', async (ending) => {
-    const { link } = await createLink();
+  it.each(['.', '_', ')', ').', '>', '。'])(
+    'opens with %s stuck to its address',
+    async (ending) => {
+      const { link } = await createLink();
 
-    expect(await (await fetch(link.url + ending)).text()).toContain('Join Maple Court');
-  });
+      expect(await (await fetch(link.url + ending)).text()).toContain('Join Maple Court');
+    },
+  );
 
   it('links only to the stores that are set', async () => {
     const { link } = await createLink();
