@@ -36,8 +36,8 @@ async function endMembership(
   announceToMembers(context, membership.communityId);
 }
 
-async function revokeLinks(where: { createdBy: string; communityId?: string }): Promise<void> {
-  await InviteLink.update({ revoked: true }, { where });
+async function revokeLinksOf(createdBy: string, communityId: string): Promise<void> {
+  await InviteLink.update({ revoked: true }, { where: { createdBy, communityId } });
 }
 
 export function leaveCommunity(
@@ -71,7 +71,7 @@ export function removeMember(
 
     await endMembership(context, membership, { status: 'removed', removedAt: context.clock.now() });
     await withdrawFromHangs(context, { userId, communityId, byUserId: adminId });
-    await revokeLinks({ createdBy: userId, communityId });
+    await revokeLinksOf(userId, communityId);
     await recordCommunityUpdates(context, communityId, {
       kind: 'removed_from_community',
       to: [userId],
@@ -104,7 +104,6 @@ export async function quitAllCommunities(context: Context, userId: string): Prom
   const communities = await Community.findAll({ where: { id: ids, deletedAt: null }, ...LOCKED });
 
   await Membership.destroy({ where: { userId } });
-  await revokeLinks({ createdBy: userId });
   for (const community of communities) {
     await replaceLastAdmin(context, community, userId);
     announceToMembers(context, community.id);

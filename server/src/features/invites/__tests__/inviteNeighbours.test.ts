@@ -1,5 +1,5 @@
 import { DAY_MS } from '@stoopside/contract';
-import { createCommunity, createMember } from '@stoopside/dev/testing';
+import { createCommunity, createMember, createUser } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
@@ -65,6 +65,16 @@ describe("the poster's link", () => {
     const first = await askForLink('poster', setup);
 
     expect(await askForLink('poster', setup)).toEqual(first);
+  });
+
+  it('outlasts the account of the admin who printed it', async () => {
+    const { community, admin } = await createCommunity();
+    await createMember(community);
+    const { code } = await askForLink('poster', { community, admin });
+
+    await admin.deleteAccount();
+
+    expect(await (await createUser()).redeemInvite(code)).toMatchObject({ myRole: 'member' });
   });
 });
 
