@@ -15,3 +15,13 @@ export function mapViewersOf(userId: string): string {
 export function listMapViewerIds(context: Context, userId: string): Promise<string[]> {
   return selectIds(context.db, mapViewersOf('$userId'), { userId });
 }
+
+/** Those whose pin the user sees now, or who see the user's. */
+export function listIdsInSightOf(context: Context, userId: string): Promise<string[]> {
+  return selectIds(
+    context.db,
+    `SELECT id FROM (${mapViewersOf('$userId')}) viewer
+     WHERE id IN (SELECT user_id FROM presences) OR $userId IN (SELECT user_id FROM presences)`,
+    { userId },
+  );
+}

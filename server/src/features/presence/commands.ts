@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { Presence, Session } from '../../db/models';
 import { afterCommit, inTransaction } from '../../db/transaction';
 import { lockAccount } from '../../policies/accounts';
-import { listMapViewerIds } from '../../policies/presence';
+import { listIdsInSightOf, listMapViewerIds } from '../../policies/presence';
 import { presentVisiblePerson } from '../../presenters/presence';
 import { shiftTime } from '../../services/clock';
 
@@ -90,10 +90,12 @@ export async function endLapsedPresences(context: Context): Promise<void> {
  * each other lose each other's pins.
  */
 export async function removeLostPinsAfterCommit(context: Context, userId: string): Promise<void> {
-  const earlierViewerIds = await listMapViewerIds(context, userId);
+  const earlierIds = await listIdsInSightOf(context, userId);
+  if (earlierIds.length === 0) return;
+
   afterCommit('remove lost pins', async () => {
     const viewerIds = new Set(await listMapViewerIds(context, userId));
-    const lostIds = earlierViewerIds.filter((id) => !viewerIds.has(id));
+    const lostIds = earlierIds.filter((id) => !viewerIds.has(id));
     for (const shown of await Presence.findAll({ where: { userId: [userId, ...lostIds] } })) {
       removePin(context, shown.userId, shown.userId === userId ? lostIds : [userId]);
     }
