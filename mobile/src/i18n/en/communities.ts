@@ -11,7 +11,7 @@ export const communities = {
   open: 'Open community',
   newHangs: 'Tell me about new hangs',
   searchMembers: 'Search members',
-  noMatch: 'Nobody has that name',
+  noMatch: 'Nobody by that name',
   leave: 'Leave community',
   accessEnded: 'Your access to this community has ended',
   accessEndedHint: 'Its chat, members and hangs are only for its members.',
@@ -99,6 +99,7 @@ export const invites = {
   uses_other: '{{count}} uses',
   usesOf: '{{uses}} of {{maxUses}} used',
   expires: 'expires {{when}}',
+  neverExpires: 'never expires',
   statuses: { revoked: 'Revoked', expired: 'Expired', used_up: 'Used up' },
   revoke: 'Revoke',
   revokeCode: 'Revoke {{code}}',
@@ -117,6 +118,7 @@ export const invites = {
 export const map = {
   showMe: 'Show me on map',
   hidden: 'Nobody can see where you are',
+  starting: 'Switching on…',
   visible: 'Your communities see where you switched this on',
   visibleElsewhere: 'Your other phone is showing you',
   ending: 'Ending. Others may still see you for a minute',
@@ -193,7 +195,7 @@ export const communityQuestions = {
   },
   revokeInvite: {
     title: 'Revoke this link?',
-    message: 'It stops working. People who joined with it stay.',
+    message: 'It stops working, on any poster too. People who joined with it stay.',
     yes: 'Revoke',
     no: 'Cancel',
   },

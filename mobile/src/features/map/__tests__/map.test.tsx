@@ -67,6 +67,20 @@ describe('"Show me on map"', () => {
     ]);
   });
 
+  it('does not say that nobody sees the user while the reply to switching on is late', async () => {
+    const { community, admin: neighbour } = await createCommunity();
+    Object.assign(handset, { locationPermission: 'granted', position: community });
+    const { proxy } = await openAppBehindProxy(await createMember(community));
+    await openTab('Map');
+    await shown(NOBODY);
+    proxy.loseReplies();
+
+    await setSwitch(SHOW_ME, true);
+
+    await eventually(async () => expect(await neighbour.list('/presence')).toHaveLength(1));
+    expect(screen.queryByText(NOBODY)).toBeNull();
+  });
+
   describe('when the network is lost', () => {
     async function loseNetworkWhileVisible() {
       const { community } = await createCommunity();

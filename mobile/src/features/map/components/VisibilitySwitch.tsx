@@ -7,25 +7,26 @@ import { useMyPresence } from '../hooks/useMapData';
 import { useSwitchVisibility } from '../hooks/useSwitchVisibility';
 import { useVisibilityStatus } from '../store/visibility';
 
-type Summary = 'visible' | 'visibleElsewhere' | 'ending' | 'offHere' | 'hidden';
+type Summary = 'starting' | 'visible' | 'visibleElsewhere' | 'ending' | 'offHere' | 'hidden';
 
 /** It is `hidden` only when the server says so, since another phone may be showing the user. */
-function useSummary(): Summary {
+function useSummary(isSwitchingOn: boolean): Summary {
   const status = useVisibilityStatus();
   const isOffline = useIsOffline();
   const { data } = useMyPresence();
 
   if (status === 'on') return 'visible';
+  if (isSwitchingOn) return 'starting';
   if (status === 'ending') return 'ending';
   if (isOffline || !data) return 'offHere';
   return data.presence ? 'visibleElsewhere' : 'hidden';
 }
 
 export function VisibilitySwitch(): ReactElement {
-  const summary = useSummary();
+  const switching = useSwitchVisibility();
+  const summary = useSummary(switching.isPending && switching.variables);
   const isOn = summary === 'visible' || summary === 'visibleElsewhere';
   const isDenied = useLocation((location) => location.access === 'denied');
-  const switching = useSwitchVisibility();
 
   return (
     <VStack gap="sm">

@@ -7,11 +7,11 @@ import type {
 } from '@stoopside/contract';
 import type { Loadable, PagedList } from '../../../core/loadable';
 import { keys, useDetail, usePagedList, useServices } from '../../../services';
+import { WHOLE_WORLD } from '../../../services/device/map/geometry';
 import { refreshPosition } from '../../location';
 
 /** A crowded area shows a sample of its pins until the user zooms in. */
 const MAX_PAGES = 3;
-const WHOLE_WORLD: Area = { north: 90, south: -90, east: 180, west: -180 };
 
 /** Loads nothing until the map has said what area it shows. */
 export function usePins(area: Area | null): PagedList<Community> {

@@ -135,6 +135,9 @@ export function watchMapVisibility(services: Services): () => void {
     }
   }
 
+  // The previous user's request may have changed it after they signed out.
+  useVisibility.setState(OFF);
+
   return stopAll([
     () => useVisibility.setState(OFF),
     // Going to the background closes the socket, so this covers that too.
