@@ -4,7 +4,7 @@ import { SECOND_MS } from '@stoopside/contract';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
-export const APPLE_URL = 'https://appleid.apple.com';
+const APPLE_URL = 'https://appleid.apple.com';
 const TIMEOUT_MS = 5 * SECOND_MS;
 
 /** A Sign in with Apple key, from the team's developer account. */

@@ -27,6 +27,7 @@ export async function reencodePhoto(path: string): Promise<Buffer> {
   }
 
   const square = image.autoOrient().resize(PHOTO_SIDE, PHOTO_SIDE).flatten({ background: 'white' });
+  // There is no timeout. Without this option, p-queue's types say that the result may be missing.
   return oneAtATime.add(() => square.jpeg().toBuffer().catch(refuseUnreadable), {
     throwOnTimeout: true,
   });

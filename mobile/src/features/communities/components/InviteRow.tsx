@@ -46,7 +46,9 @@ export function InviteRow({ invite, communityName, now }: InviteRowProps): React
       title={code}
       detail={dotted(
         usage,
-        expiresAt && t('invites.expires', { when: dayAndTimeInline(expiresAt, now) }),
+        expiresAt
+          ? t('invites.expires', { when: dayAndTimeInline(expiresAt, now) })
+          : t('invites.neverExpires'),
       )}
     >
       <Button

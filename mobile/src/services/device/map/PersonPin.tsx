@@ -6,6 +6,7 @@ import type { MapMarker } from 'react-native-maps';
 import { radius, toneForId, tones, typography } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { clockTime } from '../../../utils/time';
+import { initialOf } from '../../../utils/words';
 import { toCoordinate } from './geometry';
 import { RoundPin } from './RoundPin';
 
@@ -18,7 +19,6 @@ export function PersonPin({ person, onPress }: PersonPinProps): ReactElement {
   const marker = useRef<MapMarker>(null);
   const { ink, tint } = tones[toneForId(person.id)];
   const time = clockTime(person.shownAt);
-  const [initial = ''] = Array.from(person.displayName);
 
   function redraw(): void {
     // Android has drawn the marker's picture long before the photo arrives.
@@ -35,7 +35,7 @@ export function PersonPin({ person, onPress }: PersonPinProps): ReactElement {
       onPress={() => onPress?.(person.id)}
     >
       <Text allowFontScaling={false} style={[typography.row, { color: ink }]}>
-        {initial.toUpperCase()}
+        {initialOf(person.displayName)}
       </Text>
       {person.photoUrl !== null && (
         <Image
