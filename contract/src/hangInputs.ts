@@ -59,6 +59,10 @@ export const hangChangesSchema = hangFields.partial().extend({
 });
 export type HangChanges = z.output<typeof hangChangesSchema>;
 
+/** A past hang cannot be edited, so the audience of its coming weeks can be given here. */
+export const weeklySchema = hangFields.pick({ showNearby: true });
+export type WeeklyInput = z.output<typeof weeklySchema>;
+
 export const cancellationSchema = z.object({
   reason: optionalText(TEXT_LIMITS.cancelReason),
   /** Without it, cancelling a weekly hang skips that week. */

@@ -44,6 +44,11 @@ export function userInvitableTo(user: string, hang: string): string {
     AND NOT ${userInvolvedIn(user, hang)} AND NOT ${userAtLimitOfHang(user, hang)})`;
 }
 
+/** Whom Host again invites: those with a seat and, for a private hang, everyone still on its list. */
+export function participantToInviteAgain(participant: string, hang: string): string {
+  return `(${participant}.state = 'joined' OR (${hang}.invite_only AND NOT ${participant}.excluded))`;
+}
+
 export function listInvitable(context: Context, hang: Hang, userIds: string[]): Promise<string[]> {
   return selectIds(
     context.db,

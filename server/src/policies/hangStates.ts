@@ -36,6 +36,11 @@ export function statusAt(hang: Pick<Hang, 'status' | 'startsAt'>, now: Date): Ha
   return hasLapsed && hang.status !== 'cancelled' ? 'expired' : hang.status;
 }
 
+export function takesGuestsAt(hang: Hang, now: Date): boolean {
+  const status = statusAt(hang, now);
+  return status === 'open' || status === 'full';
+}
+
 /** Neither cancelled nor expired, for a model's `where`. */
 export function upcomingAt(now: Date): WhereOptions<Hang> {
   return { status: LIVE_STATUSES, startsAt: { [Op.gt]: expiryCutoff(now) } };

@@ -9,6 +9,9 @@ import { presentPerson } from './people';
 
 export type HostLists = Pick<Hang, 'requests' | 'waitlist' | 'invited' | 'cannotCome' | 'declined'>;
 
+export type HangPeople = HostLists &
+  Pick<Hang, 'participants' | 'myNote' | 'myConfirmation' | 'myTimes' | 'hasAvoidedGuest'>;
+
 export const NO_HOST_LISTS: HostLists = {
   requests: null,
   waitlist: null,
@@ -16,6 +19,18 @@ export const NO_HOST_LISTS: HostLists = {
   cannotCome: null,
   declined: null,
 };
+
+/** For a viewer who has no part in the hang. */
+export function presentPeopleOnCard({ participants }: HangSummary): HangPeople {
+  return {
+    ...NO_HOST_LISTS,
+    participants: participants.map((guest) => ({ ...guest, note: null, confirmation: null })),
+    myNote: null,
+    myConfirmation: null,
+    myTimes: null,
+    hasAvoidedGuest: false,
+  };
+}
 
 export function presentHostLists(
   context: Context,

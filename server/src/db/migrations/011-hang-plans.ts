@@ -6,10 +6,10 @@ export const hangPlans = `
     ADD time_options timestamptz[],
     ADD community_told boolean,
     ADD cancel_reason text,
-    ADD host_again_of uuid REFERENCES hangs,
+    ADD original_id uuid REFERENCES hangs,
     ADD CHECK (NOT (invite_only AND show_nearby));
   CREATE UNIQUE INDEX hangs_by_client_id ON hangs (host_id, client_id) WHERE client_id IS NOT NULL;
-  CREATE INDEX hangs_hosted_again ON hangs (host_again_of) WHERE host_again_of IS NOT NULL;
+  CREATE INDEX hangs_by_original ON hangs (original_id) WHERE original_id IS NOT NULL;
 
   UPDATE hangs SET in_home = true
   WHERE community_id IN (SELECT id FROM communities WHERE place_type = 'apartment');

@@ -15,6 +15,8 @@ export const weeklyHangs = `
 
   ALTER TABLE hangs
     ADD series_id uuid REFERENCES hang_series,
-    ADD week_number integer NOT NULL DEFAULT 1;
+    ADD week_number integer NOT NULL DEFAULT 1,
+    ADD regulars_to_invite uuid[] NOT NULL DEFAULT '{}';
   CREATE UNIQUE INDEX hangs_by_week ON hangs (series_id, week_number) WHERE series_id IS NOT NULL;
+  CREATE INDEX hangs_with_regulars_to_invite ON hangs (id) WHERE regulars_to_invite <> '{}';
 `;

@@ -40,9 +40,12 @@ export class Hang extends Model<InferAttributes<Hang>, InferCreationAttributes<H
   declare communityTold: boolean | null;
   declare chatId: string | null;
   declare clientId: string | null;
-  declare hostAgainOf: string | null;
+  /** The first of the hangs that this one repeats, as a later week or through Host again. */
+  declare originalId: string | null;
   declare seriesId: string | null;
   declare weekNumber: CreationOptional<number>;
+  /** Those who were at the host's daily limit of invitations when this week was posted. */
+  declare regularsToInvite: CreationOptional<string[]>;
   declare createdAt: Date;
 
   declare community: NonAttribute<Community>;
@@ -145,9 +148,10 @@ export function defineHangModels(sequelize: Sequelize): void {
       communityTold: DataTypes.BOOLEAN,
       chatId: DataTypes.UUID,
       clientId: DataTypes.UUID,
-      hostAgainOf: DataTypes.UUID,
+      originalId: DataTypes.UUID,
       seriesId: DataTypes.UUID,
       weekNumber: DataTypes.INTEGER,
+      regularsToInvite: DataTypes.ARRAY(DataTypes.UUID),
       createdAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'hangs' },

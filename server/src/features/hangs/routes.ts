@@ -15,6 +15,7 @@ import {
   optionalPositionQuerySchema,
   pageQuerySchema,
   pickedTimeSchema,
+  weeklySchema,
 } from '@stoopside/contract';
 import { Router, type Request } from 'express';
 import type { Context } from '../../context';
@@ -125,7 +126,8 @@ function hostRoutes(context: Context): Router {
   });
 
   router.put('/hangs/:id/weekly', async (request, response) => {
-    response.json(await startWeekly(context, lookupFor(request)));
+    const input = parseInput(weeklySchema, request.body);
+    response.json(await startWeekly(context, lookupFor(request), input));
   });
 
   router.delete('/hangs/:id/weekly', async (request, response) => {

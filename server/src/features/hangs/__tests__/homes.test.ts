@@ -3,6 +3,7 @@ import type { TestUser } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { createBusyHang, goToExpiry, idsOf } from './setups';
+import { finishWeek } from './weeks';
 
 const server = await useTestServer();
 const placeText = 'Flat 4B';
@@ -100,9 +101,27 @@ describe('a change of type', () => {
 
     expect(await admin.getHang(hang.id)).toMatchObject({ placeText: null });
   });
+
+  it('from a home does not reveal it through the next week either', async () => {
+    const { hang, host, admin, community } = await createHang({ placeText, weekly: true });
+    await changeType(admin, community, 'gym');
+
+    const nextWeek = await finishWeek(host, hang);
+
+    expect(await admin.getHang(nextWeek.id)).toMatchObject({ placeText: null });
+  });
 });
 
 describe('a host’s answer about Nearby', () => {
+  it('can come with making a past hang weekly, and holds for its next week', async () => {
+    const { hang, host } = await createHang();
+    goToExpiry(hang);
+
+    await host.call('PUT', `/hangs/${hang.id}/weekly`, { showNearby: false });
+
+    expect(await host.list('/me/hangs')).toMatchObject([{ showNearby: false }]);
+  });
+
   it.each([true, false])('is remembered when it is %s', async (showNearby) => {
     const { host, community } = await createHang({ showNearby });
 

@@ -2,6 +2,7 @@ import { createHang, postHang } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { goToExpiry, goToStart, refusalNaming } from './setups';
+import { finishWeek } from './weeks';
 
 await useTestServer();
 
@@ -76,5 +77,36 @@ describe('Host again', () => {
     await expect(postHang(admin, community, { hostAgainOf: hang.id })).rejects.toMatchObject(
       refusalNaming('hostAgainOf'),
     );
+  });
+});
+
+describe('a hang whose Host again became weekly', () => {
+  async function createSecondWeek() {
+    const setup = await createHangHostedAgain();
+    await setup.host.startWeekly(setup.again.id);
+    return { ...setup, week: await finishWeek(setup.host, setup.again) };
+  }
+
+  it('leads to the coming week', async () => {
+    const { hang, host, week } = await createSecondWeek();
+
+    expect(await host.getHang(hang.id)).toMatchObject({ nextHangId: week.id });
+  });
+
+  it('makes no duplicate of that week when hosted again', async () => {
+    const { hang, host, community, week } = await createSecondWeek();
+
+    const repeat = await postHang(host, community, {
+      hostAgainOf: hang.id,
+      startsAt: week.startsAt,
+    });
+
+    expect(repeat.id).toBe(week.id);
+  });
+
+  it('cannot be made weekly as well', async () => {
+    const { hang, host } = await createSecondWeek();
+
+    await expect(host.startWeekly(hang.id)).rejects.toThrow('hosting this again already');
   });
 });

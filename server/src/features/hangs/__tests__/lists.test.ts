@@ -113,6 +113,14 @@ describe('the number of queries', () => {
     expect(await countQueries(readBoards)).toBe(withOneRow);
   });
 
+  it('is one more for a member who fetches a new hang than for their board', async () => {
+    const { hang, admin: member } = await createHang();
+
+    const forBoard = await countQueries(() => member.list('/board/mine'));
+
+    expect(await countQueries(() => member.getHang(hang.id))).toBe(forBoard + 1);
+  });
+
   it('does not grow with the people in a hang', async () => {
     const small = await createHang({ askers: 1 });
     const large = await createHang({ guests: 2, askers: 3 });

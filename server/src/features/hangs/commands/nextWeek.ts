@@ -1,6 +1,6 @@
 /** Posting the next week of a weekly hang, once the latest has expired or was skipped. */
 import { tz } from '@date-fns/tz';
-import { isHome, latestStart } from '@stoopside/contract';
+import { latestStart } from '@stoopside/contract';
 import { addWeeks, max } from 'date-fns';
 import { Op } from 'sequelize';
 import type { Context } from '../../../context';
@@ -8,13 +8,12 @@ import { Community, Hang, HangParticipant, HangSeries, User } from '../../../db/
 import { LOCKED } from '../../../db/locks';
 import { inTransaction } from '../../../db/transaction';
 import { findMembership } from '../../../policies/communities';
-import { listInvitable } from '../../../policies/hangInvitations';
 import { upcomingAt } from '../../../policies/hangStates';
 import { copyDocuments } from '../../files/hangDocuments';
 import { recordUpdates } from '../../updates/commands';
 import { hadSeat, listRegularIds } from '../queries/regulars';
-import { sendInvitations } from './invitations';
-import { emitHangChanged, EVERYONE } from './liveEvents';
+import { emitHangChanged, EVERYONE, SEATED } from './liveEvents';
+import { inviteRegulars } from './regulars';
 import { moveTo } from './seats';
 import { stopSeries, stopWeeklyHangsOnLeaving } from './series';
 
@@ -41,16 +40,11 @@ async function countWeeksWithoutGuests(series: HangSeries): Promise<number> {
   return guests.some(hadSeat) ? 0 : weeksWithoutGuests + 1;
 }
 
-async function postWeek(
-  context: Context,
-  series: HangSeries,
-  community: Community,
-  startsAt: Date,
-): Promise<Hang> {
-  const { latestHang, hostId } = series;
+async function postWeek(context: Context, series: HangSeries, startsAt: Date): Promise<Hang> {
+  const { latestHang, hostId, communityId } = series;
   const regularIds = await listRegularIds(latestHang);
   const hang = await Hang.create({
-    communityId: community.id,
+    communityId,
     hostId,
     type: latestHang.type,
     title: latestHang.title,
@@ -60,16 +54,19 @@ async function postWeek(
     cap: latestHang.cap,
     inviteOnly: latestHang.inviteOnly,
     showNearby: latestHang.showNearby,
-    inHome: isHome(community.placeType),
+    inHome: latestHang.inHome,
     status: 'open',
+    originalId: latestHang.originalId ?? latestHang.id,
     seriesId: series.id,
     weekNumber: latestHang.weekNumber + 1,
     createdAt: context.clock.now(),
   });
   await moveTo(context, hang, [hostId], 'joined');
-  await sendInvitations(context, hang, await listInvitable(context, hang, regularIds));
+  await inviteRegulars(context, hang, regularIds);
   await copyDocuments(context, latestHang, hang);
   emitHangChanged(context, hang, EVERYONE);
+  // The week before now leads to this one.
+  emitHangChanged(context, latestHang, SEATED);
   return hang;
 }
 
@@ -89,7 +86,7 @@ async function postOrStop(
 ): Promise<void> {
   // Whatever else changes a series holds one of these locks, so read it again under both.
   await User.findByPk(hostId, LOCKED);
-  const community = await Community.findByPk(communityId, { ...LOCKED, rejectOnEmpty: true });
+  await Community.findByPk(communityId, LOCKED);
   const [series] = await listSeriesAwaitingAWeek(context, { id });
   if (!series) return;
 
@@ -109,7 +106,7 @@ async function postOrStop(
   const now = context.clock.now();
   const startsAt = findNextStart(series, now);
   if (startsAt > latestStart(now)) return;
-  const hang = await postWeek(context, series, community, startsAt);
+  const hang = await postWeek(context, series, startsAt);
   await series.update({ latestHangId: hang.id, latestStart: startsAt, weeksWithoutGuests });
 }
 

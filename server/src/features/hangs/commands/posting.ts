@@ -17,14 +17,23 @@ import { rememberNearbyAnswer } from './nearbyAnswer';
 import { moveTo } from './seats';
 import { startSeries } from './series';
 
+async function findOriginalId(hostId: string, { hostAgainOf }: NewHang): Promise<string | null> {
+  if (!hostAgainOf) return null;
+  const earlier = await Hang.findOne({ where: { id: hostAgainOf, hostId } });
+  if (!earlier) throw invalidField('hostAgainOf', 'This is not a hang that you hosted');
+  return earlier.originalId ?? earlier.id;
+}
+
 /** The hang that an earlier try at the same post made. */
 async function findEarlierTry(hostId: string, input: NewHang): Promise<Hang | null> {
-  const { clientId, hostAgainOf, startsAt } = input;
+  const { clientId, startsAt } = input;
   const sameClientId = clientId && (await Hang.findOne({ where: { hostId, clientId } }));
   if (sameClientId) return sameClientId;
-  if (!hostAgainOf) return null;
+
+  const originalId = await findOriginalId(hostId, input);
+  if (!originalId) return null;
   return Hang.findOne({
-    where: { hostId, hostAgainOf, startsAt: new Date(startsAt), status: LIVE_STATUSES },
+    where: { originalId, startsAt: new Date(startsAt), status: LIVE_STATUSES },
   });
 }
 
@@ -51,15 +60,12 @@ function readTimeOptions(context: Context, input: NewHang): Date[] | null {
 }
 
 async function insertHang(context: Context, hostId: string, input: NewHang): Promise<Hang> {
-  const { communityId, hostAgainOf, inviteOnly = false, showNearby = true } = input;
+  const { communityId, inviteOnly = false, showNearby = true } = input;
   const startsAt = readStart(context, 'startsAt', input.startsAt);
   const timeOptions = readTimeOptions(context, input);
 
   const community = await lockCommunity(communityId);
   await requireMember(hostId, communityId);
-  if (hostAgainOf && !(await Hang.findOne({ where: { id: hostAgainOf, hostId } }))) {
-    throw invalidField('hostAgainOf', 'This is not a hang that you hosted');
-  }
 
   return Hang.create({
     communityId,
@@ -76,7 +82,7 @@ async function insertHang(context: Context, hostId: string, input: NewHang): Pro
     inHome: isHome(community.placeType),
     status: 'open',
     clientId: input.clientId,
-    hostAgainOf,
+    originalId: await findOriginalId(hostId, input),
     createdAt: context.clock.now(),
   });
 }

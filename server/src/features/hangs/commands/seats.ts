@@ -4,7 +4,7 @@ import type { InferAttributes } from 'sequelize';
 import type { Context } from '../../../context';
 import { HangParticipant, type Hang } from '../../../db/models';
 import { afterCommit } from '../../../db/transaction';
-import { PENDING_STATES, statusAt, WELCOME_STATES } from '../../../policies/hangStates';
+import { PENDING_STATES, takesGuestsAt, WELCOME_STATES } from '../../../policies/hangStates';
 import { recordUpdates } from '../../updates/commands';
 
 export type ParticipantFields = Partial<InferAttributes<HangParticipant>>;
@@ -74,8 +74,7 @@ export async function moveTo(
 
 /** Gives free seats to the waitlist in order, and makes the status agree with the count. */
 export async function settleSeats(context: Context, hang: Hang): Promise<void> {
-  const status = statusAt(hang, context.clock.now());
-  if (status !== 'open' && status !== 'full') return;
+  if (!takesGuestsAt(hang, context.clock.now())) return;
 
   const seated = await listUserIds(hang, ['joined']);
   const freeSeats = (hang.cap ?? Infinity) - seated.length;

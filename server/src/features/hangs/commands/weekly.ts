@@ -1,14 +1,15 @@
 /** The "Every week" switch. */
-import type { Hang as HangReply } from '@stoopside/contract';
+import type { Hang as HangReply, WeeklyInput } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { Hang, HangSeries } from '../../../db/models';
+import { HangSeries, type Hang } from '../../../db/models';
 import { assertMay } from '../../../policies/hangActions';
-import { upcomingAt } from '../../../policies/hangStates';
 import { Refusal } from '../../../refusal';
 import { getHang } from '../queries/detail';
+import { findNextHangId } from '../queries/related';
 import type { HangLookup } from '../queries/visibleHangs';
 import { changeHang } from './changeHang';
 import { emitHangChanged, EVERYONE } from './liveEvents';
+import { rememberNearbyAnswer } from './nearbyAnswer';
 import { postDueWeeks } from './nextWeek';
 import { startSeries, stopSeries } from './series';
 
@@ -29,18 +30,22 @@ async function findLatestWeek(hang: Hang): Promise<Hang> {
 }
 
 /** On any week of a series that was stopped, it goes on from the latest, with its regulars. */
-export async function startWeekly(context: Context, lookup: HangLookup): Promise<HangReply> {
+export async function startWeekly(
+  context: Context,
+  lookup: HangLookup,
+  { showNearby }: WeeklyInput,
+): Promise<HangReply> {
   const started = await changeHang(context, lookup, async (hang, facts) => {
     if (facts.isHost && facts.isWeekly) return null;
     assertMay('startWeekly', facts);
 
     const latestWeek = await findLatestWeek(hang);
-    const hostedAgain = {
-      hostAgainOf: [hang.id, latestWeek.id],
-      ...upcomingAt(context.clock.now()),
-    };
-    if (await Hang.findOne({ where: hostedAgain })) {
+    if (await findNextHangId(context, { userId: hang.hostId, hangId: latestWeek.id })) {
       throw new Refusal('wrong_state', 'You are hosting this again already. Make that one weekly');
+    }
+    if (showNearby !== undefined && !latestWeek.inviteOnly) {
+      await latestWeek.update({ showNearby });
+      await rememberNearbyAnswer(context, latestWeek);
     }
     await startSeries(latestWeek);
     if (latestWeek.id !== hang.id) emitHangChanged(context, latestWeek, EVERYONE);
