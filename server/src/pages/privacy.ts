@@ -10,12 +10,12 @@ export function privacyPage(): string {
   <h2>What we store</h2>
   <ul>
     <li><b>Your account:</b> your e-mail address, name, photo, bio, time zone and settings, and the
-      identifiers from Apple or Google if you sign in with them.</li>
+      identifiers and tokens from Apple or Google if you sign in with them.</li>
     <li><b>What you do:</b> your communities, hangs, requests, answers, messages, files, Crew, blocks
       and reports, and how far you have read each chat. Messages are not end-to-end encrypted.</li>
     <li><b>Your phones:</b> each sign-in, when it was last used, and a token for notifications.</li>
-    <li><b>Your network address,</b> for up to two hours after you ask for a sign-in code, to limit
-      abuse.</li>
+    <li><b>When you ask for a sign-in code:</b> a hash of your network address for up to two hours,
+      and of the e-mail address for about a day, to limit abuse.</li>
   </ul>
 
   <h2>Your location</h2>
@@ -48,8 +48,9 @@ export function privacyPage(): string {
   <p>Every e-mail but a sign-in code has a link that stops its kind. You can
     <a href="/delete-account">delete your account</a> here or in the app. That erases your address,
     name, photo, bio, memberships and Crew. Your messages, their files and your past hangs stay, under
-    “Deleted user”, so delete any message that you want gone first. For a copy of your data or any
-    question, <a href="/contact">contact us</a>.</p>
+    “Deleted user”, so delete any message that you want gone first. Reports and blocks stay too. If
+    your account is suspended, we keep a one-way hash of your address until that is lifted.</p>
+  <p>For a copy of your data or any question, <a href="/contact">contact us</a>.</p>
 </article>`,
   );
 }
