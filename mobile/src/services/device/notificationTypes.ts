@@ -18,7 +18,7 @@ export interface LocalNotification {
 export interface Notifications {
   /** Asks only if the user has never been asked. Returns whether notifications may be shown. */
   requestPermission: () => Promise<boolean>;
-  /** Makes these the only scheduled reminders. Those in the past are left out. */
+  /** Makes these the only scheduled reminders. It sets none for a time that has passed. */
   setReminders: (reminders: Reminder[]) => Promise<void>;
   show: (notification: LocalNotification) => Promise<void>;
   /** Removes scheduled reminders, and every notification on show. */

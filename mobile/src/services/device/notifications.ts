@@ -76,9 +76,19 @@ async function requestPermission(): Promise<boolean> {
   return answer.granted;
 }
 
+/** Android rings late, so an unchanged reminder has to stay even when its time has passed. */
+async function cancelChangedReminders(reminders: Reminder[]): Promise<void> {
+  for (const { identifier, content } of await System.getAllScheduledNotificationsAsync()) {
+    const isUnchanged = reminders.some(
+      ({ hangId, at }) => hangId === identifier && at.toISOString() === content.data?.at,
+    );
+    if (!isUnchanged) await System.cancelScheduledNotificationAsync(identifier);
+  }
+}
+
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await createChannels();
-  await System.cancelAllScheduledNotificationsAsync();
+  await cancelChangedReminders(reminders);
   const soonest = reminders
     .filter(({ at }) => at.getTime() > Date.now() + SCHEDULING_MARGIN_MS)
     .sort((first, second) => first.at.getTime() - second.at.getTime())
@@ -87,7 +97,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
   for (const { hangId, title, body, at } of soonest) {
     await System.scheduleNotificationAsync({
       identifier: hangId,
-      content: { title, body, sound: true, data: { hangId } },
+      content: { title, body, sound: true, data: { hangId, at: at.toISOString() } },
       trigger: {
         type: System.SchedulableTriggerInputTypes.DATE,
         date: at,

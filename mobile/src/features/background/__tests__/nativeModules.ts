@@ -16,6 +16,9 @@ script('ExpoNotificationScheduler', {
     if (trigger?.type === 'date') system.scheduled.set(id, trigger.timestamp);
     else system.shown.push(content);
   },
+  getAllScheduledNotificationsAsync: async () =>
+    [...system.scheduled.keys()].map((identifier) => ({ identifier, content: {} })),
+  cancelScheduledNotificationAsync: async (id) => system.scheduled.delete(id),
   cancelAllScheduledNotificationsAsync: async () => system.scheduled.clear(),
 });
 script('ExpoNotificationPresenter', { dismissAllNotificationsAsync: async () => {} });

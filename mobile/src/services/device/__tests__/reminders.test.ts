@@ -17,6 +17,9 @@ beforeEach(() => {
   scheduler.scheduleNotificationAsync = jest.fn(async (id, content, trigger) =>
     scheduled.set(id, { content, trigger }),
   );
+  scheduler.getAllScheduledNotificationsAsync = async () =>
+    [...scheduled].map(([identifier, request]) => ({ identifier, ...request }));
+  scheduler.cancelScheduledNotificationAsync = async (id) => scheduled.delete(id);
   scheduler.cancelAllScheduledNotificationsAsync = async () => scheduled.clear();
   presenter.dismissAllNotificationsAsync = jest.fn();
   requireNativeModule('ExpoNotificationChannelManager').setNotificationChannelAsync = jest.fn();
@@ -61,6 +64,25 @@ describe('scheduling', () => {
     await notifications.setReminders([reminderIn(-5), reminderIn(0), reminderIn(5)]);
 
     expect([...scheduled.keys()]).toEqual(['in 5']);
+  });
+
+  it('keeps a reminder that the phone is late with', async () => {
+    const reminder = reminderIn(5, 'coffee');
+    await notifications.setReminders([reminder]);
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(reminder.at.getTime() + MINUTE_MS);
+
+    await notifications.setReminders([reminder]);
+    clock.mockRestore();
+
+    expect([...scheduled.keys()]).toEqual(['coffee']);
+  });
+
+  it('removes a reminder that has moved into the past', async () => {
+    await notifications.setReminders([reminderIn(30, 'coffee')]);
+
+    await notifications.setReminders([reminderIn(-5, 'coffee')]);
+
+    expect(scheduled.size).toBe(0);
   });
 
   it('keeps the soonest 64', async () => {
