@@ -1,5 +1,6 @@
 /** What a closed app does when the system gives it time. It has no screen, and opens no socket. */
 import type { HangSummary } from '@stoopside/contract';
+import { useConnectivity } from '../../core/connectivity';
 import { hasCode } from '../../core/errors';
 import { createServices, type Services } from '../../services';
 import type { Device } from '../../services/device/types';
@@ -29,6 +30,8 @@ export async function refreshInBackground(apiUrl: string, device: Device): Promi
   const session = await readStoredSession(device.tokenVault);
   if (!session) return;
 
+  // The system runs this only with a network. An app that was closed offline has not heard of it.
+  useConnectivity.setState({ hasNetwork: true });
   try {
     await refreshNotifications(createServices(apiUrl, device, session.token), session.token);
   } catch (error) {

@@ -1,11 +1,12 @@
 /** The real notifications and background task, on the real server. Only native modules are mocked. */
 import { giveBackgroundTime, system, tapNotification } from './nativeModules';
-import { DAY_MS, HOUR_MS } from '@stoopside/contract';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@stoopside/contract';
 import { createHang, eventually, openApp, openTab, Phone } from '@stoopside/dev/app';
 import { screen, server, shown, tap } from '@stoopside/dev/app';
 import { startServerProxy } from '@stoopside/dev/app/network';
 import { act } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
+import { AppState } from 'react-native';
 import { backgroundTask, defineBackgroundTask } from '../../../services/device/backgroundTask';
 import { createNotifications } from '../../../services/device/notifications';
 import { storeSession } from '../../session/storedSession';
@@ -120,6 +121,36 @@ describe('a closed app, given time by the system,', () => {
     await giveBackgroundTime();
 
     expect(system.shown).toEqual([]);
+  });
+
+  it('shows a new Update when the system has started its screens too', async () => {
+    const { hang, host, guest } = await createSeatedGuest();
+    const phone = await closedAppOf(guest);
+    await host.cancelHang(hang.id);
+    AppState.currentState = 'background';
+    phone.start();
+    AppState.currentState = 'active';
+    await screen.findByRole('button', { name: 'Updates' });
+    // Lists wait a moment for a socket, which does not open in the background.
+    act(() => phone.clock.advance(5 * SECOND_MS));
+    await screen.findByRole('button', { name: 'Updates, 1 unread' });
+
+    await act(giveBackgroundTime);
+
+    expect(system.shown).toMatchObject([{ body: 'This hang was cancelled' }]);
+  });
+
+  it('catches up though it had no network when it was closed', async () => {
+    const { hang, host, guest } = await createSeatedGuest();
+    const phone = await openAppUntilReminded(guest);
+    phone.setNetwork(false);
+    screen.unmount();
+    phone.setNetwork(true);
+    await host.cancelHang(hang.id);
+
+    await giveBackgroundTime();
+
+    expect(system.scheduled.size).toBe(0);
   });
 
   it('shows a notification whose tap opens its hang', async () => {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Update } from '@stoopside/contract';
 import { useEffect, useState } from 'react';
+import { useConnectivity } from '../../../core/connectivity';
 import type { PagedList } from '../../../core/loadable';
 import { keys, usePagedList, useServices, type Services } from '../../../services';
 import { stopAll } from '../../../utils/stopAll';
@@ -30,9 +31,11 @@ export function useUpdates(): PagedList<Update> & { unreadCount: number } {
   });
 
   const newest = list.data?.[0];
+  // iOS can start the screens in the background, where nobody sees the bell.
+  const inForeground = useConnectivity((state) => state.inForeground);
   useEffect(() => {
-    if (newest) markShown(newest);
-  }, [newest]);
+    if (newest && inForeground) markShown(newest);
+  }, [newest, inForeground]);
 
   // The server may not have had the read mark yet.
   const isAllRead = newest !== undefined && isWithinMark(newest, readMark);
@@ -45,7 +48,7 @@ export function useRefreshOnEveryChange(): void {
   useEffect(() => live.on('updates:changed', () => refreshSoon(keys.updates)), [live, refreshSoon]);
 }
 
-/** Marks updates read as they come into view. Returns the ids of those that were new on this visit. */
+/** Marks updates read as they come into view. Returns the ids of those that were unread until then. */
 export function useMarkRead(updates: Update[] = []): string[] {
   const services = useServices();
   const isFocused = useIsFocused();
