@@ -2,19 +2,20 @@
 import type { Email } from '../db/models';
 import { renderPage } from './layout';
 
-function describeKinds({ hasUpdates, hasChats, newHangCommunityIds }: Email): string {
+function listKinds({ hasUpdates, hasChats, newHangCommunityIds }: Email): string {
   const kinds: string[] = [];
-  if (hasUpdates) kinds.push('updates to your hangs and communities');
-  if (hasChats) kinds.push('unread messages');
-  if (newHangCommunityIds.length === 1) kinds.push('new hangs in this community');
-  if (newHangCommunityIds.length > 1) kinds.push('new hangs in these communities');
-  return new Intl.ListFormat('en').format(kinds);
+  if (hasUpdates) kinds.push('Updates, such as requests and cancellations');
+  if (hasChats) kinds.push('Unread messages');
+  if (newHangCommunityIds.length === 1) kinds.push('New hangs in this community');
+  if (newHangCommunityIds.length > 1) kinds.push('New hangs in these communities');
+  return kinds.map((kind) => `<p><strong>${kind}</strong></p>`).join('');
 }
 
 export function unsubscribePage(email: Email): string {
   return renderPage(
     'Stop these e-mails?',
-    `<p>This stops e-mails about ${describeKinds(email)}. Any others still arrive.</p>
+    `<p>This stops only e-mails about:</p>
+  ${listKinds(email)}
   <form method="post"><button class="button">Unsubscribe</button></form>`,
   );
 }
@@ -22,7 +23,8 @@ export function unsubscribePage(email: Email): string {
 export function unsubscribedPage(email: Email): string {
   return renderPage(
     'You are unsubscribed',
-    `<p>We have stopped e-mails about ${describeKinds(email)}.</p>
+    `<p>We have stopped e-mails about:</p>
+  ${listKinds(email)}
   <p>You can turn them on again in the app, under Settings.</p>`,
   );
 }

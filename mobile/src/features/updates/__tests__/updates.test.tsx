@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@stoopside/contract';
 import { createCommunity, createHang, createHangWithChat, createMember } from '@stoopside/dev/app';
 import { eventually, openApp, postHang, screen, server, shown, tap } from '@stoopside/dev/app';
 import { testing } from '@stoopside/dev/app';
@@ -73,6 +74,16 @@ describe('Updates that were read offline', () => {
 });
 
 describe('the list', () => {
+  it('says how long ago an Update came', async () => {
+    const { host } = await createHang({ askers: 1, title: 'Tea' });
+    server.clock.advance(HOUR_MS);
+    await openApp(host);
+
+    await tap('Updates, 1 unread');
+
+    expect(await shown('Tea · 1 hour ago')).toBeOnTheScreen();
+  });
+
   it('opens the hang from a row', async () => {
     const { host, askers } = await createHang({ askers: 1, note: 'Bring a mug' });
     await openApp(host);

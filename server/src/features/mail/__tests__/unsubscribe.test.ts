@@ -87,6 +87,14 @@ describe('an unsubscribe link', () => {
     expect(await host.get('/me/email-settings')).toEqual(BOTH_ON);
   });
 
+  it('warns that stopping Updates stops cancellations too', async () => {
+    const { host } = await createHang({ askers: 1 });
+
+    const page = await fetch(await latestLinkFor(host));
+
+    expect(await page.text()).toContain('cancellations');
+  });
+
   it.each(['GET', 'POST'])('that we never sent is a 404 on %s', async (method) => {
     const page = await fetch(`${server.url}/unsubscribe/${'0'.repeat(48)}`, { method });
 
