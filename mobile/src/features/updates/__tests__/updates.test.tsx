@@ -2,6 +2,7 @@ import { HOUR_MS } from '@stoopside/contract';
 import { createCommunity, createHang, createHangWithChat, createMember } from '@stoopside/dev/app';
 import { eventually, openApp, postHang, screen, server, shown, tap } from '@stoopside/dev/app';
 import { testing } from '@stoopside/dev/app';
+import { untilIdle } from '@stoopside/dev/app/idle';
 import { openAppBehindProxy } from '@stoopside/dev/app/network';
 import { startNewerServer } from './newerServer';
 
@@ -125,6 +126,17 @@ describe('the list', () => {
     await admin.askToJoin(hang.id);
 
     await eventually(() => expect(screen.getAllByText('New')).toHaveLength(2));
+  });
+
+  it('follows a hang’s new title while it is open', async () => {
+    const { hang, host, guests } = await createHang({ guests: 1, title: 'Tea' });
+    await openApp(guests[0]);
+    await tap('Updates, 1 unread');
+    await untilIdle();
+
+    await host.editHang(hang.id, { title: 'Cake' });
+
+    expect(await shown(/^Cake · /)).toBeOnTheScreen();
   });
 
   it('shows a new hang while it is open', async () => {

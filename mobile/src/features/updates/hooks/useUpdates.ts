@@ -8,17 +8,19 @@ import { stopAll } from '../../../utils/stopAll';
 import { isWithinMark, markRead, markShown, useUpdateMarks } from '../store/marks';
 
 export function listenForUpdates({ live, queryClient, refreshSoon }: Services): () => void {
+  function markStale(): void {
+    void queryClient.invalidateQueries({ queryKey: keys.updates, refetchType: 'none' });
+  }
+
   return stopAll([
     // Without this confirmation, the server sends an e-mail too.
     live.on('notification', (_push, confirm) => confirm?.()),
     live.on('updates:changed', (change) => {
       // News of a hang goes to a whole community, and leaves each member's bell as it is.
-      if (change?.unreadCountChanged === false) {
-        void queryClient.invalidateQueries({ queryKey: keys.updates, refetchType: 'none' });
-      } else {
-        refreshSoon(keys.updates);
-      }
+      if (change?.unreadCountChanged === false) markStale();
+      else refreshSoon(keys.updates);
     }),
+    live.on('hang:changed', markStale),
   ]);
 }
 
@@ -42,10 +44,13 @@ export function useUpdates(): PagedList<Update> & { unreadCount: number } {
   return { ...list, unreadCount: isAllRead ? 0 : (list.firstPage?.unreadCount ?? 0) };
 }
 
-/** For the list itself, which shows news of a hang too. */
+/** For the list itself, which unlike the bell shows new hangs, and each hang's title. */
 export function useRefreshOnEveryChange(): void {
   const { live, refreshSoon } = useServices();
-  useEffect(() => live.on('updates:changed', () => refreshSoon(keys.updates)), [live, refreshSoon]);
+  useEffect(() => {
+    const refresh = (): void => refreshSoon(keys.updates);
+    return stopAll([live.on('updates:changed', refresh), live.on('hang:changed', refresh)]);
+  }, [live, refreshSoon]);
 }
 
 /** Marks updates read as they come into view. Returns the ids of those that were unread until then. */
