@@ -7,6 +7,7 @@ import { revokeAppleTokens } from '../features/auth/commands/social';
 import { forgetDeletedMessages } from '../features/chats/commands/deletion';
 import { removeUnsentFiles } from '../features/files/removal';
 import { postDueWeeks } from '../features/hangs/commands/nextWeek';
+import { inviteRemainingRegulars } from '../features/hangs/commands/regulars';
 import { markExpiredHangs } from '../features/hangs/commands/status';
 import { askWhoIsStillComing } from '../features/hangs/commands/stillComing';
 import { removeOldMail } from '../features/mail/cleanUp';
@@ -28,6 +29,7 @@ const JOBS: Job[] = [
   { name: 'end lapsed presences', everyMs: 10 * SECOND_MS, run: endLapsedPresences },
   { name: 'mark expired hangs', everyMs: MINUTE_MS, run: markExpiredHangs },
   { name: 'post weekly hangs', everyMs: MINUTE_MS, run: postDueWeeks },
+  { name: 'invite remaining regulars', everyMs: MINUTE_MS, run: inviteRemainingRegulars },
   { name: 'ask who is still coming', everyMs: MINUTE_MS, run: askWhoIsStillComing },
   { name: 'mail unread reports', everyMs: MINUTE_MS, run: mailUnreadReports },
   { name: 'remove lapsed codes', everyMs: MINUTE_MS, run: removeLapsedCodes },
