@@ -38,10 +38,10 @@ export async function findTrueExtension(
   const handle = await open(path);
   try {
     const file = await readHead(handle);
-    if (await matches(file, claimed)) return claimed;
-
+    // The newer type comes first, since a protected docx can hold a stub that passes for a doc.
     const newer = NEWER_EXTENSIONS[claimed];
-    return newer && (await matches(file, newer)) ? newer : null;
+    if (newer && (await matches(file, newer))) return newer;
+    return (await matches(file, claimed)) ? claimed : null;
   } finally {
     await handle.close();
   }

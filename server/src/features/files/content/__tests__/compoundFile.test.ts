@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildCompoundFile } from '../../../../../../dev/testing/documents';
-import { accepts } from './accepts';
+import { accepts, trueExtensionOf } from './accepts';
 
 const SECTOR_BYTES = 512;
 const stream = Buffer.from('House rules');
@@ -25,6 +25,15 @@ it.each(['docx', 'xlsx', 'pptx'] as const)('accepts a .%s with a password', asyn
   const file = buildCompoundFile({ EncryptionInfo: stream, EncryptedPackage: stream });
 
   expect(await accepts(extension, file)).toBe(true);
+});
+
+it.each([
+  ['no stub', {}],
+  ['a stub for older versions of Word', { WordDocument: stream }],
+])('recognises a .docx with a password and %s that is named .doc', async (_what, stub) => {
+  const file = buildCompoundFile({ EncryptionInfo: stream, EncryptedPackage: stream, ...stub });
+
+  expect(await trueExtensionOf('doc', file)).toBe('docx');
 });
 
 it.each([512, 4096] as const)('reads a directory of many %i-byte sectors', async (sectorBytes) => {
