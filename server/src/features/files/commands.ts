@@ -63,7 +63,10 @@ export async function storeDocument(
   upload: Upload,
 ): Promise<Attachment> {
   const { name, mime } = await checkUpload(upload);
-  await context.limits.spend('uploadedKilobytes', uploaderId, toKilobytes(upload.sizeBytes));
+  const kilobytes = toKilobytes(upload.sizeBytes);
+  // `spend` alone would count a refused file too, and leave no room for a smaller one.
+  await context.limits.assertRoom('uploadedKilobytes', uploaderId, kilobytes);
+  await context.limits.spend('uploadedKilobytes', uploaderId, kilobytes);
 
   // The row comes first: a row without bytes is swept after a day, but bytes without one never are.
   const key = randomUUID();

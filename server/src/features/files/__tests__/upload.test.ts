@@ -189,7 +189,7 @@ describe('with one of the daily 500 MB left', () => {
   });
 
   it('a small file still fits after a large one was refused', async () => {
-    await user.fetch('POST', '/files', fileForm('Plan.pdf', buildPdfOfSize(2 * MB)));
+    await user.fetch('POST', '/files', fileForm('Plan.pdf', buildPdfOfSize(MB + 1)));
 
     expect(await user.upload('notes.txt', NOTES)).toMatchObject({ name: 'notes.txt' });
   });
