@@ -35,14 +35,17 @@ function isAdmin(chat: ChatAccess): boolean {
   return chat.kind === 'community' && chat.moderates;
 }
 
+/** A sender can take a message back even after losing its chat, where others still read it. */
 export async function assertMayDelete(
   context: Context,
   userId: string,
   message: Message,
 ): Promise<void> {
+  if (message.senderId === userId) return;
+
   const chat = await requireReadableChat(context, userId, message.chatId);
   if (!isAdmin(chat)) await assertVisible(userId, chat, message);
-  if (message.senderId !== userId && !chat.moderates) {
+  if (!chat.moderates) {
     throw new Refusal('not_allowed', 'You can delete only your own messages here');
   }
 }

@@ -20,4 +20,6 @@ export const messages = `
   ALTER TABLE stored_files ALTER content_key SET NOT NULL;
   CREATE INDEX ON stored_files (content_key);
   CREATE INDEX ON stored_files (hang_id) WHERE hang_id IS NOT NULL;
+
+  CREATE TABLE pending_erasures (content_key uuid PRIMARY KEY);
 `;

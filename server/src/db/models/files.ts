@@ -5,7 +5,7 @@ import type {
   InferCreationAttributes,
   Sequelize,
 } from 'sequelize';
-import { generatedId } from './columns';
+import { generatedId, keyPart } from './columns';
 
 /** One use of an upload. A copy is a row of its own, which shares the bytes. */
 export class StoredFile extends Model<
@@ -24,6 +24,11 @@ export class StoredFile extends Model<
   declare createdAt: Date;
 }
 
+/** Bytes whose last file is gone, until they are off the disk too. */
+export class PendingErasure extends Model<InferAttributes<PendingErasure>> {
+  declare contentKey: string;
+}
+
 export function defineFileModels(sequelize: Sequelize): void {
   StoredFile.init(
     {
@@ -38,4 +43,5 @@ export function defineFileModels(sequelize: Sequelize): void {
     },
     { sequelize, tableName: 'stored_files' },
   );
+  PendingErasure.init({ contentKey: keyPart() }, { sequelize, tableName: 'pending_erasures' });
 }

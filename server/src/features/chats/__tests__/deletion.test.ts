@@ -8,6 +8,9 @@ import {
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { dumpDatabase, listStoredFiles } from '../../../__tests__/storage';
+import { PendingErasure } from '../../../db/models';
+import { inTransaction } from '../../../db/transaction';
+import { eraseMessage } from '../commands/deletion';
 import { deleteMessage, listPins, pin } from './actions';
 
 const server = await useTestServer();
@@ -38,6 +41,14 @@ describe('who may delete a message', () => {
     const { id } = await people.sender.say(chats[kind], 'Oops');
 
     expect((await people[who].fetch('DELETE', `/messages/${id}`)).status).toBe(status);
+  });
+
+  it('its sender may, after losing the chat', async () => {
+    const { community, first } = await createDirectChat();
+    const message = await first.say(community.chatId, 'Oops');
+    await first.leaveCommunity(community.id);
+
+    expect(await deleteMessage(first, message)).toMatchObject({ deleted: true });
   });
 
   it('an admin may, though its sender has blocked them', async () => {
@@ -126,6 +137,31 @@ describe('a deletion', () => {
     expect(await eventsDuring(reader, () => deleteMessage(sender, message))).toEqual([
       { event: 'chat:changed', payload: { chatId } },
     ]);
+  });
+
+  it('that is rolled back leaves the file whole', async () => {
+    const { reader, message } = await sendSecret();
+
+    const deletion = inTransaction(server.context, async () => {
+      await eraseMessage(server.context, message.id);
+      throw new Error('The commit failed');
+    });
+
+    await expect(deletion).rejects.toThrow('The commit failed');
+    expect(await downloadStatus(reader, message.attachment)).toBe(200);
+  });
+
+  it('whose process died before erasing the bytes is finished by the next clean-up', async () => {
+    const { sender, message } = await sendSecret();
+    const { key } = message.attachment;
+    await deleteMessage(sender, message);
+    await server.settled();
+    await server.context.files.save('documents', key, Buffer.from('Payslip'));
+    await PendingErasure.create({ contentKey: key });
+
+    await server.runJobs();
+
+    expect(await listStoredFiles()).not.toContain(key);
   });
 
   it('raises the revision, for a reader who was offline', async () => {
