@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { followLink } from '../../core/followLink';
 import { colors } from '../../core/theme';
-import { showToast } from '../../core/toasts';
-import { t } from '../../i18n';
 import { splitAtLinks } from '../../utils/links';
 import { Text } from './Text';
 
@@ -22,10 +21,6 @@ export function LinkedText({
   children,
   ...textProps
 }: LinkedTextProps): ReactElement {
-  function openLink(url: string): void {
-    openUrl(url).catch(() => showToast({ tone: 'danger', message: t('common.linkNotOpened') }));
-  }
-
   return (
     <Text {...textProps}>
       {splitAtLinks(children).map(({ text, url }, index) =>
@@ -35,7 +30,7 @@ export function LinkedText({
           <NativeText
             key={index}
             role="link"
-            onPress={() => openLink(url)}
+            onPress={() => followLink(openUrl, url)}
             onLongPress={onLinkLongPress}
             style={[styles.link, { color: linkColor }]}
           >

@@ -28,6 +28,7 @@ export const chat = {
   outboxFull: 'Too many messages are waiting. Send or delete some first',
   jumpToLatest: 'Jump to latest',
   copy: 'Copy text',
+  openLink: 'Open {{address}}',
   moreActions: 'More actions',
   deleteMessage: 'Delete for everyone',
   deleted: 'Message deleted',

@@ -60,6 +60,16 @@ describe('an open chat', () => {
     expect(phone.openedUrls).toEqual(['https://maple.example/rota']);
   });
 
+  it('offers a link to a screen reader as an action of its bubble', async () => {
+    const { phone } = await openChatWith(['The rota is at https://maple.example/rota.']);
+    const bubble = screen.getByRole('button', { name: /The rota is at/ });
+    const { name } = bubble.props.accessibilityActions.find(({ label }) => /^Open/.test(label));
+
+    fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName: name } });
+
+    expect(phone.openedUrls).toEqual(['https://maple.example/rota']);
+  });
+
   it("copies a message's text after a long press", async () => {
     await openChatWith(['The door code is 4821']);
     await longPress('The door code is 4821');

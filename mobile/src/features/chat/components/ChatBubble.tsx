@@ -1,25 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionInfo } from 'react-native';
 import { PrimaryGradient, Tappable } from '../../../components/ui';
+import { followLink } from '../../../core/followLink';
 import { colors, radius, space, tones, TOUCH_TARGET } from '../../../core/theme';
 import { t } from '../../../i18n';
+import { useServices } from '../../../services';
+import { splitAtLinks } from '../../../utils/links';
 
 interface ChatBubbleProps {
   variant: 'theirs' | 'mine' | 'myFile' | 'failed' | 'deleted';
   /** Files share one width, however long their names. */
   wide?: boolean;
+  /** The message's text. VoiceOver cannot reach into a bubble, so its links become actions. */
+  text?: string | null;
   onPress?: () => void;
   onLongPress?: () => void;
   children: ReactNode;
 }
 
+/** Each is named by its address. */
+function linkActions(text: string): AccessibilityActionInfo[] {
+  return splitAtLinks(text).flatMap(({ text: address, url }) =>
+    url ? [{ name: url, label: t('chat.openLink', { address }) }] : [],
+  );
+}
+
 export function ChatBubble({
   variant,
   wide,
+  text,
   onPress,
   onLongPress,
   children,
 }: ChatBubbleProps): ReactElement {
+  const { openUrl } = useServices().device;
   const style = [styles.bubble, styles[variant], wide && styles.wide];
   const content = (
     <>
@@ -28,7 +42,7 @@ export function ChatBubble({
     </>
   );
 
-  if (!onPress && !onLongPress) {
+  if (!onLongPress) {
     return (
       <View accessible style={style}>
         {content}
@@ -39,8 +53,13 @@ export function ChatBubble({
     <Tappable
       onPress={onPress}
       onLongPress={onLongPress}
-      accessibilityActions={onLongPress && [{ name: 'longpress', label: t('chat.moreActions') }]}
-      onAccessibilityAction={onLongPress}
+      accessibilityActions={[
+        { name: 'longpress', label: t('chat.moreActions') },
+        ...linkActions(text ?? ''),
+      ]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        actionName === 'longpress' ? onLongPress() : followLink(openUrl, actionName)
+      }
       style={style}
     >
       {content}

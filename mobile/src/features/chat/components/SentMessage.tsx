@@ -75,7 +75,11 @@ function TextMessage(props: MessageProps): ReactElement {
   const isMine = isMe(message.sender.id);
   return (
     <BesideAvatar {...props}>
-      <ChatBubble variant={isMine ? 'mine' : 'theirs'} onLongPress={showActions}>
+      <ChatBubble
+        variant={isMine ? 'mine' : 'theirs'}
+        text={message.text}
+        onLongPress={showActions}
+      >
         <WithNameAndTime {...props}>
           <MessageText text={message.text} isOnGradient={isMine} onLongPress={showActions} />
         </WithNameAndTime>
@@ -114,6 +118,7 @@ function FileMessage({
         <ChatBubble
           wide
           variant={isMe(message.sender.id) ? 'myFile' : 'theirs'}
+          text={message.text}
           onPress={open}
           onLongPress={showActions}
         >
