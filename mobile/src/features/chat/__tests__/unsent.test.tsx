@@ -114,12 +114,23 @@ describe('a message that gets no answer in three tries', () => {
     await delivered(other, chatId, ['One', 'Two', 'Three']);
   });
 
-  it('does not hold up one that is written afterwards', async () => {
-    const { other, chatId } = await failToSend();
+  it('is not overtaken by one that is written afterwards', async () => {
+    const { other, chatId } = await failToSend(['One']);
+    await send('Two');
 
-    await send('Never mind');
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Retry' }))[1]);
 
-    await delivered(other, chatId, ['Never mind']);
+    await delivered(other, chatId, ['One', 'Two']);
+  });
+
+  it('moves down to one that is written afterwards', async () => {
+    const { other, chatId } = await failToSend(['One']);
+    await other.say(chatId, 'News');
+    await conversationReads(['One', 'News']);
+
+    await send('Two');
+
+    await conversationReads(['News', 'One', 'Two']);
   });
 
   it('is never sent once it is deleted', async () => {
@@ -260,6 +271,16 @@ describe('a file that the server refuses for its type', () => {
     await tap('Discard');
 
     await conversationReads(['Rules.pdf']);
+  });
+
+  it('gives its caption back to the composer at Discard', async () => {
+    const { phone } = await openAppAtChat((await createNeighbours()).member, 'Maple Court');
+    await attach(phone, { 'Fake.pptx': buildDocument('pdf') });
+    await send('Please read');
+
+    await tap('Discard');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Please read');
   });
 });
 

@@ -6,6 +6,7 @@ import { colors, space } from '../../../core/theme';
 import { t } from '../../../i18n';
 import { useAsk } from '../../../services';
 import { FileSummary } from '../../files';
+import { addLineToDraft } from '../store/drafts';
 import { removeUnsent, retryStopped, useUploadProgress, type Unsent } from '../store/outbox';
 import { BubbleFooter } from './BubbleFooter';
 import { ChatBubble } from './ChatBubble';
@@ -15,11 +16,21 @@ interface UnsentProps {
   unsent: Unsent;
 }
 
-function NotSentActions({ unsent: { clientId, chatId, isRejected } }: UnsentProps): ReactElement {
-  const ask = useAsk();
-  const remove = (): void => removeUnsent(clientId);
+/** Nobody is asked first, so what was typed goes back to the composer. */
+function discard({ clientId, chatId, text }: Unsent): void {
+  removeUnsent(clientId);
+  if (text) addLineToDraft(chatId, text);
+}
 
-  if (isRejected) return <Button small variant="link" label={t('chat.discard')} onPress={remove} />;
+function NotSentActions({ unsent }: UnsentProps): ReactElement {
+  const { clientId, chatId, isRejected } = unsent;
+  const ask = useAsk();
+
+  if (isRejected) {
+    return (
+      <Button small variant="link" label={t('chat.discard')} onPress={() => discard(unsent)} />
+    );
+  }
   return (
     <>
       <Button small variant="link" label={t('common.retry')} onPress={() => retryStopped(chatId)} />
@@ -27,7 +38,7 @@ function NotSentActions({ unsent: { clientId, chatId, isRejected } }: UnsentProp
         small
         variant="tertiary"
         label={t('common.delete')}
-        onPress={() => ask('deleteUnsent', { onYes: remove })}
+        onPress={() => ask('deleteUnsent', { onYes: () => removeUnsent(clientId) })}
       />
     </>
   );
@@ -53,7 +64,8 @@ function NotSent({ unsent }: UnsentProps): ReactElement {
   );
 }
 
-function Sending({ unsent: { clientId, text, file } }: UnsentProps): ReactElement {
+function Sending({ unsent }: UnsentProps): ReactElement {
+  const { clientId, text, file } = unsent;
   const progress = useUploadProgress((uploads) => uploads[clientId]);
   const isOffline = useIsOffline();
   const status = (
@@ -81,12 +93,7 @@ function Sending({ unsent: { clientId, text, file } }: UnsentProps): ReactElemen
         <MessageText text={text} />
         {progress === undefined && status}
       </ChatBubble>
-      <Button
-        small
-        variant="tertiary"
-        label={t('common.cancel')}
-        onPress={() => removeUnsent(clientId)}
-      />
+      <Button small variant="tertiary" label={t('common.cancel')} onPress={() => discard(unsent)} />
     </>
   );
 }

@@ -31,6 +31,10 @@ export function addToDraft(chatId: string, files: OutgoingFile[]): void {
   changeDraft(chatId, { files: [...draftOf(chatId).files, ...files] });
 }
 
+export function addLineToDraft(chatId: string, line: string): void {
+  changeDraft(chatId, { text: `${draftOf(chatId).text}\n${line}`.trimStart() });
+}
+
 export function clearDraft(chatId: string): void {
   useDrafts.setState({ [chatId]: undefined });
 }

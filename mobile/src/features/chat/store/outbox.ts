@@ -51,16 +51,23 @@ export function isOutboxFull(): boolean {
   return JSON.stringify(useOutbox.getState().unsent).length > MAX_STORED_CHARACTERS;
 }
 
+function awaitsRetryIn(chatId: string): (message: Unsent) => boolean {
+  return (message) => message.chatId === chatId && message.isStopped && !message.isRejected;
+}
+
+/** Behind "Not sent" messages it is "Not sent" too, and they move down to show what Retry sends. */
 export function queueMessage(chatId: string, content: Pick<Unsent, 'text' | 'file'>): void {
   const { hasNetwork, serverAnswers } = useConnectivity.getState();
+  const isStopped = useOutbox.getState().unsent.some(awaitsRetryIn(chatId));
   const message: Unsent = {
     clientId: randomUUID(),
     chatId,
     ...content,
-    skipsUploads: !content.file && hasNetwork && serverAnswers,
+    skipsUploads: !content.file && !isStopped && hasNetwork && serverAnswers,
     failures: 0,
-    isStopped: false,
+    isStopped,
   };
+  changeWhere(awaitsRetryIn(chatId), { afterSeq: undefined });
   useOutbox.setState(({ unsent }) => ({ unsent: [...unsent, message] }));
 }
 
@@ -104,7 +111,7 @@ export function placeStopped(chatId: string, afterSeq: number): void {
 }
 
 export function retryStopped(chatId: string): void {
-  changeWhere((message) => message.chatId === chatId && message.isStopped && !message.isRejected, {
+  changeWhere(awaitsRetryIn(chatId), {
     failures: 0,
     isStopped: false,
     reason: undefined,

@@ -7,14 +7,7 @@ import { showToast } from '../../../core/toasts';
 import { t } from '../../../i18n';
 import { keys, type Services } from '../../../services';
 import { uploadKeptFile } from '../../files';
-import {
-  changeUnsent,
-  placeStopped,
-  stopFrom,
-  useUploadProgress,
-  type Unsent,
-} from '../store/outbox';
-import { heldHistory } from './historyQuery';
+import { changeUnsent, stopFrom, useUploadProgress, type Unsent } from '../store/outbox';
 import { receiveMessage } from './incoming';
 
 /** The waits after the first and second failures. The third marks the message "Not sent". */
@@ -91,9 +84,6 @@ function giveUp(services: Services, unsent: Unsent, error: unknown): void {
   } else {
     stopFrom(unsent);
   }
-
-  const history = heldHistory(services, unsent.chatId);
-  if (history) placeStopped(unsent.chatId, history.syncedSeq);
   announceNotSent(services, unsent, messageOf(error));
 }
 

@@ -64,7 +64,7 @@ export function historyQuery(services: Services, chatId: string): HistoryQuery {
     async queryFn() {
       const history = await fetchHistory(services, chatId);
       confirmSent(history.messages);
-      placeStopped(chatId, history.syncedSeq);
+      placeStopped(chatId, (heldHistory(services, chatId) ?? history).syncedSeq);
       return history;
     },
     // It compares by position, so an older page would make a new object of every message.

@@ -1,21 +1,21 @@
 import type { Message } from '@stoopside/contract';
-import { conflictsWith, withLiveMessage, type History } from '../../../core/history';
+import { conflictsWith, withLiveMessage } from '../../../core/history';
 import { keys, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
 import { stopAll } from '../../../utils/stopAll';
 import { dropWithdrawnFiles } from '../../files';
-import { confirmSent } from '../store/outbox';
+import { confirmSent, placeStopped } from '../store/outbox';
 import { addToChatList, findListedChat, lowerUnreadCount } from './chatList';
 import { dropUnlessOpen, followChatList, keysOfChat } from './closedChats';
-import { catchUpTo } from './historyQuery';
+import { catchUpTo, heldHistory } from './historyQuery';
 
 function addToHistory(services: Services, message: Message): void {
   const { queryClient } = services;
   const queryKey = keys.history(message.chatId);
-  const history = queryClient.setQueryData<History>(
-    queryKey,
-    (held) => held && withLiveMessage(held, message),
-  );
+  const held = heldHistory(services, message.chatId);
+  if (held) placeStopped(message.chatId, held.syncedSeq);
+  const history = held && withLiveMessage(held, message);
+  queryClient.setQueryData(queryKey, history);
 
   const isComplete =
     history && history.syncedSeq >= message.seq && !conflictsWith(history, message);
