@@ -62,6 +62,10 @@ export function withChangedMessage(history: History, changed: Message): History 
   return { ...history, messages };
 }
 
+export function withoutMessage(history: History, seq: number): History {
+  return { ...history, messages: history.messages.filter((held) => held.seq !== seq) };
+}
+
 /** The end of a history, without anything that came after a gap. */
 export function latestOf(history: History, count: number): History {
   const synced = history.messages.filter((message) => message.seq <= history.syncedSeq);

@@ -1,6 +1,7 @@
-import type { Chat, Message } from '@stoopside/contract';
+import { useFocusEffect } from '@react-navigation/native';
+import type { Chat, ChatPage, Message } from '@stoopside/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Action, Loadable, PagedList } from '../../../core/loadable';
 import { useStack } from '../../../core/routes';
 import { showToast } from '../../../core/toasts';
@@ -12,22 +13,32 @@ function lastActivity(chat: Chat): number {
   return Date.parse(chat.lastMessage?.createdAt ?? chat.createdAt);
 }
 
-export function useChats(): PagedList<Chat> & { unreadCount: number } {
+function useChatPages(): PagedList<Chat> & { firstPage?: ChatPage } {
   const { api } = useServices();
-  const list = usePagedList({
-    queryKey: keys.chats,
-    fetchPage: (cursor) => api.chats.list(cursor),
-  });
+  return usePagedList({ queryKey: keys.chats, fetchPage: (cursor) => api.chats.list(cursor) });
+}
+
+export function useChats(): PagedList<Chat> {
+  const { live, refreshSoon } = useServices();
+  const list = useChatPages();
+  // A new name or photo is worth a fetch only while the rows are in view.
+  useFocusEffect(
+    useCallback(
+      () =>
+        live.on('chat:changed', ({ profileChanged }) => profileChanged && refreshSoon(keys.chats)),
+      [live, refreshSoon],
+    ),
+  );
   // Live messages change the order without a new fetch.
   const data = useMemo(
     () => list.data && [...list.data].sort((a, b) => lastActivity(b) - lastActivity(a)),
     [list.data],
   );
-  return { ...list, data, unreadCount: list.firstPage?.unreadCount ?? 0 };
+  return { ...list, data };
 }
 
 export function useUnreadMessageCount(): number {
-  return useChats().unreadCount;
+  return useChatPages().firstPage?.unreadCount ?? 0;
 }
 
 export function useChat(chatId: string): Loadable<Chat> {

@@ -49,6 +49,18 @@ export function addToChatList(services: Services, message: Message): void {
   if (countsAsUnread(message)) setUnreadCount(services, chat, chat.unreadCount + 1);
 }
 
+export async function reloadListedChat(services: Services, chatId: string): Promise<void> {
+  const listed = findListedChat(services, chatId);
+  const chat = listed && (await services.api.chats.get(chatId).catch(() => null));
+  // A message or a read mark that came meanwhile may be newer than the reply.
+  if (!chat || findListedChat(services, chatId) !== listed) {
+    return services.refreshSoon(keys.chats, keys.myCommunities);
+  }
+
+  changeListedChat(services, chatId, chat);
+  setUnreadCount(services, listed, chat.unreadCount);
+}
+
 interface ReadMark {
   chatId: string;
   seq: number;

@@ -1,10 +1,10 @@
 /** Keeps what the phone holds of closed chats in step with the list of chats, for reading offline. */
 import type { Chat } from '@stoopside/contract';
 import { matchQuery, type QueryKey } from '@tanstack/react-query';
-import type { History } from '../../../core/history';
+import { withoutMessage, type History } from '../../../core/history';
 import { keys, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
-import { dropWithdrawnFiles } from '../../files';
+import { checkSavedFilesIfStale } from '../../files';
 import { listedChats } from './chatList';
 import { catchUpTo, heldHistory } from './historyQuery';
 
@@ -14,7 +14,13 @@ const MAX_MESSAGES_BEHIND = 1000;
 
 /** The keys of everything that holds a chat's messages. */
 export function keysOfChat(chatId: string): QueryKey[] {
-  return [keys.history(chatId), keys.chat(chatId), keys.pins(chatId), keys.chatFiles(chatId)];
+  return [
+    keys.history(chatId),
+    keys.chat(chatId),
+    keys.pins(chatId),
+    keys.chatFiles(chatId),
+    keys.allMyFiles,
+  ];
 }
 
 /** Marking it stale would not be enough: a deleted message could still be read offline. */
@@ -22,6 +28,16 @@ export function dropUnlessOpen({ queryClient }: Services, chatId: string): void 
   for (const queryKey of keysOfChat(chatId)) {
     queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
   }
+}
+
+/** The rest of the history stays for reading offline. Its old revision has it replaced later. */
+export function dropMessageUnlessOpen(services: Services, chatId: string, seq: number): void {
+  const history = heldHistory(services, chatId);
+  dropUnlessOpen(services, chatId);
+
+  const wasDropped = history && !heldHistory(services, chatId);
+  if (wasDropped)
+    services.queryClient.setQueryData(keys.history(chatId), withoutMessage(history, seq));
 }
 
 function isOutdated(history: History, chat: Chat | undefined): boolean {
@@ -68,7 +84,7 @@ export function followChatList(services: Services): () => void {
 
     const chats = listedChats(services);
     dropOutdated(services, before, chats);
-    ignoreFailure(dropWithdrawnFiles(services));
+    checkSavedFilesIfStale(services);
     fetchLatestHistories(services, chats);
     before = chats;
   });

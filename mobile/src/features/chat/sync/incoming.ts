@@ -3,10 +3,10 @@ import { conflictsWith, withLiveMessage } from '../../../core/history';
 import { keys, type Services } from '../../../services';
 import { ignoreFailure } from '../../../utils/promises';
 import { stopAll } from '../../../utils/stopAll';
-import { dropWithdrawnFiles } from '../../files';
+import { checkSavedFilesSoon } from '../../files';
 import { confirmSent, placeStopped } from '../store/outbox';
-import { addToChatList, findListedChat, lowerUnreadCount } from './chatList';
-import { dropUnlessOpen, followChatList, keysOfChat } from './closedChats';
+import { addToChatList, findListedChat, lowerUnreadCount, reloadListedChat } from './chatList';
+import { dropMessageUnlessOpen, dropUnlessOpen, followChatList, keysOfChat } from './closedChats';
 import { catchUpTo, heldHistory } from './historyQuery';
 
 function addToHistory(services: Services, message: Message): void {
@@ -40,17 +40,34 @@ export function receiveMessage(services: Services, message: Message): void {
   confirmSent([message]);
 }
 
+/** For a chat that the user has gained or lost. */
 function refreshChat(services: Services, chatId: string): void {
   dropUnlessOpen(services, chatId);
-  services.refreshSoon(...keysOfChat(chatId), keys.chats, keys.myCommunities);
-  refreshFiles(services, chatId);
-  ignoreFailure(dropWithdrawnFiles(services));
+  services.refreshSoon(...keysOfChat(chatId), keys.chats);
+  checkSavedFilesSoon(services);
 }
 
-/** In a home, a pin is what lets later members have a file. */
+function removeMessage(services: Services, chatId: string, seq: number): void {
+  dropMessageUnlessOpen(services, chatId, seq);
+  services.refreshSoon(...keysOfChat(chatId));
+  void reloadListedChat(services, chatId);
+  refreshFiles(services, chatId);
+  checkSavedFilesSoon(services);
+}
+
+/** The tab's badge keeps the list of chats in use, but shows no names, so the list can wait. */
+function refreshNames({ queryClient, refreshSoon }: Services, chatId: string): void {
+  refreshSoon(...keysOfChat(chatId));
+  void queryClient.invalidateQueries({ queryKey: keys.chats, refetchType: 'none' });
+}
+
 function refreshPins(services: Services, chatId: string): void {
-  services.refreshSoon(keys.pins(chatId), keys.chatFiles(chatId));
-  ignoreFailure(dropWithdrawnFiles(services));
+  services.refreshSoon(keys.pins(chatId));
+  if (findListedChat(services, chatId)?.earlierMessagesHidden === false) return;
+
+  // A later member of a home has an earlier file only while it is pinned.
+  refreshFiles(services, chatId);
+  checkSavedFilesSoon(services);
 }
 
 /** Returns a function that stops listening. */
@@ -58,7 +75,11 @@ export function listenForMessages(services: Services): () => void {
   const { live } = services;
   return stopAll([
     live.on('message:new', (message) => receiveMessage(services, message)),
-    live.on('chat:changed', ({ chatId }) => refreshChat(services, chatId)),
+    live.on('chat:changed', ({ chatId, seq, profileChanged }) => {
+      if (profileChanged) refreshNames(services, chatId);
+      else if (seq !== undefined) removeMessage(services, chatId, seq);
+      else refreshChat(services, chatId);
+    }),
     live.on('pins:changed', ({ chatId }) => refreshPins(services, chatId)),
     live.on('chat:read', (mark) => lowerUnreadCount(services, mark)),
     followChatList(services),

@@ -12,6 +12,7 @@ import {
   typeInto,
 } from '@stoopside/dev/app';
 import { delivered } from '@stoopside/dev/app/chatting';
+import { stored, storedText } from '@stoopside/dev/app/storage';
 
 /** I host a hang, and have sent a spreadsheet. The admin has sent a PDF. */
 async function createFiles() {
@@ -77,6 +78,16 @@ describe('Files', () => {
     await admin.call('DELETE', `/messages/${rules.id}`);
 
     await eventually(() => expect(screen.queryAllByText('Règles.pdf').length).toBe(0));
+  });
+
+  it('keeps nothing in storage of a file that is deleted after it was closed', async () => {
+    const { admin, rules } = await openFiles(await createFiles());
+    await tap('Back');
+    await stored('"myFiles"');
+
+    await admin.call('DELETE', `/messages/${rules.id}`);
+
+    await eventually(async () => expect(await storedText()).not.toContain('Règles.pdf'));
   });
 
   it('shows a file of a type that only a newer server knows', async () => {

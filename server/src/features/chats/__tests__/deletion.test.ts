@@ -135,7 +135,7 @@ describe('a deletion', () => {
     const { chatId, sender, reader, message } = await sendSecret();
 
     expect(await eventsDuring(reader, () => deleteMessage(sender, message))).toEqual([
-      { event: 'chat:changed', payload: { chatId } },
+      { event: 'chat:changed', payload: { chatId, seq: message.seq } },
     ]);
   });
 

@@ -8,7 +8,7 @@ import { assertMayDelete, lockMessage } from '../../../policies/messages';
 import { presentMessage } from '../../../presenters/chats';
 import { shiftTime } from '../../../services/clock';
 import { removeFileIfUnused } from '../../files/removal';
-import { reviseChats } from './revise';
+import { reviseChatOf } from './revise';
 
 const KEPT_FOR_REPORTS_MS = 7 * DAY_MS;
 
@@ -23,7 +23,7 @@ export async function copyForReport(message: Message): Promise<MessageCopy | nul
 async function eraseContent(context: Context, message: Message): Promise<void> {
   if (message.deletedAt) return;
 
-  const { chatId, fileKey } = message;
+  const { fileKey } = message;
   await message.update({
     copyForReports: await copyForReport(message),
     text: null,
@@ -32,7 +32,7 @@ async function eraseContent(context: Context, message: Message): Promise<void> {
     pinnedAt: null,
     deletedAt: context.clock.now(),
   });
-  await reviseChats(context, [chatId]);
+  await reviseChatOf(context, message);
   if (fileKey) await removeFileIfUnused(context, fileKey);
 }
 
@@ -58,7 +58,7 @@ export async function eraseMessage(context: Context, messageId: string): Promise
 export async function hideMessage(context: Context, messageId: string): Promise<void> {
   const message = await lockMessage(messageId);
   await message.update({ hidden: true, pinnedAt: null });
-  await reviseChats(context, [message.chatId]);
+  await reviseChatOf(context, message);
 }
 
 export async function forgetDeletedMessages(context: Context): Promise<void> {

@@ -15,6 +15,17 @@ async function assertRoomForPin(chatId: string): Promise<void> {
   }
 }
 
+async function setPinnedAt(
+  context: Context,
+  message: Message,
+  pinnedAt: Date | null,
+): Promise<void> {
+  await message.update({ pinnedAt });
+  announceToReaders(context, [message.chatId], (readerIds, chatId) =>
+    context.live.emit(readerIds, 'pins:changed', { chatId }),
+  );
+}
+
 export function pinMessage(
   context: Context,
   userId: string,
@@ -27,8 +38,7 @@ export function pinMessage(
 
     if (!message.pinnedAt) {
       await assertRoomForPin(message.chatId);
-      await message.update({ pinnedAt: context.clock.now() });
-      announceToReaders(context, 'pins:changed', [message.chatId]);
+      await setPinnedAt(context, message, context.clock.now());
     }
     return listPins(context, userId, message.chatId);
   });
@@ -43,10 +53,7 @@ export function unpinMessage(
     const message = await lockMessage(messageId);
     await assertMayUnpin(context, userId, message);
 
-    if (message.pinnedAt) {
-      await message.update({ pinnedAt: null });
-      announceToReaders(context, 'pins:changed', [message.chatId]);
-    }
+    if (message.pinnedAt) await setPinnedAt(context, message, null);
     return listPins(context, userId, message.chatId);
   });
 }

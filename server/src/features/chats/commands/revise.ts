@@ -1,7 +1,7 @@
 /** A chat's revision rises when its earlier messages change, so that phones read them again. */
 import type { Context } from '../../../context';
 import { LOCKED } from '../../../db/locks';
-import { Chat } from '../../../db/models';
+import { Chat, type Message } from '../../../db/models';
 import { selectIds, selectRows } from '../../../db/sql';
 import { afterCommit } from '../../../db/transaction';
 import { chatReaders } from '../../../policies/chats';
@@ -26,10 +26,11 @@ const SHARED_CHATS = `
   ) person
   GROUP BY chat_id HAVING count(*) = 2`;
 
+/** Calls `emit` for each chat, after the commit. */
 export function announceToReaders(
   context: Context,
-  event: 'chat:changed' | 'pins:changed',
   chatIds: string[],
+  emit: (readerIds: string[], chatId: string) => void,
 ): void {
   afterCommit('announce a change to chats', async () => {
     const chats = await selectRows<{ chatId: string; userIds: string[] }>(
@@ -37,7 +38,7 @@ export function announceToReaders(
       READERS_BY_CHAT,
       { chatIds },
     );
-    for (const { chatId, userIds } of chats) context.live.emit(userIds, event, { chatId });
+    for (const { chatId, userIds } of chats) emit(userIds, chatId);
   });
 }
 
@@ -46,15 +47,21 @@ async function raiseRevisions(chatIds: string[]): Promise<void> {
   await Chat.increment('revision', { where: { id: chatIds } });
 }
 
-/** Connected phones hear of it after the commit. The others find the new revision when they look. */
-export async function reviseChats(context: Context, chatIds: string[]): Promise<void> {
-  await raiseRevisions(chatIds);
-  announceToReaders(context, 'chat:changed', chatIds);
+/** For a message that was deleted or hidden. */
+export async function reviseChatOf(context: Context, { chatId, seq }: Message): Promise<void> {
+  await raiseRevisions([chatId]);
+  announceToReaders(context, [chatId], (readerIds) =>
+    context.live.emit(readerIds, 'chat:changed', { chatId, seq }),
+  );
 }
 
 /** For a person whose name or photo has changed. */
 export async function reviseChatsShowing(context: Context, userId: string): Promise<void> {
-  await reviseChats(context, await selectIds(context.db, CHATS_SHOWING_USER, { userId }));
+  const chatIds = await selectIds(context.db, CHATS_SHOWING_USER, { userId });
+  await raiseRevisions(chatIds);
+  announceToReaders(context, chatIds, (readerIds, chatId) =>
+    context.live.emit(readerIds, 'chat:changed', { chatId, profileChanged: true }),
+  );
 }
 
 /** For a block or its end. It sends no event, as the caller tells each of the two once. */
