@@ -1,6 +1,6 @@
 /** Notifications that the phone schedules and shows by itself. No push service is involved. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { linkPath, SECOND_MS, type DeviceTokenInput } from '@stoopside/contract';
+import { linkPath, MINUTE_MS, SECOND_MS, type DeviceTokenInput } from '@stoopside/contract';
 import * as System from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '../../i18n';
@@ -79,8 +79,10 @@ async function requestPermission(): Promise<boolean> {
 /** Android rings late, so an unchanged reminder has to stay even when its time has passed. */
 async function cancelChangedReminders(reminders: Reminder[]): Promise<void> {
   for (const { identifier, content } of await System.getAllScheduledNotificationsAsync()) {
+    const setForMs = Date.parse(String(content.data?.at));
+    // A time shifts a little whenever the phone learns the server's clock again.
     const isUnchanged = reminders.some(
-      ({ hangId, at }) => hangId === identifier && at.toISOString() === content.data?.at,
+      ({ hangId, at }) => hangId === identifier && Math.abs(at.getTime() - setForMs) < MINUTE_MS,
     );
     if (!isUnchanged) await System.cancelScheduledNotificationAsync(identifier);
   }

@@ -66,12 +66,12 @@ describe('scheduling', () => {
     expect([...scheduled.keys()]).toEqual(['in 5']);
   });
 
-  it('keeps a reminder that the phone is late with', async () => {
+  it.each([0, 400])('keeps a late reminder when the clock has shifted by %i ms', async (ms) => {
     const reminder = reminderIn(5, 'coffee');
     await notifications.setReminders([reminder]);
     const clock = jest.spyOn(Date, 'now').mockReturnValue(reminder.at.getTime() + MINUTE_MS);
 
-    await notifications.setReminders([reminder]);
+    await notifications.setReminders([{ ...reminder, at: new Date(reminder.at.getTime() + ms) }]);
     clock.mockRestore();
 
     expect([...scheduled.keys()]).toEqual(['coffee']);
