@@ -1,6 +1,6 @@
 /** Keeps the lists that are worth reading offline in AsyncStorage, within a bounded size. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DAY_MS, DEFAULT_PAGE_SIZE } from '@stoopside/contract';
+import { DAY_MS, DEFAULT_PAGE_SIZE, SECOND_MS } from '@stoopside/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   partialMatchKey,
@@ -12,13 +12,11 @@ import {
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
   type PersistedClient,
-  type PersistedQueryClientSaveOptions,
-  type Persister,
 } from '@tanstack/react-query-persist-client';
 import { useConnectivity } from '../../core/connectivity';
 import { latestOf, type History } from '../../core/history';
+import { stopAll } from '../../utils/stopAll';
 import { keys } from './keys';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -28,6 +26,7 @@ const CACHE_KEY = 'stoopside.cache';
 const CACHE_FORMAT = '2';
 // Android holds about 2 MB in one entry, and a character takes up to three bytes.
 const MAX_STORED_CHARACTERS = 600_000;
+const SAVE_DELAY_MS = SECOND_MS;
 
 function isSameKey(a: QueryKey, b: QueryKey): boolean {
   return partialMatchKey(a, b) && partialMatchKey(b, a);
@@ -99,14 +98,16 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-function createPersister(setItem: (key: string, value: string) => unknown): Persister {
-  const storage = { ...AsyncStorage, setItem };
-  return createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize });
-}
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: CACHE_KEY,
+  serialize,
+  // Its own delay cannot be cancelled, so a write could land after a sign-out.
+  throttleTime: 0,
+});
 
 /** What is restored counts as stale, since the app heard no events while it was closed. */
 export async function restoreCache(queryClient: QueryClient): Promise<void> {
-  const persister = createPersister(AsyncStorage.setItem);
   await persistQueryClientRestore({
     queryClient,
     persister,
@@ -120,34 +121,38 @@ export function eraseStoredCache(): Promise<void> {
   return AsyncStorage.removeItem(CACHE_KEY);
 }
 
-/** Stores the cache whenever it changes. Returns a function that stops doing so. */
-export function keepStoringCache(queryClient: QueryClient): () => void {
-  let isStoring = true;
+function storeCache(queryClient: QueryClient): Promise<void> {
+  return persistQueryClientSave({
+    queryClient,
+    persister,
+    buster: CACHE_FORMAT,
+    dehydrateOptions: {
+      // The default keeps only successes, so one start without a server would empty the store.
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined && isKeptOffline(queryKey),
+      shouldDehydrateMutation: () => false,
+    },
+  });
+}
 
-  function newSaveOptions(): PersistedQueryClientSaveOptions {
-    return {
-      queryClient,
-      // The persister delays writes by up to a second, and none may land after a sign-out.
-      persister: createPersister((key, value) => isStoring && AsyncStorage.setItem(key, value)),
-      buster: CACHE_FORMAT,
-      dehydrateOptions: {
-        // The default keeps only successes, so one start without a server would empty the store.
-        shouldDehydrateQuery: ({ queryKey, state }) =>
-          state.data !== undefined && isKeptOffline(queryKey),
-        shouldDehydrateMutation: () => false,
-      },
-    };
+/** Stores the cache shortly after each change. Returns a function that stops doing so. */
+export function keepStoringCache(queryClient: QueryClient): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function storeNow(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    void storeCache(queryClient);
   }
 
-  const stopWatchingCache = persistQueryClientSubscribe(newSaveOptions());
-  // Timers stand still in the background, where the app may be ended with a write still held.
-  const stopWatchingApp = useConnectivity.subscribe(({ inForeground }, previous) => {
-    if (previous.inForeground && !inForeground) void persistQueryClientSave(newSaveOptions());
-  });
-
-  return () => {
-    isStoring = false;
-    stopWatchingCache();
-    stopWatchingApp();
-  };
+  return stopAll([
+    queryClient.getQueryCache().subscribe(({ type }) => {
+      if (type === 'updated' || type === 'removed') timer ??= setTimeout(storeNow, SAVE_DELAY_MS);
+    }),
+    // Timers stand still in the background, where the app may be ended.
+    useConnectivity.subscribe(({ inForeground }, previous) => {
+      if (previous.inForeground && !inForeground) storeNow();
+    }),
+    () => clearTimeout(timer),
+  ]);
 }

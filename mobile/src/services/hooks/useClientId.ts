@@ -29,8 +29,9 @@ export function useClientId(): ClientId {
       const { created, isRepeat } = await create(clientId);
       pending.current = null;
       wasEarlierTry.current = isRepeat && triedValues.size > 1;
-      if (wasEarlierTry.current)
+      if (wasEarlierTry.current) {
         showToast({ tone: 'warm', message: t('common.earlierTryArrived') });
+      }
       return created;
     },
     wasEarlierTry: () => wasEarlierTry.current,

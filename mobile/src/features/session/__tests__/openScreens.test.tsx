@@ -98,15 +98,23 @@ async function play(world, { name, personIndex, hangIndex, number }) {
   ]);
 }
 
-/** Leaves out what a list holds and its screen does not draw. */
-function asDrawn([list], page) {
-  if (list === 'updates' && !screen.queryByRole('heading', { name: 'Updates' })) {
-    return page.unreadCount;
+/** Leaves out what a reply holds and the screen does not draw. */
+function asDrawn([kind], reply) {
+  if (!reply) return reply;
+
+  switch (kind) {
+    case 'updates':
+      return screen.queryByRole('heading', { name: 'Updates' }) ? reply : reply.unreadCount;
+    case 'chats':
+      // The screen sorts them itself.
+      return { ...reply, items: Object.fromEntries(reply.items.map((chat) => [chat.id, chat])) };
+    case 'chat':
+      return { ...reply, lastMessage: null, unreadCount: null };
+    case 'hangs':
+      return reply.items.map((hang) => ({ ...hang, participants: hang.participants.slice(0, 3) }));
+    default:
+      return reply;
   }
-  if (list === 'chats')
-    return { ...page, items: Object.fromEntries(page.items.map((chat) => [chat.id, chat])) };
-  if (list !== 'hangs') return page;
-  return page.items.map((hang) => ({ ...hang, participants: hang.participants.slice(0, 3) }));
 }
 
 /** All that the screen in view holds, and the same fetched afresh, by query key. */
@@ -120,9 +128,8 @@ async function readHeldAndFresh(me) {
       continue;
     }
     const reply = await options.queryFn({ pageParam: null }).catch(() => undefined);
-    const heldPage = state.data?.pages?.[0];
-    held[queryHash] = heldPage ? asDrawn(queryKey, heldPage) : state.data;
-    fresh[queryHash] = reply?.items ? asDrawn(queryKey, reply) : reply;
+    held[queryHash] = asDrawn(queryKey, state.data?.pages?.[0] ?? state.data);
+    fresh[queryHash] = asDrawn(queryKey, reply);
   }
   return { held, fresh };
 }
