@@ -4,6 +4,7 @@ import { ignoreFailure } from '../../utils/promises';
 import { stopAll } from '../../utils/stopAll';
 import { listenForMessages, startSending } from '../chat';
 import { listenForCommunityChanges } from '../communities';
+import { listenForLostDocuments } from '../files';
 import { listenForHangChanges } from '../hangs';
 import { watchLocationAccess } from '../location';
 import { watchMapVisibility } from '../map';
@@ -26,6 +27,7 @@ export function keepCacheCurrent(services: Services): () => void {
     listenForHangChanges(services),
     listenForUpdates(services),
     listenForMessages(services),
+    listenForLostDocuments(services),
   ]);
 }
 
