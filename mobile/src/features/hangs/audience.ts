@@ -1,5 +1,6 @@
 import { isHome, type Community, type HangSummary } from '@stoopside/contract';
 import { t } from '../../i18n';
+import type { Question } from '../../services/device/types';
 
 export const AUDIENCES = ['nearby', 'community', 'invited'] as const;
 export type Audience = (typeof AUDIENCES)[number];
@@ -17,6 +18,15 @@ export function defaultAudience(community: Community | undefined): Audience {
 
 export function shouldAskAboutNearby(community: Community | undefined): boolean {
   return community?.myShowNearby === null && isHome(community.placeType);
+}
+
+export function nearbyQuestion(): Question {
+  return {
+    title: t('hangForm.nearbyQuestion.title'),
+    message: t('hangForm.nearbyQuestion.message'),
+    confirmLabel: t('hangForm.nearbyQuestion.yes'),
+    cancelLabel: t('hangForm.nearbyQuestion.no'),
+  };
 }
 
 export function describeAudience(audience: Audience, community: string): string {

@@ -11,3 +11,4 @@ export { EditHangScreen } from './screens/EditHangScreen';
 export { HangScreen } from './screens/HangScreen';
 export { MyHangsScreen } from './screens/MyHangsScreen';
 export { TellGuestsScreen } from './screens/TellGuestsScreen';
+export { forgetReminderTimes } from './store/reminderTimes';

@@ -11,6 +11,11 @@ export function isFindingTime({ timeOptions }: HangSummary): boolean {
   return timeOptions !== null;
 }
 
+/** After its last time has passed, a hang has none for the hour until it expires. */
+export function hasTimesOnOffer(hang: HangSummary): boolean {
+  return !isOver(hang) && Boolean(hang.timeOptions?.length);
+}
+
 /** The viewer has a seat in a hang that has a time and is still to happen. */
 export function isGoing(hang: HangSummary): boolean {
   return hang.myState === 'joined' && !isOver(hang) && !isFindingTime(hang);

@@ -4,10 +4,11 @@ import { isMe } from '../../core/signIn';
 import { t } from '../../i18n';
 import { dateAndTime, dayAndTime } from '../../utils/time';
 import { dotted } from '../../utils/words';
-import { isFindingTime, isOver } from './status';
+import { hasTimesOnOffer, isFindingTime } from './status';
 
 export function describeWhen(hang: HangSummary, now: Date): string {
-  if (isFindingTime(hang)) return isOver(hang) ? t('findTime.notPicked') : t('findTime.finding');
+  if (hasTimesOnOffer(hang)) return t('findTime.finding');
+  if (isFindingTime(hang)) return t('findTime.notPicked');
   return dotted(dayAndTime(hang.startsAt, now), hang.weekly && t('hangs.weekly'));
 }
 

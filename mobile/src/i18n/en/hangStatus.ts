@@ -52,6 +52,7 @@ export const pastHang = {
   cancelled: 'This hang was cancelled',
   skipped: 'This week is skipped',
   notHappening: "It isn't happening after all.",
+  stillRepeats: 'The hang still repeats.',
   startedAt: 'Started at {{time}}',
   ended: 'This hang has ended',
   noSeat: "You didn't get a seat this time.",

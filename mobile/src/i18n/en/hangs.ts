@@ -213,7 +213,12 @@ export const hangForm = {
   dontInvite: "Don't invite {{name}}",
   post: 'Post hang',
   postAndInvite: 'Post and invite {{count}}',
-  movedQuestion: 'Is this move for this week only?',
+  movedQuestion: {
+    time: 'Is the new time for this week only?',
+    place: 'Is the new place for this week only?',
+    both: 'Are the new time and place for this week only?',
+  },
+  otherChangesStay: 'Your other changes are for every week.',
   thisWeekOnly: 'This week only',
   nearbyQuestion: {
     title: 'Show it to people nearby?',

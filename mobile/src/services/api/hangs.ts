@@ -13,6 +13,7 @@ import type {
   NewHang,
   Page,
   Position,
+  WeeklyInput,
 } from '@stoopside/contract';
 import type { Http } from './http';
 
@@ -65,8 +66,8 @@ export class HangsApi {
     return this.http.create(`/hangs/${id}/announcements`, announcement);
   }
 
-  startWeekly(id: string): Promise<Hang> {
-    return this.http.put(`/hangs/${id}/weekly`);
+  startWeekly(id: string, input: WeeklyInput): Promise<Hang> {
+    return this.http.put(`/hangs/${id}/weekly`, input);
   }
 
   stopWeekly(id: string): Promise<Hang> {

@@ -119,3 +119,13 @@ describe('the host', () => {
     expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
   });
 });
+
+it('says that no time was picked once the last has passed', async () => {
+  const { crew } = await offerThursdayOrFriday();
+  travelTo('2027-06-04T19:10');
+
+  await openMyHang(crew[0]);
+
+  expect(await shown('No time was picked')).toBeOnTheScreen();
+  expect(screen.queryByText('When can you make it?')).toBeNull();
+});

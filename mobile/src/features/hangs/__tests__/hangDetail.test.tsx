@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '@stoopside/contract';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stoopside/contract';
 import { fireEvent } from '@testing-library/react-native';
 import {
   createFullHang,
@@ -14,6 +14,8 @@ import {
   tap,
   typeInto,
 } from '@stoopside/dev/app';
+import { requestsDuring } from '@stoopside/dev/app/idle';
+import { openAppBehindProxy } from '@stoopside/dev/app/network';
 import { COFFEE, localTime, openAppNow, openMyHang, passTime, row, travelTo } from './hangSteps';
 
 const startsAt = localTime('2027-03-30T18:00');
@@ -129,7 +131,8 @@ describe('turning up', () => {
     await host.editHang(hang.id, { startsAt });
     await shown('Today, 6:00 PM');
 
-    passTime(phone, 2 * HOUR_MS);
+    passTime(phone, 2 * HOUR_MS - MINUTE_MS);
+    passTime(phone, MINUTE_MS);
     await tap('On my way');
 
     await eventually(() => expect(row(`${guests[0].name} (you)`)).toHaveTextContent(/On my way/));
@@ -192,4 +195,13 @@ describe("a hang's link", () => {
 
     expect(await shown(/ask whoever shared the hang for an invite link/)).toBeOnTheScreen();
   });
+});
+
+it('does not reload by the clock for a member, who gets live events', async () => {
+  const { admin: member } = await createHang();
+  const { phone, proxy } = await openAppBehindProxy(member);
+  await tap(COFFEE);
+  await shown(/^Hosted by/);
+
+  expect(await requestsDuring(proxy, () => passTime(phone, MINUTE_MS))).toEqual([]);
 });

@@ -1,5 +1,5 @@
-import { createCommunity, shown, tap } from '@stoopside/dev/app';
-import { openAppNow, postAndRead } from './hangSteps';
+import { createCommunity, createHang, setSwitch, shown, tap } from '@stoopside/dev/app';
+import { openAppNow, openMyHang, postAndRead } from './hangSteps';
 
 async function openNewHang() {
   const { admin: host } = await createCommunity({ placeType: 'apartment' });
@@ -42,4 +42,15 @@ it('starts a later hang from the last answer, without asking again', async () =>
 
   expect(await postAndRead(host)).toMatchObject([{ showNearby: true }, { showNearby: true }]);
   expect(phone.questions).toHaveLength(1);
+});
+
+it('asks about Nearby when a hang that shows there by default is made weekly', async () => {
+  const { hang, host } = await createHang();
+  const phone = await openMyHang(host);
+  phone.answersYes = false;
+
+  await setSwitch('Every week', true);
+
+  await shown(/· Weekly$/);
+  expect(await host.getHang(hang.id)).toMatchObject({ showNearby: false });
 });

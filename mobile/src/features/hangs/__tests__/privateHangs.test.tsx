@@ -147,6 +147,27 @@ describe('a private hang', () => {
     expect(row(guest.name)).toBeOnTheScreen();
   });
 
+  it('lets the host take someone who said no off its list', async () => {
+    const { hang, host, guest } = await createInvitation();
+    await guest.leaveHang(hang.id);
+    await openMyHang(host);
+
+    await tap(`Withdraw ${guest.name}'s invitation`);
+
+    await eventually(() => expect(guest.getHang(hang.id)).rejects.toMatchObject({ status: 404 }));
+  });
+
+  it('still reads as private to someone from another community who said no', async () => {
+    const { community, guest } = await createInvitation();
+    await guest.leaveCommunity(community.id);
+    await openMyHang(guest);
+
+    await tap("Can't make it");
+
+    await shown("You said you can't make it");
+    expect(await shown('Private: visible only to people invited')).toBeOnTheScreen();
+  });
+
   it('can be opened to the community', async () => {
     const { community, host } = await createInvitation();
     const neighbour = await createMember(community);

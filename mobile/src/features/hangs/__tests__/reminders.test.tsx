@@ -1,8 +1,9 @@
-import { createHang, eventually, openApp, shown, tap } from '@stoopside/dev/app';
+import { HOUR_MS } from '@stoopside/contract';
+import { createHang, eventually, openApp, postHang, shown, tap } from '@stoopside/dev/app';
 import { PhoneClock } from '@stoopside/dev/app/phoneClock';
 import { act } from '@testing-library/react-native';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { COFFEE, localTime, openAppNow, openMyHang, travelTo } from './hangSteps';
+import { COFFEE, localTime, openAppNow, openMyHang, passTime, travelTo } from './hangSteps';
 
 const startsAt = localTime('2027-03-30T18:00');
 
@@ -54,6 +55,40 @@ describe('the reminder', () => {
     await eventually(() =>
       expect(phone.reminders).toMatchObject([{ at: new Date('2027-03-30T18:30') }]),
     );
+  });
+
+  it('is not set a second time once it has rung', async () => {
+    const { hang, host, guests } = await createHang({ startsAt, guests: 1 });
+    const phone = await openWithReminder(guests[0]);
+    passTime(phone, 2 * HOUR_MS);
+
+    await host.editHang(hang.id, { title: 'Tea' });
+
+    await eventually(() =>
+      expect(phone.reminders).toMatchObject([{ title: 'Tea', at: new Date('2027-03-30T16:30') }]),
+    );
+  });
+
+  it('is set anew for a hang that moves after it has rung', async () => {
+    const { hang, host, guests } = await createHang({ startsAt, guests: 1 });
+    const phone = await openWithReminder(guests[0]);
+    passTime(phone, 2 * HOUR_MS);
+
+    await host.editHang(hang.id, { startsAt: localTime('2027-03-30T20:00') });
+
+    await eventually(() =>
+      expect(phone.reminders).toMatchObject([{ at: new Date('2027-03-30T18:30') }]),
+    );
+  });
+
+  it('is not set for a hang that is finding a time', async () => {
+    const { hang, host, community } = await createHang({ startsAt });
+    const timeOptions = [localTime('2027-03-30T17:00'), startsAt];
+    await postHang(host, community, { title: 'Dinner', inviteOnly: true, timeOptions, startsAt });
+
+    const phone = await openWithReminder(host);
+
+    expect(phone.reminders).toMatchObject([{ hangId: hang.id }]);
   });
 
   it('goes from the phone of the host who cancels', async () => {

@@ -6,6 +6,7 @@ import {
   setSwitch,
   shown,
   tap,
+  typeInto,
 } from '@stoopside/dev/app';
 import { localTime, openAppNow, openMyHang, postAndRead, travelTo } from './hangSteps';
 
@@ -51,12 +52,26 @@ it.each([
   await openMyHang(host);
   await tap('Edit');
   await tap('Tomorrow');
-  await shown('Is this move for this week only?');
+  await shown('Is the new time for this week only?');
 
   await tap(answer);
 
   await shown('Tomorrow, 7:00 PM · Weekly');
   expect(await upcomingOnFriday(host)).toMatchObject([{ startsAt: localTime(next) }]);
+});
+
+it('says that a new note is for every week, even if the new place is not', async () => {
+  const { host } = await createHang({ startsAt, weekly: true, placeText: 'Lobby' });
+  await openMyHang(host);
+  await tap('Edit');
+  await typeInto(/^Where/, 'Roof');
+  await typeInto(/^Note/, 'Bring a mug');
+  await shown('Is the new place for this week only? Your other changes are for every week.');
+
+  await tap('This week only');
+
+  await shown(/^Hosted by/);
+  expect(await upcomingOnFriday(host)).toMatchObject([{ placeText: 'Lobby', note: 'Bring a mug' }]);
 });
 
 describe('cancelling a weekly hang', () => {

@@ -1,8 +1,7 @@
 import type { Community } from '@stoopside/contract';
 import { useController } from 'react-hook-form';
-import { t } from '../../../i18n';
 import { useServices } from '../../../services';
-import { defaultAudience, shouldAskAboutNearby, type Audience } from '../audience';
+import { defaultAudience, nearbyQuestion, shouldAskAboutNearby, type Audience } from '../audience';
 import type { HangForm } from './useHangForm';
 
 interface AudienceChoice {
@@ -30,13 +29,7 @@ export function useAudienceChoice(
 
   async function confirm(): Promise<Audience> {
     if (field.value !== null || !shouldAskAboutNearby(community)) return value;
-    const isYes = await dialogs.confirm({
-      title: t('hangForm.nearbyQuestion.title'),
-      message: t('hangForm.nearbyQuestion.message'),
-      confirmLabel: t('hangForm.nearbyQuestion.yes'),
-      cancelLabel: t('hangForm.nearbyQuestion.no'),
-    });
-    const answer = isYes ? 'nearby' : 'community';
+    const answer = (await dialogs.confirm(nearbyQuestion())) ? 'nearby' : 'community';
     choose(answer);
     return answer;
   }

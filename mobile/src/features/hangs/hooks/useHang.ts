@@ -1,7 +1,10 @@
-import type { Hang, HangSummary } from '@stoopside/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { ARRIVAL_WINDOW_MS, MINUTE_MS, type Hang, type HangSummary } from '@stoopside/contract';
 import type { Loadable } from '../../../core/loadable';
-import { findInLists, keys, useDetail, useServices } from '../../../services';
+import { findInLists, keys, useDetail, useNow, useServices } from '../../../services';
+import { usePolling } from '../../../services/hooks/usePolling';
 import { hangQuery } from '../hangQuery';
+import { isOver } from '../status';
 import { POLL_EVERY_MS } from './useHangLists';
 
 const UNKNOWN_DETAILS: Omit<Hang, keyof HangSummary> = {
@@ -34,18 +37,30 @@ function fromCard(card: HangSummary): Hang {
   return { ...UNKNOWN_DETAILS, ...card, participants };
 }
 
+/** An outsider gets no live events, and in the last hour the clock changes what its people can do. */
+function needsPolling(hang: Hang, now: Date): boolean {
+  if (isOver(hang)) return false;
+  if (hang.myState === null) return hang.community === null;
+  const soonestStart = hang.timeOptions?.[0]?.startsAt ?? hang.startsAt;
+  return Date.parse(soonestStart) - now.getTime() <= ARRIVAL_WINDOW_MS + MINUTE_MS;
+}
+
 /** Until the hang has loaded, and offline, it gives what the hang's card in a list knows. */
 export function useHang(hangId: string): Loadable<Hang> {
   const services = useServices();
-  return useDetail({
+  const isShown = useIsFocused();
+  const now = useNow();
+  const source = useDetail({
     ...hangQuery(services, hangId),
-    pollEveryMs: POLL_EVERY_MS,
     findListed() {
       const { queryClient } = services;
       const card = findInLists<HangSummary>(queryClient, keys.hangLists, ({ id }) => id === hangId);
       return card && fromCard(card);
     },
   });
+  const isPolled = isShown && source.data !== undefined && needsPolling(source.data, now);
+  usePolling(source.refetch, isPolled ? POLL_EVERY_MS : undefined);
+  return source;
 }
 
 /** For a form, which needs the documents and the waitlist that a card lacks. */

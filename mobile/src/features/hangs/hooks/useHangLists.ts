@@ -3,7 +3,7 @@ import type { PagedList } from '../../../core/loadable';
 import { keys, usePagedList, useServices } from '../../../services';
 import { refreshPosition, useLocation } from '../../location';
 
-/** No live event tells an outsider of a change, or anyone that the hour before a hang has begun. */
+/** For what no live event tells, such as any change to a hang in Nearby. */
 export const POLL_EVERY_MS = 45 * SECOND_MS;
 
 export function useMyBoard(type: HangType | undefined): PagedList<HangSummary> {

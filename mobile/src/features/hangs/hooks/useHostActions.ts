@@ -52,12 +52,6 @@ export function useTellGuests(hangId: string): Action<string, Hang> {
   });
 }
 
-export function useSetWeekly(hangId: string): Action<boolean, Hang> {
-  return useHangAction((hangs, isWeekly) =>
-    isWeekly ? hangs.startWeekly(hangId) : hangs.stopWeekly(hangId),
-  );
-}
-
 export function usePickTime(hangId: string): Action<string, Hang> {
   return useHangAction((hangs, startsAt) => withSuccessHaptic(hangs.pickTime(hangId, startsAt)));
 }

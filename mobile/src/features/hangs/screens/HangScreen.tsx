@@ -24,6 +24,7 @@ import { RequestCard } from '../components/detail/RequestCard';
 import { RequestNote } from '../components/detail/RequestNote';
 import { SecondaryActions } from '../components/detail/SecondaryActions';
 import { useHang } from '../hooks/useHang';
+import { hasTimesOnOffer } from '../status';
 
 export function HangScreen({ route }: ScreenProps<'Hang'>): ReactElement {
   const { hangId, justPosted = false } = route.params;
@@ -49,8 +50,8 @@ export function HangScreen({ route }: ScreenProps<'Hang'>): ReactElement {
         <HangHeading hang={hang} />
         <HangNotices hang={hang} now={now} justPosted={justPosted} />
         <Announcements hang={hang} now={now} />
-        {can.pickTime && <HostTimeOptions hang={hang} now={now} />}
-        {can.setAvailability && <GuestTimeOptions hang={hang} now={now} />}
+        {can.pickTime && hasTimesOnOffer(hang) && <HostTimeOptions hang={hang} now={now} />}
+        {can.setAvailability && hasTimesOnOffer(hang) && <GuestTimeOptions hang={hang} now={now} />}
         <HangFacts hang={hang} now={now} />
         <HangDocuments hang={hang} />
         <RequestNote hang={hang} />
@@ -65,7 +66,7 @@ export function HangScreen({ route }: ScreenProps<'Hang'>): ReactElement {
         <GuestList hang={hang} />
         <HostLists hang={hang} guard={guard} />
         {hasMetPeople && <PeopleYouMet hangId={hangId} />}
-        {(can.edit || can.stopWeekly || can.startWeekly) && <HostOptions hang={hang} />}
+        <HostOptions hang={hang} />
         {can.messageHost && <MessageHostButton hostId={hang.hostId} />}
         <SecondaryActions hang={hang} />
       </ScrollBody>

@@ -75,11 +75,13 @@ function RelatedLinks({ hang, now }: HangFactsProps): ReactElement {
   );
 }
 
-function WhoSeesIt({ hang }: { hang: Hang }): ReactElement {
-  const text = hang.community
-    ? describeAudience(audienceOf(hang), hang.community.name)
-    : t('hangs.guestsVisibleNearby');
-  return <FactCaption icon={hang.inviteOnly ? Lock : Eye} text={text} />;
+function WhoSeesIt({ hang }: { hang: Hang }): ReactElement | null {
+  const { community } = hang;
+  if (hang.inviteOnly) return <FactCaption icon={Lock} text={t('hangs.visibleTo.invited')} />;
+  if (community) {
+    return <FactCaption icon={Eye} text={describeAudience(audienceOf(hang), community.name)} />;
+  }
+  return hang.showNearby ? <FactCaption icon={Eye} text={t('hangs.guestsVisibleNearby')} /> : null;
 }
 
 export function HangFacts({ hang, now }: HangFactsProps): ReactElement {

@@ -56,6 +56,8 @@ function describeAvailability({ timeOptions }: Hang, person: Person): string {
 export function HostLists({ hang, guard }: HostListsProps): ReactElement {
   const metIn = { hangId: hang.id };
   const invited = hang.invited ?? [];
+  // Someone who said no to a private hang still sees it, and is invited to its next week.
+  const canTakeOffList = hang.inviteOnly && hang.can.remove;
 
   function inviteeRow(person: Person, detail?: string): ReactElement {
     return (
@@ -92,7 +94,11 @@ export function HostLists({ hang, guard }: HostListsProps): ReactElement {
       </PeopleSection>
       <PeopleSection title={t('hangs.cantMakeIt')}>
         {hang.cannotCome?.map((person) => (
-          <PersonRow key={person.id} person={person} metIn={metIn} />
+          <PersonRow key={person.id} person={person} metIn={metIn}>
+            {canTakeOffList && (
+              <RemoveButton hangId={hang.id} person={person} removal="withdrawInvitation" />
+            )}
+          </PersonRow>
         ))}
       </PeopleSection>
       {hang.can.decline && (

@@ -9,7 +9,8 @@ import { useStack } from '../../../../core/routes';
 import { t } from '../../../../i18n';
 import { useAsk } from '../../../../services';
 import { useAddHangDocument } from '../../../files';
-import { useOpenToCommunity, useSetWeekly } from '../../hooks/useHostActions';
+import { useOpenToCommunity } from '../../hooks/useHostActions';
+import { useSetWeekly } from '../../hooks/useSetWeekly';
 import { InviteRow } from './InviteRow';
 
 function OpenToCommunityRow({ hang }: { hang: Hang }): ReactElement {
@@ -29,7 +30,7 @@ function OpenToCommunityRow({ hang }: { hang: Hang }): ReactElement {
 }
 
 function WeeklySwitch({ hang }: { hang: Hang }): ReactElement {
-  const setWeekly = useSetWeekly(hang.id);
+  const setWeekly = useSetWeekly(hang);
   return (
     <SwitchRow
       title={t('hangForm.weekly')}
@@ -41,11 +42,14 @@ function WeeklySwitch({ hang }: { hang: Hang }): ReactElement {
   );
 }
 
-export function HostOptions({ hang }: { hang: Hang }): ReactElement {
+export function HostOptions({ hang }: { hang: Hang }): ReactElement | null {
   const { id: hangId, can } = hang;
   const stack = useStack();
   const documents = useAddHangDocument(hang);
   const hasSomeoneToTell = hang.joinedCount > 1 || Boolean(hang.invited?.length);
+  // Once it has been hosted again, it is the new hang that can be made weekly.
+  const hasWeeklySwitch = can.stopWeekly || (can.startWeekly && hang.nextHangId === null);
+  if (!can.edit && !hasWeeklySwitch) return null;
 
   return (
     <Group>
@@ -61,7 +65,7 @@ export function HostOptions({ hang }: { hang: Hang }): ReactElement {
         <LinkRow icon={Paperclip} title={t('files.addDocument')} onPress={documents.add} />
       )}
       {can.openToCommunity && <OpenToCommunityRow hang={hang} />}
-      {(can.startWeekly || can.stopWeekly) && <WeeklySwitch hang={hang} />}
+      {hasWeeklySwitch && <WeeklySwitch hang={hang} />}
     </Group>
   );
 }

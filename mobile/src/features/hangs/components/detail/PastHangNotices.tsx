@@ -8,12 +8,13 @@ import { mayStillBeRunning } from '../../status';
 
 export function CancelledNotice({ hang }: { hang: Hang }): ReactElement {
   const text = hang.cancelReason;
+  const withoutReason = hang.weekly ? t('pastHang.stillRepeats') : t('pastHang.notHappening');
   return (
     <Notice
       tone="danger"
       icon={CalendarX}
       title={hang.weekly ? t('pastHang.skipped') : t('pastHang.cancelled')}
-      message={text ? t('common.quoted', { text }) : t('pastHang.notHappening')}
+      message={text ? t('common.quoted', { text }) : withoutReason}
     />
   );
 }

@@ -39,8 +39,8 @@ function noticeForGuest({ status, myConfirmation }: Hang): NoticeName {
   return status === 'closed' ? 'goingWhileClosed' : 'going';
 }
 
-function noticeForInvitee({ status, timeOptions }: Hang): NoticeName {
-  if (timeOptions) return 'invitedToFindTime';
+function noticeForInvitee({ status, timeOptions }: Hang): NoticeName | null {
+  if (timeOptions) return timeOptions.length > 0 ? 'invitedToFindTime' : null;
   return status === 'full' ? 'invitedWhileFull' : 'invited';
 }
 

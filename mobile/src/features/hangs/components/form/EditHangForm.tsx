@@ -8,7 +8,7 @@ import type { Question } from '../../../../services/device/types';
 import { useMyCommunities } from '../../../communities';
 import { audienceOf, describeAudience } from '../../audience';
 import { toChanges, valuesOf } from '../../formValues';
-import { useEditHangForm } from '../../hooks/useHangForm';
+import { useEditHangForm, type HangForm } from '../../hooks/useHangForm';
 import { useEditHang } from '../../hooks/useHostActions';
 import { useSubmit } from '../../hooks/useSubmit';
 import { namesOf } from '../../wording';
@@ -35,6 +35,18 @@ function seatingQuestion(people: Person[]): Question {
     confirmLabel: t('hangForm.seatingQuestion.yes'),
     cancelLabel: t('hangForm.seatingQuestion.no'),
   };
+}
+
+/** Only a time and a place can be for one week, so the question names them. */
+function movedQuestion({
+  startsAt,
+  placeText,
+  ...others
+}: HangForm['formState']['dirtyFields']): string {
+  const one = startsAt ? 'time' : 'place';
+  const question = t(`hangForm.movedQuestion.${startsAt && placeText ? 'both' : one}`);
+  const hasOtherChanges = Object.values(others).includes(true);
+  return hasOtherChanges ? `${question} ${t('hangForm.otherChangesStay')}` : question;
 }
 
 export function EditHangForm({ hang, onSaved }: { hang: Hang; onSaved: () => void }): ReactElement {
@@ -84,7 +96,7 @@ export function EditHangForm({ hang, onSaved }: { hang: Hang; onSaved: () => voi
   return (
     <FormScreen
       title={t('hangForm.edit')}
-      caption={movesWeeklyHang ? t('hangForm.movedQuestion') : whoSeesIt}
+      caption={movesWeeklyHang ? movedQuestion(dirtyFields) : whoSeesIt}
       buttons={movesWeeklyHang ? weeklyButtons : saveButton}
     >
       <TypeAndTitleFields form={form} />
