@@ -40,7 +40,8 @@ export function privacyPage(): string {
     <li>A deleted message is gone from its chat at once, with its file. We keep its text and the
       file's name for seven days, only in case it is reported. A report keeps its own copy.</li>
     <li>A file that was never sent goes after a day.</li>
-    <li>Unused sign-ins, read Updates and our record of e-mails sent go after 90 days.</li>
+    <li>Unused sign-ins, read Updates, news of new hangs and our record of e-mails sent go after
+      90 days.</li>
     <li>Backups hold deleted things until they expire.</li>
   </ul>
 
