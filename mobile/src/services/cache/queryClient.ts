@@ -23,8 +23,13 @@ export function createQueryClient(): QueryClient {
         refetchOnWindowFocus: false,
         refetchOnReconnect: false,
       },
-      // By default a write made offline would wait, and be replayed later.
-      mutations: { networkMode: 'always', gcTime: 0, onError: showFailure },
+      mutations: {
+        // By default a write made offline would wait, and be replayed later.
+        networkMode: 'always',
+        // With any other value, a timer keeps running for a write that outlives its screen.
+        gcTime: Infinity,
+        onError: showFailure,
+      },
     },
   });
   for (const key of KEPT_CURRENT) queryClient.setQueryDefaults(key, { staleTime: 5 * MINUTE_MS });
