@@ -10,6 +10,7 @@ export { useDiscardQuestion } from './hooks/useDiscardQuestion';
 export { useDoubleTapGuard, type DoubleTapGuard } from './hooks/useDoubleTapGuard';
 export { useNow } from './hooks/useNow';
 export { usePagedList } from './hooks/usePagedList';
+export { usePolling } from './hooks/usePolling';
 export { useRefresh } from './hooks/useRefresh';
 export { useShowMore } from './hooks/useShowMore';
 export { createServices, ServicesContext, useServices, type Services } from './services';

@@ -4,6 +4,7 @@ import { eraseStoredCache } from '../../services/cache/persistence';
 import type { Device } from '../../services/device/types';
 import { clearUnsentWork } from '../chat';
 import { cancelDownloads } from '../files';
+import { forgetReminderTimes } from '../hangs';
 import { forgetUpdateMarks } from '../updates';
 import { eraseStoredAccount } from './storedSession';
 
@@ -13,6 +14,7 @@ export async function forgetUser(device: Device): Promise<void> {
   clearUnsentWork();
   cancelDownloads();
   forgetUpdateMarks();
+  forgetReminderTimes();
   await Promise.all([
     eraseStoredAccount(),
     eraseStoredCache(),

@@ -3,13 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { isRefusal } from '../../core/errors';
 import type { Loadable } from '../../core/loadable';
 import type { DetailQuery } from '../cache/refresher';
-import { usePolling } from './usePolling';
 
 interface DetailOptions<Data> extends DetailQuery<Data> {
   /** What a cached list knows of it. That opens the screen at once, and offline too. */
   findListed?: () => Data | undefined;
-  /** For something that no live event covers. */
-  pollEveryMs?: number;
 }
 
 /** Loads one thing while its screen is in view. Out of view, it shows what the cache holds. */
@@ -17,15 +14,12 @@ export function useDetail<Data>({
   queryKey,
   fetch,
   findListed,
-  pollEveryMs,
 }: DetailOptions<Data>): Loadable<Data> {
-  const isShown = useIsFocused();
   const { data, error, isPaused, refetch } = useQuery({
     queryKey,
     queryFn: fetch,
-    enabled: isShown,
+    enabled: useIsFocused(),
   });
-  usePolling(refetch, isShown ? pollEveryMs : undefined);
 
   return {
     data: data ?? (isRefusal(error) ? undefined : findListed?.()),
