@@ -1,6 +1,9 @@
 import { requireNativeModule } from 'expo';
+import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
+import { useShownToast } from '../../../core/toasts';
 import { createFileService } from '../files/fileService';
+import { resetFileSystem } from './support/fileSystem';
 
 const files = createFileService({ maxSavedBytes: 1000 });
 const sharing = requireNativeModule('ExpoSharing');
@@ -8,7 +11,7 @@ const sharing = requireNativeModule('ExpoSharing');
 const RULES = {
   value: 'content://mail/attachments/1',
   mimeType: 'application/pdf',
-  contentUri: 'file:/cache/expo-sharing/1/House%20rules',
+  contentUri: `${Paths.cache.uri}/expo-sharing/1/House%20rules`,
   originalName: 'House rules',
 };
 
@@ -23,6 +26,8 @@ function nextDocument() {
 }
 
 beforeEach(() => {
+  resetFileSystem();
+  new File(RULES.contentUri).create({ intermediates: true });
   requireNativeModule('ExpoLinking').getLinkingURL = () => null;
   share();
 });
@@ -50,6 +55,15 @@ it('clears the share only when the document is released', async () => {
   document.release();
 
   expect(sharing.getSharedPayloads()).toEqual([]);
+});
+
+it('says so when the share could not be copied', async () => {
+  share({ ...RULES, contentUri: `${RULES.contentUri}-missing` });
+
+  files.watchIncoming(() => {});
+
+  const { toast } = await new Promise((resolve) => useShownToast.subscribe(resolve));
+  expect(toast.message).toMatch(/couldn't be read/);
 });
 
 it('does not resolve a shared web address, which would fetch it', () => {

@@ -26,7 +26,8 @@ async function findSharedDocument(): Promise<IncomingDocument | null> {
   if (!shared?.value.startsWith('content:')) return null;
 
   const [copy] = await getResolvedSharedPayloadsAsync();
-  if (!copy?.contentUri) return null;
+  // The library gives an address even if its copy failed, as with a cloud drive while offline.
+  if (!copy?.contentUri || !new File(copy.contentUri).exists) throw new Error('Nothing was copied');
   const name = nameWithExtension(copy.originalName ?? '', copy.mimeType);
   return { uri: copy.contentUri, name, release: clearSharedPayloads };
 }
@@ -38,6 +39,8 @@ export function watchIncoming(listener: (document: IncomingDocument) => void): (
         Platform.OS === 'android' ? await findSharedDocument() : findOpenedDocument(url);
       if (document) listener(document);
     } catch {
+      // Otherwise each later link would find the same share.
+      if (Platform.OS === 'android') clearSharedPayloads();
       showToast({ tone: 'danger', message: t('files.notReceived') });
     }
   }
