@@ -130,14 +130,6 @@ export function mayPin(chat: Pick<ChatAccess, 'kind' | 'moderates' | 'unavailabl
   return chat.kind === 'direct' ? !chat.unavailable : chat.moderates;
 }
 
-export function listChatIdsOf(context: Context, userId: string): Promise<string[]> {
-  return selectIds(
-    context.db,
-    `SELECT chat_id AS id FROM ${chatReaders('reader')} WHERE user_id = $userId`,
-    { userId },
-  );
-}
-
 export function listRecipientIds(
   context: Context,
   { chatId, sender, seq }: Message,

@@ -9,8 +9,9 @@ import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { parseInput } from '../../refusal';
 import { deleteMessage } from './commands/deletion';
+import { openDirectChat } from './commands/directChat';
 import { pinMessage, unpinMessage } from './commands/pins';
-import { markRead, openDirectChat, setMuted } from './commands/reading';
+import { markRead, setMuted } from './commands/reading';
 import { getChat, listChats } from './queries/chats';
 import { listFiles, listMessages, listPins } from './queries/messages';
 

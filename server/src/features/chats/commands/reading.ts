@@ -1,9 +1,8 @@
-/** Opening a direct chat, and keeping each person's read mark and mute in a chat. */
+/** Each person's read mark and mute in a chat. */
 import type { Chat as ChatReply } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { Chat, ChatRead } from '../../../db/models';
+import { ChatRead } from '../../../db/models';
 import { requireReadableChat } from '../../../policies/chats';
-import { assertMayMessage } from '../../../policies/people';
 import { getChat } from '../queries/chats';
 import { countUnread } from '../queries/unread';
 
@@ -43,20 +42,4 @@ export async function setMuted(
   await requireReadableChat(context, userId, chatId);
   await ChatRead.upsert({ chatId, userId, seq: 0, muted }, { fields: ['muted'] });
   return getChat(context, userId, chatId);
-}
-
-export async function openDirectChat(
-  context: Context,
-  userId: string,
-  otherId: string,
-): Promise<ChatReply> {
-  await assertMayMessage(context, userId, otherId);
-
-  const memberIds = [userId, otherId].sort();
-  const [chat] = await Chat.findCreateFind({
-    where: { memberIds },
-    defaults: { kind: 'direct', memberIds, createdAt: context.clock.now() },
-  });
-  await advanceReadMark(context, userId, chat.id, 0);
-  return getChat(context, userId, chat.id);
 }
