@@ -36,8 +36,9 @@ export function dropMessageUnlessOpen(services: Services, chatId: string, seq: n
   dropUnlessOpen(services, chatId);
 
   const wasDropped = history && !heldHistory(services, chatId);
-  if (wasDropped)
+  if (wasDropped) {
     services.queryClient.setQueryData(keys.history(chatId), withoutMessage(history, seq));
+  }
 }
 
 function isOutdated(history: History, chat: Chat | undefined): boolean {

@@ -53,6 +53,18 @@ describe('on Hang detail', () => {
     );
   });
 
+  it("a removed document leaves a guest's phone", async () => {
+    const { hang, host, guests } = await createHangWithRules();
+    const phone = await openHang(guests[0]);
+    fireEvent.press(await shown('Rules.pdf'));
+    await eventually(() => expect(phone.handedFiles).toHaveLength(1));
+    const [key] = await phone.files.listSaved();
+
+    await host.call('DELETE', `/hangs/${hang.id}/documents/${key}`);
+
+    await eventually(async () => expect(await phone.files.listSaved()).toEqual([]));
+  });
+
   it('a guest can neither add nor remove one', async () => {
     const { guests } = await createHangWithRules();
 
