@@ -107,7 +107,7 @@ describe('a screen reader can announce every control', () => {
 
   it.each([
     ['Activity', 'Coffee on the steps'],
-    ['Communities', /members/],
+    ['Communities', /open report/],
     ['Map', 'Show me on map'],
     ['Chats', /Rules\.pdf/],
     ['Crew', 'Ana Silva'],
