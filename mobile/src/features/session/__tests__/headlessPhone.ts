@@ -1,10 +1,11 @@
 /** For benchmarks: the app's socket, cache, listeners and catch-up, with Activity not drawn. */
 import type { Page, Position } from '@stoopside/contract';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
-import { keepCacheCurrent } from '../signedInWork';
 import { createServices, keys, type Services } from '../../../services';
 import { toInfiniteOptions, type ListQuery } from '../../../services/cache/listQuery';
 import type { Device } from '../../../services/device/types';
+import { stopAll } from '../../../utils/stopAll';
+import { keepCacheCurrent } from '../signedInWork';
 
 function listsOnActivity({ api }: Services, position: Position): ListQuery<Page<unknown>>[] {
   return [
@@ -25,7 +26,7 @@ export class HeadlessPhone {
   constructor(apiUrl: string, device: Device, token: string, position: Position) {
     this.services = createServices(apiUrl, device, token);
     this.services.live.socket.onAny(() => (this.eventCount += 1));
-    this.stop = keepCacheCurrent(this.services);
+    const stoppers = [keepCacheCurrent(this.services)];
 
     this.shownLists = listsOnActivity(this.services, position);
     for (const list of this.shownLists) {
@@ -34,8 +35,9 @@ export class HeadlessPhone {
         // It only spares drawing, and all these phones share one thread.
         structuralSharing: false,
       });
-      observer.subscribe(() => undefined);
+      stoppers.push(observer.subscribe(() => undefined));
     }
+    this.stop = stopAll(stoppers);
   }
 
   /** It is connected and idle, and has loaded each list in view since this time. */
