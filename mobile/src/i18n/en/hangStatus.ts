@@ -14,7 +14,7 @@ export const hangStatus = {
     title: 'This hang is full',
     message: 'You can still ask, and {{host}} may put you on the waitlist.',
   },
-  going: { title: "You're going", message: "We'll tell you if the time or place changes." },
+  going: { title: "You're going", message: "We'll tell you if the plan changes." },
   confirmed: { title: "You're going", message: "{{host}} can see that you're still coming." },
   goingWhileClosed: {
     title: "You're going",

@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ARRIVAL_WINDOW_MS, MINUTE_MS, type Hang, type HangSummary } from '@stoopside/contract';
 import type { Loadable } from '../../../core/loadable';
-import { findInLists, keys, useDetail, useNow, useServices } from '../../../services';
-import { usePolling } from '../../../services/hooks/usePolling';
+import { findInLists, keys, useDetail, useNow, usePolling, useServices } from '../../../services';
 import { hangQuery } from '../hangQuery';
 import { isOver } from '../status';
 import { POLL_EVERY_MS } from './useHangLists';

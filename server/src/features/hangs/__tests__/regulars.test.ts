@@ -1,10 +1,11 @@
+import { DAY_MS } from '@stoopside/contract';
 import { createHang, postHang, type HangOverrides } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { createPrivateHang, goToExpiry, goToStart, idsOf, updateKindsAbout } from './setups';
-import { finishWeek, finishWeeks, skipWeek } from './weeks';
+import { finishWeek, finishWeeks, shifted, skipWeek, WEEK_MS } from './weeks';
 
-await useTestServer();
+const server = await useTestServer();
 
 async function createWeeklyHang(overrides: HangOverrides = {}) {
   const setup = await createHang({ weekly: true, guests: 1, ...overrides });
@@ -93,6 +94,15 @@ describe('the next week does not invite', () => {
     expect(await finishWeek(host, second)).toMatchObject({ invited: [] });
   });
 
+  it('a regular who has since been removed from the community', async () => {
+    const { hang, host, admin, community, regular } = await createWeeklyHang();
+    goToExpiry(hang);
+
+    await admin.removeMember(community.id, regular.id);
+
+    expect(await finishWeek(host, hang)).toMatchObject({ invited: [] });
+  });
+
   it('a regular who has since blocked the host', async () => {
     const { hang, host, regular } = await createWeeklyHang();
     goToExpiry(hang);
@@ -112,15 +122,28 @@ describe('the next week of a private hang', () => {
     expect(await finishWeek(host, hang)).toMatchObject({ inviteOnly: true });
   });
 
-  it('passes over someone at the daily limit of invitations, who stays on the list', async () => {
-    const { hang, host, invitees, community } = await createPrivateHang({ weekly: true });
-    const inviteeIds = idsOf(invitees);
-    await Promise.all([1, 2, 3, 4].map(() => postHang(host, community, { inviteeIds })));
+  it('has the time that was picked, and invites those who could not make it too', async () => {
+    const timeOptions = [1, 2].map((days) => server.clock.fromNow(days * DAY_MS));
+    const [picked, startsAt] = timeOptions;
+    const { hang, host, invitees } = await createPrivateHang({ timeOptions, startsAt });
+    await invitees[0].setAvailability(hang.id, []);
+    await host.pickTime(hang.id, picked);
+    await host.startWeekly(hang.id);
 
-    const second = await skipWeek(host, hang);
-    const third = await finishWeek(host, second);
+    expect(await finishWeek(host, hang)).toMatchObject({
+      startsAt: shifted(picked, WEEK_MS),
+      timeOptions: null,
+      invited: [{ id: invitees[0].id }],
+    });
+  });
 
-    expect([idsOf(second.invited), idsOf(third.invited)]).toEqual([[], inviteeIds]);
+  it('is not reached from the week before by someone who was uninvited', async () => {
+    const { hang, host, invitees } = await createPrivateHang({ weekly: true });
+    const second = await finishWeek(host, hang);
+
+    await host.decide(second.id, invitees[0].id, 'remove');
+
+    expect(await invitees[0].getHang(hang.id)).toMatchObject({ nextHangId: null });
   });
 
   it('invites everyone who is still on its list', async () => {
@@ -132,5 +155,54 @@ describe('the next week of a private hang', () => {
     const { invited } = await finishWeek(host, hang);
 
     expect(idsOf(invited).sort()).toEqual([silent.id, saidNo.id].sort());
+  });
+});
+
+describe('a regular at the host’s daily limit of invitations', () => {
+  async function postWeekAtLimit() {
+    const { hang, host, regular, community } = await createWeeklyHang();
+    const inviteeIds = [regular.id];
+    await Promise.all([1, 2, 3, 4, 5].map(() => postHang(host, community, { inviteeIds })));
+    return { host, regular, week: await skipWeek(host, hang) };
+  }
+
+  async function passADay() {
+    server.clock.advance(DAY_MS);
+    await server.runJobs();
+  }
+
+  it('is not invited past it', async () => {
+    const { regular, week } = await postWeekAtLimit();
+
+    await server.runJobs();
+
+    expect(await regular.getHang(week.id)).toMatchObject({ myState: null });
+  });
+
+  it('is invited as soon as it allows', async () => {
+    const { regular, week } = await postWeekAtLimit();
+
+    await passADay();
+
+    expect(await updateKindsAbout(week, regular)).toEqual(['invited']);
+  });
+
+  it('is not invited later if the host has declined them meanwhile', async () => {
+    const { host, regular, week } = await postWeekAtLimit();
+    await regular.askToJoin(week.id);
+    await host.decide(week.id, regular.id, 'decline');
+
+    await passADay();
+
+    expect(await regular.getHang(week.id)).toMatchObject({ myState: 'declined' });
+  });
+
+  it('is not invited later to a week that was closed', async () => {
+    const { host, regular, week } = await postWeekAtLimit();
+    await host.closeHang(week.id);
+
+    await passADay();
+
+    expect(await regular.getHang(week.id)).toMatchObject({ myState: null });
   });
 });

@@ -1,6 +1,7 @@
 import { released, restoreRelease } from '@stoopside/dev/released/index';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
+import { idsOf } from './setups';
 
 await useTestServer();
 const { hangs, people } = released;
@@ -12,6 +13,15 @@ describe('after the upgrade from format 1', () => {
     await emi.leaveHang(hangs.open);
 
     await expect(ana.inviteToHang(hangs.open, [emi.id])).rejects.toThrow('twice already');
+  });
+
+  it('a past hang that is made weekly invites its guests to the next week', async () => {
+    const { ana, ben, dara, emi } = await restoreRelease();
+
+    const { nextHangId } = await ana.startWeekly(hangs.expired);
+
+    const { invited } = await ana.getHang(nextHangId);
+    expect(idsOf(invited).sort()).toEqual(idsOf([ben, dara, emi]).sort());
   });
 
   // Kit's request to Ana was declined at 09:29:51.

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@stoopside/contract';
-import { createHang, createHangWithChat } from '@stoopside/dev/testing';
+import { createCommunity, createHang, createHangWithChat, postHang } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { goToExpiry, goToStart, idsOf, updateKindsAbout } from './setups';
@@ -209,6 +209,16 @@ describe('a weekly hang stops', () => {
 
     await server.runJobs();
     expect(await admin.list('/board/mine')).toEqual([]);
+  });
+
+  it('when its community is deleted', async () => {
+    const { admin: host, community } = await createCommunity();
+    await postHang(host, community, { weekly: true });
+
+    await host.call('DELETE', `/communities/${community.id}`);
+
+    await server.runJobs();
+    expect(await host.list('/me/hangs')).toEqual([]);
   });
 
   it('when the host deletes their account', async () => {
