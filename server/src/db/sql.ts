@@ -15,7 +15,7 @@ export function selectRows<Row extends object>(
 }
 
 /**
- * The rows come as one JSON value, which saves the board a seventh of its time in Node. Times in
+ * The rows come as one JSON value, which raises the board's rate by about 15%. Times in
  * them are text, in the database's time zone.
  */
 export async function selectWideRows<Row extends object>(
