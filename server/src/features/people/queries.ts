@@ -3,7 +3,11 @@ import type { Context } from '../../context';
 import { pageBy, toPage, type SortedRow } from '../../db/paging';
 import { searchPattern } from '../../db/search';
 import { selectRows } from '../../db/sql';
-import { userInvitableIn, userInvitableTo } from '../../policies/hangInvitations';
+import {
+  participantToInviteAgain,
+  userInvitableIn,
+  userInvitableTo,
+} from '../../policies/hangInvitations';
 import { userAdmissibleTo } from '../../policies/hangVisibility';
 import {
   hadTogether,
@@ -100,7 +104,7 @@ export async function listConnections(
        AND ($guestsOf::uuid IS NULL OR EXISTS (
          SELECT FROM hangs earlier JOIN hang_participants seat ON seat.hang_id = earlier.id
          WHERE earlier.id = $guestsOf AND earlier.host_id = $viewerId
-           AND seat.user_id = u.id AND seat.state = 'joined' AND ${userAdmissibleTo('u', 'earlier')}
+           AND seat.user_id = u.id AND ${participantToInviteAgain('seat', 'earlier')} AND ${userAdmissibleTo('u', 'earlier')}
        ))
      ${paging.tail}`,
     {

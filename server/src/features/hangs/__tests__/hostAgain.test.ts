@@ -1,7 +1,7 @@
 import { createHang, postHang } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
-import { goToExpiry, goToStart, refusalNaming } from './setups';
+import { createPrivateHang, goToExpiry, goToStart, idsOf, refusalNaming } from './setups';
 import { finishWeek } from './weeks';
 
 await useTestServer();
@@ -69,6 +69,16 @@ describe('Host again', () => {
     const { hang, host } = await createHangHostedAgain();
 
     await expect(host.startWeekly(hang.id)).rejects.toThrow('hosting this again already');
+  });
+
+  it('offers everyone who was still on the list of a private hang', async () => {
+    const { hang, host, invitees } = await createPrivateHang({ invitees: 2 });
+    const [invited, uninvited] = invitees;
+    await host.decide(hang.id, uninvited.id, 'remove');
+
+    await host.cancelHang(hang.id);
+
+    expect(idsOf(await host.list('/connections', { guestsOf: hang.id }))).toEqual([invited.id]);
   });
 
   it('is only for one’s own hangs', async () => {
