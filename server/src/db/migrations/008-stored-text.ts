@@ -48,7 +48,7 @@ async function tidyColumn(
   );
 }
 
-export async function searchNames(db: Sequelize): Promise<void> {
+export async function storedText(db: Sequelize): Promise<void> {
   await tidyUserNames(db);
   await tidyColumn(db, 'users', 'bio', (bio) => tidyText(bio) || null);
   await tidyColumn(db, 'blocks', 'blocked_name', tidyName);
