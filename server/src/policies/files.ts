@@ -10,6 +10,7 @@ const FETCHABLE_KEYS = `
   SELECT file.key AS id
   FROM stored_files file
   LEFT JOIN hangs hang ON hang.id = file.hang_id
+  LEFT JOIN hang_participants part ON part.hang_id = hang.id AND part.user_id = $viewerId
   LEFT JOIN messages message ON message.file_key = file.key
   LEFT JOIN chats chat ON chat.id = message.chat_id
   LEFT JOIN ${chatReaders('reader')} ON reader.chat_id = chat.id AND reader.user_id = $viewerId
@@ -19,7 +20,7 @@ const FETCHABLE_KEYS = `
       reader.user_id IS NOT NULL AND NOT ${chatUnavailableTo('chat', '$viewerId')}
       AND ${messageVisibleTo('message', '$viewerId', 'reader.reads_after_seq')}
     )
-    OR (${seatedOrInvited('hang', '$viewerId')} AND ${hangVisibleTo('hang', '$viewerId')})
+    OR (${seatedOrInvited('part.state')} AND ${hangVisibleTo('hang', '$viewerId')})
   )`;
 
 export function fileNotFound(): Refusal {

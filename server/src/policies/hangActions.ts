@@ -155,6 +155,10 @@ const REQUIREMENTS: Record<HangAction, Requirement[]> = {
 };
 
 const ACTIONS = Object.keys(REQUIREMENTS) as HangAction[];
+const NOTHING_ALLOWED = Object.fromEntries(ACTIONS.map((action) => [action, false])) as Record<
+  HangAction,
+  boolean
+>;
 
 export function may(action: HangAction, facts: HangFacts): boolean {
   return REQUIREMENTS[action].every(({ isMet }) => isMet(facts));
@@ -179,7 +183,8 @@ export function assertMayRemoveDocument(facts: HangFacts): void {
 }
 
 export function allowedActions(facts: HangFacts): Record<HangAction, boolean> {
-  const can = {} as Record<HangAction, boolean>;
+  // On a board of 50, copying this is quicker than adding each key to an empty object.
+  const can = { ...NOTHING_ALLOWED };
   for (const action of ACTIONS) can[action] = may(action, facts);
   return can;
 }

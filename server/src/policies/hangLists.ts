@@ -1,5 +1,5 @@
 /** Which of the hangs that a viewer may see belong on each list: SQL conditions that bind `$now`. */
-import { NEARBY_RADIUS_M, type HangPeriod } from '@stoopside/contract';
+import type { HangPeriod } from '@stoopside/contract';
 import { hangExpired, hangUpcoming, participantInvolved } from './hangStates';
 import { hangInCommunityOf } from './hangVisibility';
 
@@ -15,9 +15,9 @@ export function onBoardOf(hang: string, viewerId: string): string {
   return `(${hangOpen(hang)} AND ${hangInCommunityOf(hang, viewerId)})`;
 }
 
-export function onNearbyBoardOf(hang: string, viewerId: string, distanceM: string): string {
-  return `(${hangOpen(hang)} AND NOT ${hangInCommunityOf(hang, viewerId)}
-    AND ${hang}.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M})`;
+/** Of the hangs that are visible nearby. */
+export function onNearbyBoardOf(hang: string, viewerId: string): string {
+  return `(${hangOpen(hang)} AND NOT ${hangInCommunityOf(hang, viewerId)})`;
 }
 
 /** An invitation that was never answered does not make a past hang one's own. */

@@ -25,10 +25,14 @@ function neitherBlockedNorRemoved(userId: string, communityId: string, hostId: s
   return `NOT ${hiddenFrom(userId, hostId)} AND NOT ${withMembership(communityId, userId, 'removed')}`;
 }
 
+function shownNearby(hang: string, distanceM: string): string {
+  return `(${hang}.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M})`;
+}
+
 /** `distanceM` is the viewer's distance from the hang's community, where they gave a position. */
 export function hangVisibleTo(hang: string, viewerId: string, distanceM = 'NULL'): string {
   return `(${neitherBlockedNorRemoved(viewerId, `${hang}.community_id`, `${hang}.host_id`)} AND (
-    (${hang}.show_nearby AND ${distanceM} <= ${NEARBY_RADIUS_M})
+    ${shownNearby(hang, distanceM)}
     OR (NOT ${hang}.invite_only AND ${hangInCommunityOf(hang, viewerId)})
     OR (
       SELECT NOT (${hang}.invite_only AND excluded)
@@ -37,24 +41,28 @@ export function hangVisibleTo(hang: string, viewerId: string, distanceM = 'NULL'
   ))`;
 }
 
+/** Those of the visible hangs that the viewer sees by being near them. */
+export function hangVisibleNearby(hang: string, viewerId: string, distanceM: string): string {
+  return `(${neitherBlockedNorRemoved(viewerId, `${hang}.community_id`, `${hang}.host_id`)}
+    AND ${shownNearby(hang, distanceM)})`;
+}
+
 /** What a hang's announcements and documents need, beyond seeing the hang. */
-export function seatedOrInvited(hang: string, viewerId: string): string {
-  return `((
-    SELECT state IN ('joined', 'invited')
-    FROM hang_participants WHERE hang_id = ${hang}.id AND user_id = ${viewerId}
-  ) IS TRUE)`;
+export function seatedOrInvited(viewerState: string): string {
+  return `(${viewerState} IN ('joined', 'invited') IS TRUE)`;
 }
 
 /** The place can say where the host lives, so in a home even members do not get it by default. */
-export function placeVisibleTo(hang: string, viewerId: string): string {
+export function placeVisibleTo(hang: string, viewerId: string, viewerState: string): string {
   return `((NOT ${hang}.in_home AND ${hangInCommunityOf(hang, viewerId)})
-    OR ${seatedOrInvited(hang, viewerId)})`;
+    OR ${seatedOrInvited(viewerState)})`;
 }
 
 /** The user may have a part in the host's hangs there: they are not deleted, blocked or removed. */
 export function userAdmissibleIn(user: string, communityId: string, hostId: string): string {
-  return `(${user}.deleted_at IS NULL
-    AND ${neitherBlockedNorRemoved(`${user}.id`, communityId, hostId)})`;
+  // Asked from the host's side, so that a list of users reads the blocks once.
+  return `(${user}.deleted_at IS NULL AND NOT ${hiddenFrom(hostId, `${user}.id`)}
+    AND NOT ${withMembership(communityId, `${user}.id`, 'removed')})`;
 }
 
 export function userAdmissibleTo(user: string, hang: string): string {

@@ -75,8 +75,8 @@ const VISIBLE_UPDATES = `
       'hasExpiredSinceUpdate', ${hangExpired('h', '$now')} AND NOT ${hangExpired('h', 'up.created_at')},
       'readerState', part.state,
       'isVisible', ${hangVisibleTo('h', 'reader.id')} IS TRUE,
-      'isPlaceVisible', ${placeVisibleTo('h', 'reader.id')},
-      'areAnnouncementsVisible', ${seatedOrInvited('h', 'reader.id')}
+      'isPlaceVisible', ${placeVisibleTo('h', 'reader.id', 'part.state')},
+      'areAnnouncementsVisible', ${seatedOrInvited('part.state')}
     ) END AS hang
   FROM updates up
   JOIN users reader ON reader.id = up.user_id

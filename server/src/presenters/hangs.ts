@@ -17,7 +17,6 @@ interface ViewerPart {
   confirmation: Confirmation | null;
   /** They were invited, and the host has not taken it back. */
   wasInvited: boolean;
-  waitlistPlace: number | null;
 }
 
 /** A hang as one viewer's query finds it. Its times are text, with an offset. */
@@ -44,6 +43,7 @@ export interface HangRow {
   isMember: boolean;
   seesPlace: boolean;
   me: ViewerPart | null;
+  waitlistPlace: number | null;
   joinedCount: number;
   crewCount: number;
   requestCount: number;
@@ -136,7 +136,7 @@ export function presentHangSummary(context: Context, row: HangRow, now: Date): H
     requestCount: row.isHost ? requestCount : null,
     myState,
     myLeftReason: me && (myState === me.state ? me.leftReason : 'expired'),
-    myWaitlistPlace: me && (myState === 'waitlisted' ? me.waitlistPlace : null),
+    myWaitlistPlace: myState === 'waitlisted' ? row.waitlistPlace : null,
     can: allowedActions(facts),
   };
 }

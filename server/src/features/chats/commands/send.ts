@@ -96,8 +96,10 @@ async function storeAndDeliver(
   senderId: string,
   input: NewMessage,
 ): Promise<Message> {
-  await context.limits.spend('messages', senderId);
-  const chat = await requireWritableChat(context, senderId, input.chatId);
+  const [chat] = await Promise.all([
+    requireWritableChat(context, senderId, input.chatId),
+    context.limits.spend('messages', senderId),
+  ]);
 
   const { message, recipientIds } =
     chat.kind === 'community'

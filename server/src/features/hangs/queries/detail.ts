@@ -29,11 +29,12 @@ async function requireDetailRow(
     context.db,
     `SELECT h.cancel_reason AS "cancelReason", h.community_told AS "communityTold",
        h.week_number AS "weekNumber",
-       ${seatedOrInvited('h', '$userId')} AS "isSeatedOrInvited",
+       ${seatedOrInvited('me.state')} AS "isSeatedOrInvited",
        ${onBoardOf('h', '$userId')} AS "isOnBoard",
        ${amongHangsOf('h', '$userId', period)} AS "isMine",
        ${onCommunityListOf('h', '$userId', period)} AS "isOnCommunityList"
-     FROM hangs h WHERE h.id = $hangId`,
+     FROM hangs h LEFT JOIN hang_participants me ON me.hang_id = h.id AND me.user_id = $userId
+     WHERE h.id = $hangId`,
     { userId, hangId, now: context.clock.now() },
   );
   if (!row) throw hangNotFound();

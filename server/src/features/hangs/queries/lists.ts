@@ -12,6 +12,7 @@ import {
   onNearbyBoardOf,
 } from '../../../policies/hangLists';
 import { hangUpcoming } from '../../../policies/hangStates';
+import { hangVisibleNearby } from '../../../policies/hangVisibility';
 import { hadTogether, requireRelation } from '../../../policies/people';
 import { presentHangSummary } from '../../../presenters/hangs';
 import { selectVisibleHangs, type HangFilter } from './visibleHangs';
@@ -45,7 +46,8 @@ export function listNearbyBoard(
 ): Promise<Page<HangSummary>> {
   const area = areaAround(query, NEARBY_RADIUS_M);
   return listHangs(context, viewerId, query, {
-    where: `${onNearbyBoardOf('h', '$viewerId', distanceTo('c'))} AND ${communityInArea('c', area)}
+    visibility: hangVisibleNearby,
+    where: `${onNearbyBoardOf('h', '$viewerId')} AND ${communityInArea('c', area)}
       AND ($type::text IS NULL OR h.type = $type)`,
     bind: { type: query.type ?? null, ...area },
     position: query,

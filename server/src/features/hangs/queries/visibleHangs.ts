@@ -8,6 +8,7 @@ import { hangRepeats } from '../../../policies/hangStates';
 import {
   hangInCommunityOf,
   hangNotFound,
+  type hangVisibleNearby,
   hangVisibleTo,
   placeVisibleTo,
 } from '../../../policies/hangVisibility';
@@ -19,6 +20,8 @@ export interface HangFilter {
   /** An SQL condition on the hang `h` and its community `c`. */
   where: string;
   bind?: Bindings;
+  /** A narrower rule in place of `hangVisibleTo`, where that spares PostgreSQL the other cases. */
+  visibility?: typeof hangVisibleNearby;
   /** Where the viewer is, which lets them see hangs nearby. */
   position?: Partial<Position>;
   latestFirst?: boolean;
@@ -31,6 +34,7 @@ export function selectVisibleHangs(
   filter: HangFilter,
   page: PageQuery,
 ): Promise<(HangRow & SortedRow)[]> {
+  const { visibility = hangVisibleTo } = filter;
   const paging = pageBy(
     { by: 'h.starts_at', id: 'h.id', type: 'timestamptz', descending: filter.latestFirst },
     page,
@@ -41,7 +45,7 @@ export function selectVisibleHangs(
     `WITH page AS (
        SELECT h.*, c.name AS community_name, ${distanceTo('c')} AS distance_m
        FROM hangs h JOIN communities c ON c.id = h.community_id
-       WHERE ${hangVisibleTo('h', '$viewerId', distanceTo('c'))} AND ${filter.where} ${paging.tail}
+       WHERE ${visibility('h', '$viewerId', distanceTo('c'))} AND ${filter.where} ${paging.tail}
      )
      SELECT h.id, h.community_id AS "communityId", h.community_name AS "communityName",
        h.host_id AS "hostId", h.type, h.title, h.note, h.starts_at AS "startsAt",
@@ -51,15 +55,8 @@ export function selectVisibleHangs(
        ${hangRepeats('h')} AS weekly,
        h.host_id = $viewerId AS "isHost",
        ${hangInCommunityOf('h', '$viewerId')} AS "isMember",
-       ${placeVisibleTo('h', '$viewerId')} AS "seesPlace",
-       (
-         SELECT json_build_object(
-           'state', state, 'leftReason', left_reason, 'confirmation', confirmation,
-           'wasInvited', invited_at IS NOT NULL AND NOT excluded,
-           'waitlistPlace', array_position(participants.waitlist, user_id)
-         )
-         FROM hang_participants WHERE hang_id = h.id AND user_id = $viewerId
-       ) AS me,
+       ${placeVisibleTo('h', '$viewerId', 'participants.my_state')} AS "seesPlace",
+       participants.me, array_position(participants.waitlist, $viewerId) AS "waitlistPlace",
        participants.joined AS "joinedCount", participants.in_crew AS "crewCount",
        participants.requested AS "requestCount",
        CASE WHEN h.time_options IS NULL
@@ -73,6 +70,11 @@ export function selectVisibleHangs(
          )) AS in_crew,
          count(*) FILTER (WHERE state = 'requested') AS requested,
          array_agg(user_id) FILTER (WHERE state = 'waitlisted') AS waitlist,
+         min(state) FILTER (WHERE user_id = $viewerId) AS my_state,
+         json_agg(json_build_object(
+           'state', state, 'leftReason', left_reason, 'confirmation', confirmation,
+           'wasInvited', invited_at IS NOT NULL AND NOT excluded
+         )) FILTER (WHERE user_id = $viewerId) -> 0 AS me,
          array_agg((
            SELECT person FROM (
              SELECT id, display_name AS "displayName", photo_key AS "photoKey",
