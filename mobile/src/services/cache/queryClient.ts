@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@stoopside/contract';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '../../core/errors';
 import { showFailure } from '../../core/toasts';
 import { keys } from './keys';
@@ -13,6 +13,12 @@ export function createQueryClient(): QueryClient {
       // What the server now refuses to show must not stay on screen from the cache.
       onError(error, query) {
         if (isRefusal(error)) query.setState({ data: undefined });
+      },
+    }),
+    mutationCache: new MutationCache({
+      // Its screen still has the result. Kept here, it would stay in memory until sign-out.
+      onSettled(_data, _error, _variables, _onMutateResult, mutation, { client }) {
+        client.getMutationCache().remove(mutation);
       },
     }),
     defaultOptions: {
