@@ -18,7 +18,7 @@ export const useSessionServices = create<{ services: Services | null }>(() => ({
 /** Restores the stored sign-in, then stores, starts and wipes things as people sign in and out. */
 export function keepSession(apiUrl: string, device: Device): () => void {
   let stopServices: (() => void) | undefined;
-  let stopSigningOut: (() => void) | undefined;
+  const signOutStoppers: (() => void)[] = [];
   let isStopped = false;
   let storageQueue = Promise.resolve();
 
@@ -38,10 +38,10 @@ export function keepSession(apiUrl: string, device: Device): () => void {
   async function revokeStoredToken(): Promise<void> {
     const token = await device.tokenVault.read();
     if (!token) return;
-    stopSigningOut?.();
-    stopSigningOut = signOutOnServer(createServices(apiUrl, device, token), () =>
+    const stop = signOutOnServer(createServices(apiUrl, device, token), () =>
       queueStorage(() => eraseStoredToken(device.tokenVault, token)),
     );
+    signOutStoppers.push(stop);
   }
 
   async function restoreSession(): Promise<void> {
@@ -78,7 +78,7 @@ export function keepSession(apiUrl: string, device: Device): () => void {
     isStopped = true;
     stopWatching();
     stopServices?.();
-    stopSigningOut?.();
+    for (const stop of signOutStoppers) stop();
     useSessionServices.setState({ services: null });
     useSignIn.setState({ session: undefined });
   };

@@ -178,6 +178,21 @@ describe('signing out on a stalled network', () => {
   });
 });
 
+it('a sign-out that is still owed survives the next person signing in and out', async () => {
+  const user = await createUser();
+  const { phone, proxy } = await openAppBehindProxy(user);
+  proxy.cutAt('DELETE /auth/session');
+  await signOut();
+  await signIn(await createUser());
+  await signOut();
+
+  proxy.cut();
+  proxy.restore();
+  phone.clock.advance(30 * SECOND_MS);
+
+  await sessionEnded(user);
+});
+
 it('signing out with no network erases the token once the network is back', async () => {
   const phone = await openApp(await createUser());
   await untilIdle();
