@@ -25,13 +25,13 @@ export function App({ apiUrl, device }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
+          <StatusBar style="dark" />
           <SessionProvider apiUrl={apiUrl} device={device}>
-            <StatusBar style="dark" />
             <CrashBoundary onCrash={device.reportCrash}>
               <AppNavigation />
             </CrashBoundary>
-            <ToastHost />
           </SessionProvider>
+          <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -38,6 +38,15 @@ describe('an app below the lowest version', () => {
     expect(phone.openedUrls).toEqual([playStoreUrl]);
   });
 
+  it('says so when its store cannot be opened', async () => {
+    const openUrl = () => Promise.reject(new Error('No store is installed'));
+    await openApp(await createUser(), { phone: { ...OLD_APP.phone, openUrl } });
+
+    await tap('Open the store');
+
+    expect(await shown('No store is installed')).toBeOnTheScreen();
+  });
+
   it('sends its unsent messages once it is updated', async () => {
     const { community, admin } = await createCommunity();
     const phone = await openApp(admin, { phone: { appVersion: '1.0.0' } });
