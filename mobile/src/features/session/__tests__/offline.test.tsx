@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SECOND_MS } from '@stoopside/contract';
 import {
   buildDocument,
@@ -177,6 +178,21 @@ describe('the stored cache', () => {
 
     await openTab('Chats');
     expect(await shown('You: Last word')).toBeOnTheScreen();
+  });
+
+  it('of the first release, whose hangs lack newer fields, is dropped', async () => {
+    const page = { items: [{ id: 'old', title: 'Old coffee' }], nextCursor: null };
+    const queryKey = ['hangs', 'board', 'all'];
+    const state = { status: 'success', data: { pages: [page], pageParams: [null] } };
+    const queries = [{ queryKey, queryHash: JSON.stringify(queryKey), state }];
+    const cache = { buster: '1', timestamp: Date.now(), clientState: { queries, mutations: [] } };
+    await AsyncStorage.setItem('stoopside.cache', JSON.stringify(cache));
+
+    const phone = await openApp(await createUser(), { hasNetwork: false });
+
+    await shown('Offline');
+    expect(await storedText()).not.toContain('Old coffee');
+    expect(phone.crashes).toEqual([]);
   });
 
   it("stays within Android's 2 MB by leaving out whole chats", async () => {
