@@ -26,7 +26,6 @@ export const common = {
   openStore: 'Open the store',
   linkNotOpened: "The phone couldn't open this link",
   retry: 'Retry',
-  save: 'Save',
   saveChanges: 'Save changes',
   share: 'Share',
   shareName: 'Share {{name}}',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch } from 'react-native';
-import { colors } from '../../../core/theme';
+import { colors, space } from '../../../core/theme';
 import { Row, type RowProps } from './Row';
 
 interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'leading'> {
@@ -28,5 +28,5 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps)
 
 const styles = StyleSheet.create({
   // On iOS a switch aligns itself to the top.
-  control: { alignSelf: 'center' },
+  control: { alignSelf: 'center', marginLeft: space.sm },
 });
