@@ -13,6 +13,7 @@ export interface HangFacts {
   isPrivate: boolean;
   isFindingTime: boolean;
   isWeekly: boolean;
+  isHostDeleted: boolean;
   isHost: boolean;
   isMember: boolean;
   myState: ParticipantState | null;
@@ -122,6 +123,10 @@ const STARTED_OR_CANCELLED = wrongStateUnless(
   ({ msUntilStart, status }) => msUntilStart <= 0 || status === 'cancelled',
   'This hang is still to come',
 );
+const HOST_NOT_DELETED = wrongStateUnless(
+  ({ isHostDeleted }) => !isHostDeleted,
+  'The host has deleted their account',
+);
 
 const UPCOMING = [NOT_CANCELLED, NOT_EXPIRED];
 const TAKING_GUESTS = [...UPCOMING, NOT_CLOSED];
@@ -135,7 +140,7 @@ const REQUIREMENTS: Record<HangAction, Requirement[]> = {
   setAvailability: [...UPCOMING, FINDING_TIME, INVITED],
   setArrival: [SEATED, ...UPCOMING, TIME_SET, STARTS_SOON],
   confirm: [SEATED, ...UPCOMING, ASKED_TO_CONFIRM],
-  messageHost: [WELCOME_GUEST],
+  messageHost: [WELCOME_GUEST, HOST_NOT_DELETED],
   approve: [HOST, ...TAKING_GUESTS, NOT_FULL],
   waitlist: [HOST, ...TAKING_GUESTS, FULL],
   decline: [HOST, ...TAKING_GUESTS],

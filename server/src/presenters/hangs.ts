@@ -7,6 +7,7 @@ import { PENDING_STATES, saidTheyCannotCome, statusAt, timesOnOffer } from '../p
 import { presentPerson, type PersonRow } from './people';
 
 interface CardPerson extends PersonRow {
+  isDeleted: boolean;
   arrival: Arrival | null;
   availableTimes: string[] | null;
 }
@@ -56,6 +57,7 @@ export function readFacts(row: HangRow, now: Date): HangFacts {
   const startsAt = new Date(row.startsAt);
   const status = statusAt({ status: row.status, startsAt }, now);
   const { me } = row;
+  const [host] = row.people;
   const hasLapsed = status === 'expired' && me !== null && PENDING_STATES.includes(me.state);
   const myState = hasLapsed ? 'left' : (me?.state ?? null);
   const mayChangeMind = me !== null && me.wasInvited && saidTheyCannotCome(me.leftReason);
@@ -67,6 +69,7 @@ export function readFacts(row: HangRow, now: Date): HangFacts {
     isPrivate: row.inviteOnly,
     isFindingTime: row.timeOptions !== null,
     isWeekly: row.weekly,
+    isHostDeleted: host.isDeleted,
     isHost: row.isHost,
     isMember: row.isMember,
     myState,

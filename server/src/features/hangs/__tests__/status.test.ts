@@ -191,3 +191,17 @@ describe('a guest', async () => {
     expect(seen).toMatchObject({ requests: null, requestCount: null, waitlist: null });
   });
 });
+
+describe('the guest of a past hang', () => {
+  it('is not offered to message a host who has deleted their account', async () => {
+    const { hang, host, guests } = await createHang({ guests: 1 });
+    goToExpiry(hang);
+
+    await host.deleteAccount();
+
+    expect(await guests[0].getHang(hang.id)).toMatchObject({
+      host: { displayName: 'Deleted user' },
+      can: { messageHost: false },
+    });
+  });
+});

@@ -78,6 +78,7 @@ export function selectVisibleHangs(
          array_agg((
            SELECT person FROM (
              SELECT id, display_name AS "displayName", photo_key AS "photoKey",
+               deleted_at IS NOT NULL AS "isDeleted",
                p.arrival, p.available_times AS "availableTimes"
              FROM users WHERE id = p.user_id
            ) person
