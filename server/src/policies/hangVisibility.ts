@@ -58,10 +58,11 @@ export function placeVisibleTo(hang: string, viewerId: string, viewerState: stri
     OR ${seatedOrInvited(viewerState)})`;
 }
 
-/** The user may have a part in the host's hangs there: they are not deleted, blocked or removed. */
+/** The user may have a part in the host's hangs there: not deleted, suspended, blocked or removed. */
 export function userAdmissibleIn(user: string, communityId: string, hostId: string): string {
   // Asked from the host's side, so that a list of users reads the blocks once.
-  return `(${user}.deleted_at IS NULL AND NOT ${hiddenFrom(hostId, `${user}.id`)}
+  return `(${user}.deleted_at IS NULL AND ${user}.suspended_at IS NULL
+    AND NOT ${hiddenFrom(hostId, `${user}.id`)}
     AND NOT ${withMembership(communityId, `${user}.id`, 'removed')})`;
 }
 

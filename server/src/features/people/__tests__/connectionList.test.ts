@@ -2,8 +2,9 @@ import { createCommunity, createHang, createMember } from '@stoopside/dev/testin
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { idsOf } from '../../hangs/__tests__/setups';
+import { runCommand } from '../../operator/commandLine';
 
-await useTestServer();
+const server = await useTestServer();
 
 describe('the list of my connections', async () => {
   const { community, admin: me } = await createCommunity();
@@ -81,6 +82,14 @@ describe('the connections who can still be invited to a hang', () => {
     const { hang, host, invitee } = await createDeclinedInvitations(1);
 
     expect(idsOf(await host.list('/connections', { hangId: hang.id }))).toEqual([invitee.id]);
+  });
+
+  it('leave out someone who is suspended', async () => {
+    const { hang, host, admin } = await createHang();
+
+    await runCommand(server.context, ['suspend', admin.id]);
+
+    expect(await host.list('/connections', { hangId: hang.id })).toEqual([]);
   });
 
   it('leave out someone who was invited twice', async () => {
