@@ -63,6 +63,16 @@ export function presentMessage(context: Context, row: MessageRow): Message {
   };
 }
 
+/** A message that a block hides. The id stays, so that it can still be unpinned. */
+export function unavailableMessage(context: Context, row: MessageRow): Message {
+  return {
+    ...presentMessage(context, row),
+    sender: unavailablePerson(row.sender.id),
+    text: null,
+    attachment: null,
+  };
+}
+
 export interface ChatFileRow extends MessageRow {
   chatTitle: string;
   hangStartsAt: Date | null;

@@ -8,8 +8,9 @@ export function chatName({ title, hang }: Chat, now: Date): string {
   return dotted(title, hang && shortDate(hang.startsAt, now));
 }
 
-/** A message on one line. */
+/** A message on one line. A pin that a block hides comes with neither text nor file. */
 export function summarize({ deleted, text, attachment }: Message): string {
   if (deleted) return t('chat.deleted');
+  if (!text && !attachment) return t('chat.messageUnavailable');
   return dotted(attachment?.name, text?.replace(/\s+/g, ' '));
 }

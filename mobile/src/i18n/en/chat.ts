@@ -32,6 +32,7 @@ export const chat = {
   moreActions: 'More actions',
   deleteMessage: 'Delete for everyone',
   deleted: 'Message deleted',
+  messageUnavailable: 'This message is not available',
   pin: 'Pin',
   unpin: 'Unpin',
   pinned: 'Pinned',

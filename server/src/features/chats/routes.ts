@@ -13,7 +13,8 @@ import { openDirectChat } from './commands/directChat';
 import { pinMessage, unpinMessage } from './commands/pins';
 import { markRead, setMuted } from './commands/reading';
 import { getChat, listChats } from './queries/chats';
-import { listFiles, listMessages, listPins } from './queries/messages';
+import { listFiles, listMessages } from './queries/messages';
+import { listPins } from './queries/pins';
 
 export function chatRoutes(context: Context): Router {
   const router = Router();

@@ -75,6 +75,18 @@ describe("a chat's pins", () => {
     expect(await shown('Nothing is pinned')).toBeOnTheScreen();
   });
 
+  it('let an admin unpin one that a block hides', async () => {
+    const { admin, member, chatId } = await createNeighbours();
+    await pin(admin, await member.say(chatId, BINS));
+    await member.block(admin.id);
+    await openAppAtChat(admin, 'Maple Court');
+    await tap('This message is not available');
+
+    await tap('Unpin');
+
+    expect(await shown('Nothing is pinned')).toBeOnTheScreen();
+  });
+
   it('lose a message that is deleted', async () => {
     const { admin, message } = await readPinned('member');
 

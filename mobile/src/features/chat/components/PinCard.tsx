@@ -38,6 +38,9 @@ export function PinCard({ message, canUnpin }: PinCardProps): ReactElement {
       </HStack>
       {message.attachment && <FileRow message={message} />}
       <MessageText text={message.text} />
+      {!message.text && !message.attachment && (
+        <Text color={colors.textTertiary}>{t('chat.messageUnavailable')}</Text>
+      )}
     </Panel>
   );
 }

@@ -1,4 +1,4 @@
-import { createDirectChat, createHangWithChat, eventsDuring } from '@stoopside/dev/testing';
+import { createDirectChat, createHangWithChat, eventsDuring, sendDocument } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { deleteMessage, listPins, pin, unpin } from './actions';
@@ -96,6 +96,22 @@ describe("a chat's pins", () => {
     await second.block(first.id);
 
     expect(await listPins(second, community.chatId)).toEqual([]);
+  });
+
+  it('keep what a blocked person wrote for an admin to unpin, emptied', async () => {
+    const { community, admin, first } = await createDirectChat();
+    const message = await first.say(community.chatId, 'Door code');
+    const file = await sendDocument(first, community.chatId, 'Rules.pdf');
+    await pin(admin, message);
+    await pin(admin, file);
+
+    await first.block(admin.id);
+
+    const emptied = { sender: { displayName: 'Unavailable' }, text: null, attachment: null };
+    expect(await listPins(admin, community.chatId)).toMatchObject([
+      { id: file.id, ...emptied },
+      { id: message.id, ...emptied },
+    ]);
   });
 
   it('are announced to its readers when they change', async () => {

@@ -5,7 +5,7 @@ import { Message } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { assertMayPin, assertMayUnpin, lockMessage } from '../../../policies/messages';
 import { Refusal } from '../../../refusal';
-import { listPins } from '../queries/messages';
+import { listPins } from '../queries/pins';
 import { announceToReaders } from './revise';
 
 async function assertRoomForPin(chatId: string): Promise<void> {

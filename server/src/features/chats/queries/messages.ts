@@ -1,9 +1,7 @@
-import { MAX_PINS } from '@stoopside/contract';
 import type {
   Message as MessageReply,
   MessagePage,
   MessagesQuery,
-  Page,
 } from '@stoopside/contract';
 import { literal, Op, type Order, type WhereOptions } from 'sequelize';
 import type { Context } from '../../../context';
@@ -82,22 +80,6 @@ export function listFiles(
     order: [['seq', 'DESC']],
     limit,
   });
-}
-
-export async function listPins(
-  context: Context,
-  viewerId: string,
-  chatId: string,
-): Promise<Page<MessageReply>> {
-  const { items } = await readPage(context, viewerId, chatId, {
-    conditions: [VISIBLE, { pinnedAt: { [Op.ne]: null } }],
-    order: [
-      ['pinnedAt', 'DESC'],
-      ['seq', 'DESC'],
-    ],
-    limit: MAX_PINS,
-  });
-  return { items, nextCursor: null };
 }
 
 export async function countFiles(
