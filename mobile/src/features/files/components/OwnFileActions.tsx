@@ -36,12 +36,12 @@ export function OwnFileActions({ file, onClose }: OwnFileActionsProps): ReactEle
           title={t('files.sendToChat')}
           onPress={() => closeAnd(() => stack.navigate('ChooseChat', { file }))}
         />
-        {hangs.map(({ id, title, startsAt }) => (
+        {hangs.map(({ id, title, startsAt, timeOptions }) => (
           <LinkRow
             key={id}
             icon={Paperclip}
             title={t('files.addToHang', { title })}
-            detail={dayAndTime(startsAt, now)}
+            detail={timeOptions ? t('findTime.finding') : dayAndTime(startsAt, now)}
             onPress={() => closeAnd(() => addToHang.mutate(id))}
           />
         ))}

@@ -1,4 +1,13 @@
-import { eventually, postHang, screen, setSwitch, shown, tap } from '@stoopside/dev/app';
+import {
+  eventually,
+  openTab,
+  postHang,
+  screen,
+  setSwitch,
+  shown,
+  tap,
+  testing,
+} from '@stoopside/dev/app';
 import { createCrew, planWithCrew } from './crewSteps';
 import { COFFEE, localTime, openAppNow, openMyHang, postAndRead, row, travelTo } from './hangSteps';
 
@@ -115,8 +124,31 @@ describe('the host', () => {
 
     await openMyHang(host);
 
-    await shown('Finding a time');
+    await shown('Pick a time');
     expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
+  });
+
+  it('gets no guest list of themselves alone', async () => {
+    const { host } = await offerThursdayOrFriday();
+
+    await openMyHang(host);
+
+    await shown('No answer yet');
+    expect(screen.queryByRole('heading', { name: '1 joined' })).toBeNull();
+  });
+
+  it('reads "Finding a time" when adding a file to it', async () => {
+    const { host, crew } = await offerThursdayOrFriday();
+    await testing.sendDocument(host, (await host.openDirectChat(crew[0].id)).id, 'Menu.pdf');
+    await openAppNow(host);
+    await openTab('Chats');
+    await tap(/^Files$/);
+
+    await tap('More for Menu.pdf');
+
+    expect(await screen.findByRole('button', { name: /^Add to/ })).toHaveTextContent(
+      /Finding a time/,
+    );
   });
 });
 

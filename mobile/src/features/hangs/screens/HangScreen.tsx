@@ -63,7 +63,7 @@ export function HangScreen({ route }: ScreenProps<'Hang'>): ReactElement {
           </Section>
         )}
         {can.setArrival && hang.joinedCount > 1 && <ArrivalChoice hang={hang} />}
-        <GuestList hang={hang} />
+        {!can.pickTime && <GuestList hang={hang} />}
         <HostLists hang={hang} guard={guard} />
         {hasMetPeople && <PeopleYouMet hangId={hangId} />}
         <HostOptions hang={hang} />

@@ -19,7 +19,7 @@ import { useServices } from '../../../../services';
 import { shortDate } from '../../../../utils/time';
 import { dotted } from '../../../../utils/words';
 import { audienceOf, describeAudience } from '../../audience';
-import { isGoing, isOver } from '../../status';
+import { hasTimesOnOffer, isGoing, isOver } from '../../status';
 import { describeWhen } from '../../wording';
 import { Fact, FactCaption, FactLink } from './Fact';
 
@@ -89,9 +89,11 @@ export function HangFacts({ hang, now }: HangFactsProps): ReactElement {
   return (
     <Group>
       <VStack style={styles.facts}>
-        <Fact icon={Clock} text={describeWhen(hang, now)}>
-          {isGoing(hang) && <AddToCalendarButton hang={hang} />}
-        </Fact>
+        {!hasTimesOnOffer(hang) && (
+          <Fact icon={Clock} text={describeWhen(hang, now)}>
+            {isGoing(hang) && <AddToCalendarButton hang={hang} />}
+          </Fact>
+        )}
         {hang.placeText !== null && <Fact icon={MapPin} text={hang.placeText} />}
         {isUpcoming && hang.placeHidden && <Fact icon={MapPin} text={t('hangs.placeHidden')} />}
         {hang.note !== null && <Fact icon={MessageSquareText} text={hang.note} />}
