@@ -73,15 +73,15 @@ describe('membership', () => {
   it('cannot be given up by the last admin', async () => {
     const { community, admin } = await createCommunity();
     await createMember(community);
-    await openCommunity(admin);
 
-    await tap('Leave community');
+    await openSettings(admin, 'Leave community');
 
     expect(await shown(/^You are the last admin/)).toBeOnTheScreen();
   });
 
   it('of the only member ends with an offer to delete the community', async () => {
     const phone = await openCommunity((await createCommunity()).admin);
+    await tap('Community settings');
 
     await tap('Leave community');
 
@@ -96,7 +96,6 @@ describe('membership', () => {
     await tap('Manage Leo');
     await tap('Make admin');
     await gone('Make admin');
-    await tap('Back');
     await tap('Back');
 
     await tap('Leave community');

@@ -6,10 +6,9 @@ import type { ReactElement } from 'react';
 import { IconButton, ScreenHeader } from '../../../components/ui';
 import { useStack } from '../../../core/routes';
 import { t } from '../../../i18n';
-import { useAsk } from '../../../services';
 import { dotted } from '../../../utils/words';
 import { describeCommunity, describeOpenReports } from '../describeCommunity';
-import { useQuitCommunity } from '../hooks/useCommunityActions';
+import { useLeaveCommunity } from '../hooks/useLeaveCommunity';
 
 interface CommunityHeaderProps {
   community: Community;
@@ -18,10 +17,8 @@ interface CommunityHeaderProps {
 
 export function CommunityHeader({ community, chatId }: CommunityHeaderProps): ReactElement {
   const stack = useStack();
-  const ask = useAsk();
   const { id: communityId, name } = community;
-  const isOnlyMember = community.memberCount === 1;
-  const quit = useQuitCommunity(communityId, isOnlyMember ? 'delete' : 'leave');
+  const leaving = useLeaveCommunity(community);
 
   return (
     <ScreenHeader title={name} subtitle={describeCommunity(community)}>
@@ -30,22 +27,21 @@ export function CommunityHeader({ community, chatId }: CommunityHeaderProps): Re
         label={t('files.title')}
         onPress={() => stack.navigate('ChatFiles', { chatId })}
       />
-      {community.myRole === 'admin' && (
+      {community.myRole === 'admin' ? (
         <IconButton
           icon={Settings}
           label={dotted(t('admin.settings'), describeOpenReports(community))}
           count={community.openReportCount ?? 0}
           onPress={() => stack.navigate('CommunitySettings', { communityId })}
         />
+      ) : (
+        <IconButton
+          icon={LogOut}
+          label={t('communities.leave')}
+          busy={leaving.isPending}
+          onPress={leaving.askAndLeave}
+        />
       )}
-      <IconButton
-        icon={LogOut}
-        label={t('communities.leave')}
-        busy={quit.isPending}
-        onPress={() =>
-          ask(isOnlyMember ? 'leaveAsOnlyMember' : 'leaveCommunity', { name, onYes: quit.mutate })
-        }
-      />
     </ScreenHeader>
   );
 }

@@ -1,6 +1,8 @@
+import type { Community } from '@stoopside/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users-round';
@@ -23,14 +25,38 @@ import { PosterRow } from '../components/PosterRow';
 import { describeOpenReports } from '../describeCommunity';
 import { useCommunity } from '../hooks/useCommunities';
 import { useQuitCommunity } from '../hooks/useCommunityActions';
+import { useLeaveCommunity } from '../hooks/useLeaveCommunity';
+
+function LeaveAndDeleteRows({ community }: { community: Community }): ReactElement {
+  const ask = useAsk();
+  const leaving = useLeaveCommunity(community);
+  const deletion = useQuitCommunity(community.id, 'delete');
+  return (
+    <Group>
+      <LinkRow
+        icon={LogOut}
+        title={t('communities.leave')}
+        busy={leaving.isPending}
+        onPress={leaving.askAndLeave}
+      />
+      {community.memberCount === 1 && (
+        <LinkRow
+          destructive
+          icon={Trash}
+          title={t('admin.deleteCommunity')}
+          busy={deletion.isPending}
+          onPress={() => ask('deleteCommunity', { name: community.name, onYes: deletion.mutate })}
+        />
+      )}
+    </Group>
+  );
+}
 
 export function CommunitySettingsScreen({
   route: { params },
   navigation,
 }: ScreenProps<'CommunitySettings'>): ReactElement {
   const source = useCommunity(params.communityId);
-  const deletion = useQuitCommunity(params.communityId, 'delete');
-  const ask = useAsk();
   const community = source.data;
   if (!community) return <WaitingScreen title={t('admin.settings')} source={source} />;
 
@@ -78,19 +104,7 @@ export function CommunitySettingsScreen({
             />
           </Group>
         </Section>
-        {community.memberCount === 1 && (
-          <Group>
-            <LinkRow
-              destructive
-              icon={Trash}
-              title={t('admin.deleteCommunity')}
-              busy={deletion.isPending}
-              onPress={() =>
-                ask('deleteCommunity', { name: community.name, onYes: deletion.mutate })
-              }
-            />
-          </Group>
-        )}
+        <LeaveAndDeleteRows community={community} />
       </ScrollBody>
     </Screen>
   );
