@@ -57,7 +57,11 @@ export function NewHangForm({
     }
   }
 
-  const inviteesField = <InviteesField form={form} communityId={community?.id} />;
+  const inviteesField = (
+    <Group>
+      <InviteesField form={form} communityId={community?.id} />
+    </Group>
+  );
   const count = invitees.length;
 
   return (
@@ -73,14 +77,14 @@ export function NewHangForm({
         />
       }
     >
-      {inviteesFirst && <Group>{inviteesField}</Group>}
+      {inviteesFirst && inviteesField}
       <TypeAndTitleFields form={form} suggestsTitle={!isHostAgain} />
       <WhenFields form={form} canFindTime={audience.value === 'invited'} />
       <CommunityField form={form} communities={communities} />
       <PlaceAndNoteFields form={form} community={community} />
       <AudienceField options={AUDIENCES} value={audience.value} onChange={audience.choose} />
+      {!inviteesFirst && inviteesField}
       <Group>
-        {!inviteesFirst && inviteesField}
         <CapField form={form} />
         {!timeOptions && (
           <SwitchRow
