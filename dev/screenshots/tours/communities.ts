@@ -54,7 +54,7 @@ async function startCommunity(sam: Visitor): Promise<void> {
   await sam.openTab('Communities');
   await sam.tap('New community');
   await sam.type('Name', 'Harbour Flats');
-  await sam.tap('Use my position', 'Create community');
+  await sam.tap('Use my location', 'Create community');
   await sam.picture('communities-just-created');
 }
 

@@ -43,7 +43,7 @@ export const chat = {
   mute: 'Mute',
   unmute: 'Unmute',
   muted: 'Muted',
-  mutedToast: 'Muted. This chat sends you no alerts or e-mails',
+  mutedToast: 'Muted. It sends you no notifications or e-mails',
   unmutedToast: 'Unmuted',
   readOnly: "You can't send messages in this chat any more",
   unavailable: 'Messaging is unavailable',

@@ -28,7 +28,6 @@ export const communityForm = {
   spotHint: 'Tap the map to move the pin. Anyone can see it on the map.',
   spotSet: 'The spot is set. Anyone can see it on the map.',
   spotMissing: 'Choose where the community is',
-  useMyPosition: 'Use my position',
   existing: 'Already within {{meters}} m',
   radius: 'Radius',
   radiusHint: 'How close people must be to join at the place',

@@ -61,7 +61,7 @@ export const pastHang = {
 
 export const postedHang = {
   told: 'Posted, and {{community}} was told',
-  shareHint: 'Have a group chat too? Send it the link.',
+  shareHint: 'You can also send its link in any other app.',
   notTold: "Posted, but {{community}} wasn't told",
   notToldHint: "It's on the board. Only your first {{count}} hangs in a day are announced.",
   private: 'Your invitations are out',

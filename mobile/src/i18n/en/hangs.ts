@@ -128,6 +128,7 @@ export const cancelHang = {
   reasonHint: 'Rain, a cold, a change of plan…',
   weeklyQuestion: 'This hang repeats every week',
   done: 'Cancelled, and everyone was told',
+  skipped: 'Skipped, and everyone was told',
   skipWeek: 'Skip this week',
   stopRepeating: 'Cancel and stop repeating',
 } as const;

@@ -46,7 +46,7 @@ export function ChatTitleBar({ chat }: { chat: Chat }): ReactElement {
 
   return (
     <ScreenHeader title={chat.title} subtitle={subtitleOf(chat, now)} onTitlePress={openSubject}>
-      {/* A community's chat sends no alerts, so there is nothing to mute. */}
+      {/* A community's chat sends no notifications, so there is nothing to mute. */}
       {!chat.community && chat.can.send && <MuteButton chat={chat} />}
       <IconButton
         icon={FolderOpen}

@@ -74,7 +74,7 @@ export function SpotField({ spot, radiusM, isMissing, onChange }: SpotFieldProps
           small
           variant="secondary"
           icon={LocateFixed}
-          label={t('communityForm.useMyPosition')}
+          label={t('location.allow')}
           busy={finding.isPending}
           onPress={() => moveToOwnSpot({ isChosen: true })}
         />

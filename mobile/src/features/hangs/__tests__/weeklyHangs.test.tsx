@@ -82,6 +82,7 @@ describe('cancelling a weekly hang', () => {
 
     await tap('Skip this week');
 
+    await shown('Skipped, and everyone was told');
     await shown('This week is skipped');
     await tap('See the next one');
     expect(await shown('Tue 8 Jun, 7:00 PM · Weekly')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ export function useOpenToCommunity(hangId: string): Action<void, Hang> {
 export function useCancelHang(hangId: string): Action<Cancellation, Hang> {
   return useHangAction(async (hangs, cancellation) => {
     const hang = await hangs.cancel(hangId, cancellation);
-    showToast({ message: t('cancelHang.done') });
+    showToast({ message: hang.weekly ? t('cancelHang.skipped') : t('cancelHang.done') });
     return hang;
   });
 }

@@ -45,7 +45,7 @@ describe('Edit profile', () => {
     await typeInto('Short bio', 'Keeps bees');
     await user.changeAccount({ displayName: 'Ada' });
 
-    await tap('Save');
+    await tap('Save changes');
 
     await eventually(async () =>
       expect(await user.get('/me')).toMatchObject({ displayName: 'Ada', bio: 'Keeps bees' }),

@@ -19,7 +19,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     <Screen
       white
       header={<ScreenHeader title={t('profile.edit')} />}
-      footer={<Button label={t('common.save')} busy={isSaving} onPress={() => save(finish)} />}
+      footer={
+        <Button label={t('common.saveChanges')} busy={isSaving} onPress={() => save(finish)} />
+      }
     >
       <ScrollBody gutter="xl">
         <ProfileFields form={form} />

@@ -1,4 +1,9 @@
-import { createDirectChat, createHangWithChat, eventsDuring, sendDocument } from '@stoopside/dev/testing';
+import {
+  createDirectChat,
+  createHangWithChat,
+  eventsDuring,
+  sendDocument,
+} from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { deleteMessage, listPins, pin, unpin } from './actions';

@@ -1,8 +1,4 @@
-import type {
-  Message as MessageReply,
-  MessagePage,
-  MessagesQuery,
-} from '@stoopside/contract';
+import type { Message as MessageReply, MessagePage, MessagesQuery } from '@stoopside/contract';
 import { literal, Op, type Order, type WhereOptions } from 'sequelize';
 import type { Context } from '../../../context';
 import { Message } from '../../../db/models';

@@ -1,7 +1,7 @@
 import { GROUP_CHAT_MIN_PEOPLE, type Hang } from '@stoopside/contract';
 import Check from 'lucide-react-native/icons/check';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { Button, Text } from '../../../../components/ui';
 import { useStack } from '../../../../core/routes';
@@ -59,7 +59,7 @@ function PastHangButtons({ hang }: { hang: Hang }): ReactElement {
       {hang.can.hostAgain && (
         <Button
           variant={hasChatToOpen(hang) ? 'secondary' : 'primary'}
-          icon={Repeat}
+          icon={RotateCcw}
           label={t('hangs.hostAgain')}
           onPress={hostAgain}
         />
