@@ -7,7 +7,7 @@ import { SafetyRows } from '../../safety';
 import { HostedHangs } from '../components/HostedHangs';
 import { InCommon } from '../components/InCommon';
 import { PersonActions } from '../components/PersonActions';
-import { ProfileHeader } from '../components/ProfileHeader';
+import { PersonHeading } from '../components/PersonHeading';
 import { RemoveFromCrewButton } from '../components/RemoveFromCrewButton';
 import { usePerson } from '../hooks/usePerson';
 
@@ -21,7 +21,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
     <Screen header={<ScreenHeader />}>
       {person ? (
         <ScrollBody onRefresh={() => Promise.all([source.refetch(), refreshHangs()])}>
-          <ProfileHeader person={person} bio={person.bio} inCrew={person.inCrew} />
+          <PersonHeading person={person} bio={person.bio} inCrew={person.inCrew} />
           {!isMe(userId) && (
             <>
               <PersonActions person={person} />

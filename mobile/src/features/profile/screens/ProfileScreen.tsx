@@ -6,7 +6,7 @@ import { Group, LinkRow, Screen, ScrollBody, TabHeader } from '../../../componen
 import { useStack } from '../../../core/routes';
 import { useAccount } from '../../../core/signIn';
 import { t } from '../../../i18n';
-import { ProfileHeader } from '../components/ProfileHeader';
+import { PersonHeading } from '../components/PersonHeading';
 import { SignOutRow } from '../components/SignOutRow';
 
 export function ProfileScreen(): ReactElement {
@@ -17,7 +17,7 @@ export function ProfileScreen(): ReactElement {
     <Screen header={<TabHeader title={t('tabs.Profile')} />}>
       <ScrollBody>
         {account && (
-          <ProfileHeader
+          <PersonHeading
             person={{ ...account, displayName: account.displayName ?? '' }}
             bio={account.bio}
           />

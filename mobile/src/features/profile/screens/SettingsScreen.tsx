@@ -17,8 +17,8 @@ import type { ScreenProps } from '../../../core/routes';
 import { useAccount } from '../../../core/signIn';
 import { t } from '../../../i18n';
 import { EmailSwitches } from '../../email';
-import { AboutSection } from '../components/AboutSection';
 import { SignOutRow } from '../components/SignOutRow';
+import { TermsAndContact } from '../components/TermsAndContact';
 import { useSwitchNotifications } from '../hooks/useAccountActions';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -55,7 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </Group>
         </Section>
-        <AboutSection />
+        <TermsAndContact />
         <Section capitals title={t('settings.account')}>
           <Group>
             <SignOutRow />

@@ -6,7 +6,7 @@ import { Group, LinkRow, Section } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { useOpenPage } from '../../auth';
 
-export function AboutSection(): ReactElement {
+export function TermsAndContact(): ReactElement {
   const openPage = useOpenPage();
   return (
     <Section capitals title={t('settings.about')}>

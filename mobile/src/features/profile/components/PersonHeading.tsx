@@ -4,13 +4,13 @@ import { Avatar, VStack, Text } from '../../../components/ui';
 import { colors } from '../../../core/theme';
 import { t } from '../../../i18n';
 
-interface ProfileHeaderProps {
+interface PersonHeadingProps {
   person: Person;
   bio: string | null;
   inCrew?: boolean;
 }
 
-export function ProfileHeader({ person, bio, inCrew }: ProfileHeaderProps): ReactElement {
+export function PersonHeading({ person, bio, inCrew }: PersonHeadingProps): ReactElement {
   return (
     <VStack gap="sm">
       <VStack centered>
