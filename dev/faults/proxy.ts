@@ -17,7 +17,7 @@ export interface Proxy {
   cut: () => void;
   /** Passes nothing on and closes nothing, as a lost network does. */
   silence: () => void;
-  /** What is sent on the open connections still arrives, and nothing comes back. */
+  /** What is sent still arrives, on new connections too, and nothing comes back. */
   loseReplies: () => void;
   /** Holds up each connection on which a client sends this text. The others go on. */
   holdAt: (text: string) => void;
@@ -39,7 +39,7 @@ export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
   const upstreams = new Map<Socket, Socket>();
   const silenced: Socket[] = [];
   const carried: Buffer[] = [];
-  let state: 'open' | 'cut' | 'silent' = 'open';
+  let state: 'open' | 'oneWay' | 'cut' | 'silent' = 'open';
   let holdText: string | undefined;
   let cutText: string | undefined;
   const held: (() => void)[] = [];
@@ -60,13 +60,14 @@ export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
     upstream.on('error', () => client.destroy());
     client.on('close', () => upstream.destroy());
     client.on('data', (chunk) => carried.push(chunk));
-    client.pipe(createGate(client)).pipe(upstream).pipe(client);
+    client.pipe(createGate(client)).pipe(upstream);
+    if (state === 'open') upstream.pipe(client);
   }
 
   const server = createServer({ allowHalfOpen: true, noDelay: true }, (client) => {
     clients.add(client);
     client.on('error', () => client.destroy());
-    if (state === 'open') forward(client);
+    if (state === 'open' || state === 'oneWay') forward(client);
     if (state === 'cut') client.destroy();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -88,6 +89,7 @@ export async function startProxy(target: NetConnectOpts): Promise<Proxy> {
       }
     },
     loseReplies() {
+      state = 'oneWay';
       for (const [client, upstream] of upstreams) upstream.unpipe(client);
     },
     holdAt(text) {
