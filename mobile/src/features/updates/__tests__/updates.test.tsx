@@ -75,9 +75,9 @@ describe('Updates that were read offline', () => {
 });
 
 describe('the list', () => {
-  it('says how long ago an Update came', async () => {
+  it('says how long ago an Update came, rounded down', async () => {
     const { host } = await createHang({ askers: 1, title: 'Tea' });
-    server.clock.advance(HOUR_MS);
+    server.clock.advance(1.75 * HOUR_MS);
     await openApp(host);
 
     await tap('Updates, 1 unread');

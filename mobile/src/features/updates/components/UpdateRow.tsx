@@ -22,7 +22,7 @@ function pictureOf({ actor, hangType }: Update): ReactElement {
 /** Beside a hang's title, a time of day would read as its start. */
 function ageOf({ createdAt }: Update, now: Date): string {
   if (now.getTime() - Date.parse(createdAt) < MINUTE_MS) return t('time.justNow');
-  return formatDistanceStrict(createdAt, now, { addSuffix: true });
+  return formatDistanceStrict(createdAt, now, { addSuffix: true, roundingMethod: 'floor' });
 }
 
 export function UpdateRow({ update, isNew, now, onPress }: UpdateRowProps): ReactElement {
