@@ -9,8 +9,16 @@ import { sha256 } from '../services/secrets';
 
 const MAX_SESSION_IDLE_MS = 90 * DAY_MS;
 
+function idleCutoff(now: Date): Date {
+  return shiftTime(now, -MAX_SESSION_IDLE_MS);
+}
+
+export function isSessionActive({ lastUsedAt }: Session, now: Date): boolean {
+  return lastUsedAt > idleCutoff(now);
+}
+
 export function sessionActiveAt(now: Date): WhereOptions<Session> {
-  return { lastUsedAt: { [Op.gt]: shiftTime(now, -MAX_SESSION_IDLE_MS) } };
+  return { lastUsedAt: { [Op.gt]: idleCutoff(now) } };
 }
 
 export function emailAuthId(email: string): string {

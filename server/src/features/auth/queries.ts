@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@stoopside/contract';
 import type { Context } from '../../context';
 import { Session } from '../../db/models';
-import { notSignedIn, sessionActiveAt } from '../../policies/accounts';
+import { isSessionActive, notSignedIn } from '../../policies/accounts';
 import type { Caller } from '../../services/live';
 import { sha256 } from '../../services/secrets';
 
@@ -19,10 +19,10 @@ export async function requireSession(
   const now = context.clock.now();
   const session = await Session.findOne({
     attributes: ['id', 'userId', 'lastUsedAt'],
-    where: { tokenHash: sha256(token), ...sessionActiveAt(now) },
+    where: { tokenHash: sha256(token) },
     raw: true,
   });
-  if (!session) throw notSignedIn();
+  if (!session || !isSessionActive(session, now)) throw notSignedIn();
 
   if (now.getTime() - session.lastUsedAt.getTime() >= NOTE_USE_EVERY_MS) {
     await Session.update({ lastUsedAt: now }, { where: { id: session.id } });
