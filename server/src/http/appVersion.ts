@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { APP_VERSION_HEADER, type AppRelease } from '@stoopside/contract';
-import { Router } from 'express';
+import type { RequestHandler } from 'express';
 import type { ServerConfig } from '../config';
 import { Refusal } from '../refusal';
 
@@ -21,22 +21,20 @@ export function requireSupportedApp(
   }
 }
 
-/** Tells any app where to get the latest version, and refuses an outdated one everything else. */
-export function checkAppVersion(config: ServerConfig): Router {
-  const router = Router();
+export function checkAppVersion(config: ServerConfig): RequestHandler {
+  return (request, _response, next) => {
+    requireSupportedApp(config, request.headers);
+    next();
+  };
+}
 
-  router.get('/app', (_request, response) => {
+/** Tells any app, even an outdated one, where to get the latest version. */
+export function describeAppRelease(config: ServerConfig): RequestHandler {
+  return (_request, response) => {
     response.json({
       minVersion: config.minAppVersion ?? null,
       appStoreUrl: config.appStoreUrl ?? null,
       playStoreUrl: config.playStoreUrl ?? null,
     } satisfies AppRelease);
-  });
-
-  router.use((request, _response, next) => {
-    requireSupportedApp(config, request.headers);
-    next();
-  });
-
-  return router;
+  };
 }

@@ -1,4 +1,10 @@
-import { Router, type NextFunction, type Request, type Response } from 'express';
+import {
+  Router,
+  type NextFunction,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 import type { RateLimits } from '../services/rateLimits';
 
 function exempt(_request: Request, _response: Response, next: NextFunction): void {
@@ -6,7 +12,7 @@ function exempt(_request: Request, _response: Response, next: NextFunction): voi
 }
 
 /** Limits every write that is not listed here, so that a new route has a limit from the start. */
-export function limitWrites(limits: RateLimits): Router {
+export function limitWrites(limits: RateLimits): RequestHandler {
   const router = Router();
 
   // These have limits of their own.
@@ -17,10 +23,13 @@ export function limitWrites(limits: RateLimits): Router {
   router.post('/files/available', exempt);
   router.delete('/auth/session', exempt);
 
-  router.use(async ({ method, userId }, _response, next) => {
-    if (method !== 'GET' && method !== 'HEAD') await limits.spend('writes', userId);
+  router.use(async ({ userId }, _response, next) => {
+    await limits.spend('writes', userId);
     next();
   });
 
-  return router;
+  return (request, response, next) => {
+    if (request.method === 'GET' || request.method === 'HEAD') next();
+    else router(request, response, next);
+  };
 }

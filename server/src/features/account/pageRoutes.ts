@@ -1,5 +1,5 @@
 import { codeRequestSchema, codeVerifySchema, ERROR_STATUS } from '@stoopside/contract';
-import { Router, urlencoded } from 'express';
+import { urlencoded, type Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { explainError } from '../../explainError';
@@ -12,9 +12,7 @@ import { deleteAccountWithCode } from './commands/deletion';
 const formSchema = z.object({ email: z.string().default(''), code: z.string().optional() });
 
 /** Deleting an account without the app. It needs an e-mailed code, and no sign-in. */
-export function deleteAccountPageRoutes(context: Context): Router {
-  const router = Router();
-
+export function addDeleteAccountPageRoutes(router: Router, context: Context): void {
   router.get('/delete-account', (_request, response) => {
     response.send(renderEmailStep());
   });
@@ -36,6 +34,4 @@ export function deleteAccountPageRoutes(context: Context): Router {
       response.status(ERROR_STATUS[code]).send(renderStep(form.email, message));
     }
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { accountChangesSchema, deviceTokenSchema, MAX_PHOTO_BYTES } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { withUpload } from '../../http/upload';
@@ -14,9 +14,7 @@ const PHOTO_RULES = {
   tooLarge: () => new Refusal('too_large', 'A photo can be at most 5 MB'),
 };
 
-export function accountRoutes(context: Context): Router {
-  const router = Router();
-
+export function addAccountRoutes(router: Router, context: Context): void {
   router.get('/me', async (request, response) => {
     response.json(await getAccount(context, request.userId));
   });
@@ -47,13 +45,11 @@ export function accountRoutes(context: Context): Router {
     await registerDevice(context, request, parseInput(deviceTokenSchema, request.body));
     response.sendStatus(204);
   });
-
-  return router;
 }
 
 /** A photo needs no token: its address cannot be guessed, and dies with it. */
-export function photoRoutes(context: Context): Router {
-  return Router().get('/photos/:id', (request, response) => {
+export function addPhotoRoutes(router: Router, context: Context): void {
+  router.get('/photos/:id', (request, response) => {
     response.sendFile(context.files.pathOf('photos', pathId(request)), {
       dotfiles: 'allow',
       headers: {

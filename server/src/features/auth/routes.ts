@@ -1,14 +1,12 @@
 import { codeRequestSchema, codeVerifySchema, socialSignInSchema } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { parseInput } from '../../refusal';
 import { sendCode, signInWithCode } from './commands/codes';
 import { signOut } from './commands/sessions';
 import { signInWithProvider } from './commands/social';
 
-export function signInRoutes(context: Context): Router {
-  const router = Router();
-
+export function addSignInRoutes(router: Router, context: Context): void {
   router.post('/auth/code/request', async (request, response) => {
     const { email } = parseInput(codeRequestSchema, request.body);
     await sendCode(context, email, request.ip ?? '');
@@ -22,12 +20,10 @@ export function signInRoutes(context: Context): Router {
   router.post('/auth/social', async (request, response) => {
     response.json(await signInWithProvider(context, parseInput(socialSignInSchema, request.body)));
   });
-
-  return router;
 }
 
-export function signOutRoutes(context: Context): Router {
-  return Router().delete('/auth/session', async (request, response) => {
+export function addSignOutRoutes(router: Router, context: Context): void {
+  router.delete('/auth/session', async (request, response) => {
     await signOut(context, request);
     response.sendStatus(204);
   });

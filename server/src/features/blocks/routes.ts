@@ -1,14 +1,12 @@
 import { pageQuerySchema } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { parseInput } from '../../refusal';
 import { blockUser, unblockUser } from './commands';
 import { listBlocked } from './queries';
 
-export function blockRoutes(context: Context): Router {
-  const router = Router();
-
+export function addBlockRoutes(router: Router, context: Context): void {
   router.get('/blocks', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listBlocked(request.userId, query));
@@ -23,6 +21,4 @@ export function blockRoutes(context: Context): Router {
     await unblockUser(context, request.userId, pathId(request));
     response.sendStatus(204);
   });
-
-  return router;
 }

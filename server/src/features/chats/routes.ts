@@ -4,7 +4,7 @@ import {
   messagesQuerySchema,
   pageQuerySchema,
 } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { parseInput } from '../../refusal';
@@ -16,9 +16,7 @@ import { getChat, listChats } from './queries/chats';
 import { listFiles, listMessages } from './queries/messages';
 import { listPins } from './queries/pins';
 
-export function chatRoutes(context: Context): Router {
-  const router = Router();
-
+export function addChatRoutes(router: Router, context: Context): void {
   router.get('/chats', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listChats(context, request.userId, query));
@@ -72,6 +70,4 @@ export function chatRoutes(context: Context): Router {
   router.delete('/messages/:id', async (request, response) => {
     response.json(await deleteMessage(context, request.userId, pathId(request)));
   });
-
-  return router;
 }

@@ -10,7 +10,7 @@ import {
   pageQuerySchema,
   roleChangeSchema,
 } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { sendCreated } from '../../http/sendCreated';
@@ -28,9 +28,7 @@ import {
 } from './queries/communities';
 import { listFormerMembers, listMembers, listMembersForAdmin } from './queries/members';
 
-export function communityRoutes(context: Context): Router {
-  const router = Router();
-
+export function addCommunityRoutes(router: Router, context: Context): void {
   router.get('/communities', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listMyCommunities(context, request.userId, query));
@@ -101,6 +99,4 @@ export function communityRoutes(context: Context): Router {
     await removeMember(context, request.userId, pathId(request), pathId(request, 'userId'));
     response.sendStatus(204);
   });
-
-  return router;
 }

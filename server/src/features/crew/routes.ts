@@ -1,5 +1,5 @@
 import { crewQuerySchema, suggestionsQuerySchema } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { parseInput } from '../../refusal';
@@ -12,9 +12,7 @@ import {
 } from './commands';
 import { listCrew, listSuggestions } from './queries';
 
-export function crewRoutes(context: Context): Router {
-  const router = Router();
-
+export function addCrewRoutes(router: Router, context: Context): void {
   router.get('/crew', async (request, response) => {
     const query = parseInput(crewQuerySchema, request.query);
     response.json(await listCrew(context, request.userId, query));
@@ -49,6 +47,4 @@ export function crewRoutes(context: Context): Router {
     await undoRemoval(context, request.userId, pathId(request));
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { fileKeysSchema, filesQuerySchema, MAX_FILE_BYTES } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { withUpload } from '../../http/upload';
@@ -13,9 +13,7 @@ const DOCUMENT_RULES = {
   tooLarge: (name: string) => refuseFile(name, 'size'),
 };
 
-export function fileRoutes(context: Context): Router {
-  const router = Router();
-
+export function addFileRoutes(router: Router, context: Context): void {
   router.get('/me/files', async (request, response) => {
     const query = parseInput(filesQuerySchema, request.query);
     response.json(await listMyFiles(context, request.userId, query));
@@ -51,6 +49,4 @@ export function fileRoutes(context: Context): Router {
     }
     response.download(path, name, { dotfiles: 'allow', headers: { 'Content-Type': mime } });
   });
-
-  return router;
 }

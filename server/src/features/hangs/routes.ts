@@ -17,7 +17,7 @@ import {
   pickedTimeSchema,
   weeklySchema,
 } from '@stoopside/contract';
-import { Router, type Request } from 'express';
+import type { Request, Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { sendCreated } from '../../http/sendCreated';
@@ -49,9 +49,7 @@ function lookupFor(request: Request): HangLookup {
   return { userId: request.userId, hangId: pathId(request) };
 }
 
-function readRoutes(context: Context): Router {
-  const router = Router();
-
+function addReadRoutes(router: Router, context: Context): void {
   router.get('/board/mine', async (request, response) => {
     const query = parseInput(boardQuerySchema, request.query);
     response.json(await listMyBoard(context, request.userId, query));
@@ -86,13 +84,9 @@ function readRoutes(context: Context): Router {
     const position = parseInput(optionalPositionQuerySchema, request.query);
     response.json(await getHang(context, { ...lookupFor(request), position }));
   });
-
-  return router;
 }
 
-function hostRoutes(context: Context): Router {
-  const router = Router();
-
+function addHostRoutes(router: Router, context: Context): void {
   router.post('/hangs', async (request, response) => {
     const input = parseInput(newHangSchema, request.body);
     sendCreated(response, await createHang(context, request.userId, input));
@@ -168,13 +162,9 @@ function hostRoutes(context: Context): Router {
   router.post('/hangs/:id/participants/:userId/remove', async (request, response) => {
     response.json(await decide(context, lookupFor(request), pathId(request, 'userId'), 'remove'));
   });
-
-  return router;
 }
 
-function guestRoutes(context: Context): Router {
-  const router = Router();
-
+function addGuestRoutes(router: Router, context: Context): void {
   router.post('/hangs/:id/requests', async (request, response) => {
     const { note, ...position } = parseInput(askSchema, request.body);
     response.json(await askToJoin(context, { ...lookupFor(request), position }, note));
@@ -201,10 +191,10 @@ function guestRoutes(context: Context): Router {
     const { arrival } = parseInput(arrivalSchema, request.body);
     response.json(await setArrival(context, lookupFor(request), arrival));
   });
-
-  return router;
 }
 
-export function hangRoutes(context: Context): Router {
-  return Router().use(readRoutes(context), hostRoutes(context), guestRoutes(context));
+export function addHangRoutes(router: Router, context: Context): void {
+  addReadRoutes(router, context);
+  addHostRoutes(router, context);
+  addGuestRoutes(router, context);
 }

@@ -4,7 +4,7 @@ import {
   newInviteSchema,
   pageQuerySchema,
 } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { sendCreated } from '../../http/sendCreated';
@@ -21,9 +21,7 @@ import {
 } from './commands';
 import { findValidLink, listInvites, previewInvite } from './queries';
 
-export function inviteRoutes(context: Context): Router {
-  const router = Router();
-
+export function addInviteRoutes(router: Router, context: Context): void {
   router.get('/communities/:id/invites', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listInvites(context, request.userId, pathId(request), query));
@@ -56,13 +54,9 @@ export function inviteRoutes(context: Context): Router {
     const { code } = parseInput(inviteCodeSchema, request.body);
     response.json(await redeemInvite(context, request.userId, code));
   });
-
-  return router;
 }
 
-export function invitePageRoutes(context: Context): Router {
-  const router = Router();
-
+export function addInvitePageRoutes(router: Router, context: Context): void {
   router.get('/i/:code', async (request, response) => {
     const code = findInviteCode(request.params.code);
     const link = code && (await findValidLink(context, code));
@@ -76,6 +70,4 @@ export function invitePageRoutes(context: Context): Router {
     if (link) response.send(await posterPage(link.community.name, presentInvite(context, link)));
     else response.status(404).send(invalidInvitePage(code));
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { findScreenLink, LINK_PREFIXES, linkPath } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { openInAppPage } from '../../pages/openInApp';
 
@@ -8,8 +8,8 @@ const PATHS = [
   linkPath({ screen: 'updates' }),
 ];
 
-export function linkPageRoutes({ config }: Context): Router {
-  return Router().get(PATHS, (request, response) => {
+export function addLinkPageRoutes(router: Router, { config }: Context): void {
+  router.get(PATHS, (request, response) => {
     response.send(openInAppPage(config, findScreenLink(request.path)));
   });
 }

@@ -1,14 +1,12 @@
 import { emailSettingsChangesSchema } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { expiredUnsubscribePage, unsubscribedPage, unsubscribePage } from '../../pages/unsubscribe';
 import { readEmailSettings } from '../../policies/mail';
 import { parseInput } from '../../refusal';
 import { changeEmailSettings, findEmailByToken, unsubscribe } from './settings';
 
-export function emailSettingsRoutes(context: Context): Router {
-  const router = Router();
-
+export function addEmailSettingsRoutes(router: Router, context: Context): void {
   router.get('/me/email-settings', async (request, response) => {
     response.json(await readEmailSettings(request.userId));
   });
@@ -17,14 +15,10 @@ export function emailSettingsRoutes(context: Context): Router {
     const changes = parseInput(emailSettingsChangesSchema, request.body);
     response.json(await changeEmailSettings(context, request.userId, changes));
   });
-
-  return router;
 }
 
 /** These need no sign-in. A mail provider's POST carries a form, which is not read. */
-export function unsubscribeRoutes(context: Context): Router {
-  const router = Router();
-
+export function addUnsubscribeRoutes(router: Router, context: Context): void {
   // Mail scanners open links, so a GET only asks.
   router.get('/unsubscribe/:token', async (request, response) => {
     const email = await findEmailByToken(request.params.token);
@@ -41,6 +35,4 @@ export function unsubscribeRoutes(context: Context): Router {
     await unsubscribe(context, email);
     response.send(unsubscribedPage(email));
   });
-
-  return router;
 }

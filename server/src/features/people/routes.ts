@@ -1,13 +1,11 @@
 import { connectionsQuerySchema } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { parseInput } from '../../refusal';
 import { getProfile, listConnections } from './queries';
 
-export function peopleRoutes(context: Context): Router {
-  const router = Router();
-
+export function addPeopleRoutes(router: Router, context: Context): void {
   router.get('/users/:id', async (request, response) => {
     response.json(await getProfile(context, request.userId, pathId(request)));
   });
@@ -16,6 +14,4 @@ export function peopleRoutes(context: Context): Router {
     const query = parseInput(connectionsQuerySchema, request.query);
     response.json(await listConnections(context, request.userId, query));
   });
-
-  return router;
 }

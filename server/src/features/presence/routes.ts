@@ -1,13 +1,11 @@
 import { pageQuerySchema, presenceSchema } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { parseInput } from '../../refusal';
 import { endPresence, showOnMap } from './commands';
 import { getMyPresence, listVisiblePeople } from './queries';
 
-export function presenceRoutes(context: Context): Router {
-  const router = Router();
-
+export function addPresenceRoutes(router: Router, context: Context): void {
   router.get('/presence', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listVisiblePeople(context, request.userId, query));
@@ -27,6 +25,4 @@ export function presenceRoutes(context: Context): Router {
     await endPresence(context, request.userId);
     response.sendStatus(204);
   });
-
-  return router;
 }

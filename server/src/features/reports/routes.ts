@@ -4,7 +4,7 @@ import {
   reportSubjectSchema,
   resolveReportSchema,
 } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { pathId } from '../../http/pathId';
 import { sendCreated } from '../../http/sendCreated';
@@ -12,9 +12,7 @@ import { parseInput } from '../../refusal';
 import { createReport, resolveReport } from './commands';
 import { getAudience, listReports } from './queries';
 
-export function reportRoutes(context: Context): Router {
-  const router = Router();
-
+export function addReportRoutes(router: Router, context: Context): void {
   router.get('/reports/audience', async (request, response) => {
     const subject = parseInput(reportSubjectSchema, request.query);
     response.json(await getAudience(context, request.userId, subject));
@@ -35,6 +33,4 @@ export function reportRoutes(context: Context): Router {
     await resolveReport(context, request.userId, pathId(request), hideMessage);
     response.sendStatus(204);
   });
-
-  return router;
 }

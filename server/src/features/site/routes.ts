@@ -1,13 +1,11 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { contactPage } from '../../pages/contact';
 import { privacyPage } from '../../pages/privacy';
 import { termsPage } from '../../pages/terms';
 import { androidAssetLinks, appleAppSiteAssociation } from './associations';
 
-export function siteRoutes({ config }: Context): Router {
-  const router = Router();
-
+export function addSiteRoutes(router: Router, { config }: Context): void {
   router.get('/terms', (_request, response) => {
     response.send(termsPage());
   });
@@ -27,6 +25,4 @@ export function siteRoutes({ config }: Context): Router {
   router.get('/.well-known/assetlinks.json', (_request, response) => {
     response.json(androidAssetLinks(config));
   });
-
-  return router;
 }

@@ -1,13 +1,11 @@
 import { pageQuerySchema, updatesReadSchema } from '@stoopside/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { parseInput } from '../../refusal';
 import { markUpdatesRead } from './commands';
 import { listUpdates } from './queries';
 
-export function updateRoutes(context: Context): Router {
-  const router = Router();
-
+export function addUpdateRoutes(router: Router, context: Context): void {
   router.get('/updates', async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listUpdates(context, request.userId, query));
@@ -18,6 +16,4 @@ export function updateRoutes(context: Context): Router {
     await markUpdatesRead(context, request.userId, upTo);
     response.sendStatus(204);
   });
-
-  return router;
 }
