@@ -65,5 +65,7 @@ export function appTests(platform) {
 
 export default {
   testTimeout: 60_000,
+  // A worker grows with each file, and at 2 GB it takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: '700MB',
   projects: [...PLATFORMS.map(appTests), ...PLATFORMS.map(unitTests)],
 };
