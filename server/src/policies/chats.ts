@@ -6,6 +6,9 @@ import { Refusal } from '../refusal';
 import { hiddenFrom } from './blocks';
 import { assertMayMessage, messagingUnavailable } from './people';
 
+/** Counting stops here, so that a long-ignored chat costs no more than a busy one. */
+const MAX_UNREAD_COUNT = 1000;
+
 const PEOPLE_BY_KIND: Record<ChatKind, string> = {
   community: `
     SELECT chats.id, member.user_id, member.reads_after_seq, member.role = 'admin'
@@ -72,6 +75,13 @@ export function messageUnreadBy(message: string, viewerId: string, reader: strin
     AND ${message}.seq > coalesce(
       (SELECT seq FROM chat_reads WHERE chat_id = ${reader}.chat_id AND user_id = ${viewerId}), 0
     ))`;
+}
+
+export function unreadCountOf(reader: string, viewerId: string): string {
+  return `(SELECT count(*)::int FROM (
+    SELECT FROM messages message WHERE ${messageUnreadBy('message', viewerId, reader)}
+    ORDER BY message.seq LIMIT ${MAX_UNREAD_COUNT}
+  ) unread)`;
 }
 
 /** True of the rows of `chatReaders` to whom a new message is delivered. */

@@ -33,6 +33,7 @@ export interface ChatRow {
   createdAt: Date;
   revision: number;
   unavailable: boolean;
+  unreadCount: number;
   muted: boolean;
   readsAfterSeq: number;
   moderates: boolean;
@@ -103,11 +104,9 @@ function presentChatPerson(context: Context, { person, unavailable }: ChatRow): 
   return unavailable ? unavailablePerson(person.id) : presentPerson(context, person);
 }
 
-export function presentChat(
-  context: Context,
-  row: ChatRow,
-  { unreadCount, canSend }: { unreadCount: number; canSend: boolean },
-): Chat {
+/** `reachableIds` are the people whom the viewer may message. */
+export function presentChat(context: Context, row: ChatRow, reachableIds: string[]): Chat {
+  const canSend = row.person === null || reachableIds.includes(row.person.id);
   const person = presentChatPerson(context, row);
   return {
     id: row.id,
@@ -115,7 +114,7 @@ export function presentChat(
     title: person?.displayName ?? row.hang?.title ?? row.community?.name ?? '',
     createdAt: row.createdAt.toISOString(),
     lastMessage: row.lastMessage && presentMessage(context, row.lastMessage),
-    unreadCount,
+    unreadCount: row.unreadCount,
     revision: row.revision,
     community: row.community && { id: row.community.id, placeType: row.community.placeType },
     hang: presentChatHang(context, row),

@@ -8,10 +8,11 @@ import {
   chatUnavailableTo,
   messageInHistoryOf,
   otherPersonId,
+  unreadCountOf,
 } from '../../../policies/chats';
 import { findRelations, mayMessage } from '../../../policies/people';
 import { presentChat, type ChatRow } from '../../../presenters/chats';
-import { countUnread } from './unread';
+import { countUnreadElsewhere } from './unread';
 
 const LATEST_FIRST: Sort = {
   by: 'coalesce(latest.created_at, chat.created_at)',
@@ -20,7 +21,10 @@ const LATEST_FIRST: Sort = {
   descending: true,
 };
 
-/** Without a `chatId`, it lists an empty direct chat only for the person who opened it. */
+/**
+ * The unread count and the last message come from one statement, since a phone counts on from them.
+ * Without a `chatId`, it lists an empty direct chat only for the person who opened it.
+ */
 function selectChats(
   context: Context,
   viewerId: string,
@@ -33,6 +37,7 @@ function selectChats(
     `SELECT chat.id, chat.kind, chat.revision, chat.created_at AS "createdAt", ${paging.column},
       reader.reads_after_seq AS "readsAfterSeq", reader.moderates, mark.muted IS TRUE AS muted,
       ${chatUnavailableTo('chat', '$viewerId')} AS unavailable,
+      ${unreadCountOf('reader', '$viewerId')} AS "unreadCount",
       (
         SELECT json_build_object('id', id, 'displayName', display_name, 'photoKey', photo_key)
         FROM users WHERE id = ${otherPersonId('chat', '$viewerId')}
@@ -78,33 +83,36 @@ function selectChats(
   );
 }
 
-/** A page of the viewer's chats or, given its id, only one of them. */
+async function findReachableIds(
+  context: Context,
+  viewerId: string,
+  rows: ChatRow[],
+): Promise<string[]> {
+  const personIds = rows.flatMap(({ person }) => person?.id ?? []);
+  const relations = await findRelations(context, viewerId, personIds);
+  return relations.filter(mayMessage).map(({ id }) => id);
+}
+
 export async function listChats(
   context: Context,
   viewerId: string,
   query: PageQuery,
-  chatId: string | null = null,
 ): Promise<ChatPage> {
-  const [rows, unreadCounts] = await Promise.all([
-    selectChats(context, viewerId, query, chatId),
-    countUnread(context, viewerId, chatId ? [chatId] : null),
+  const rows = await selectChats(context, viewerId, query, null);
+  const chatIds = rows.map(({ id }) => id);
+  const [reachableIds, unreadElsewhere] = await Promise.all([
+    findReachableIds(context, viewerId, rows),
+    countUnreadElsewhere(context, viewerId, chatIds),
   ]);
-  const personIds = rows.flatMap(({ person }) => person?.id ?? []);
-  const relations = await findRelations(context, viewerId, personIds);
-  const reachableIds = new Set(relations.filter(mayMessage).map(({ id }) => id));
-
-  const page = toPage(rows, query, (row) =>
-    presentChat(context, row, {
-      unreadCount: unreadCounts.get(row.id) ?? 0,
-      canSend: row.person === null || reachableIds.has(row.person.id),
-    }),
-  );
-  const unreadCount = [...unreadCounts.values()].reduce((total, count) => total + count, 0);
-  return { ...page, unreadCount };
+  return {
+    ...toPage(rows, query, (row) => presentChat(context, row, reachableIds)),
+    unreadCount: rows.reduce((total, row) => total + row.unreadCount, unreadElsewhere),
+  };
 }
 
 export async function getChat(context: Context, viewerId: string, chatId: string): Promise<Chat> {
-  const [chat] = (await listChats(context, viewerId, { limit: 1 }, chatId)).items;
-  if (!chat) throw chatNotFound();
-  return chat;
+  const [row] = await selectChats(context, viewerId, { limit: 1 }, chatId);
+  if (!row) throw chatNotFound();
+  const reachableIds = row.person ? await findReachableIds(context, viewerId, [row]) : [];
+  return presentChat(context, row, reachableIds);
 }

@@ -1,30 +1,35 @@
 import type { Context } from '../../../context';
-import { selectRows } from '../../../db/sql';
-import { chatReaders, messageUnreadBy } from '../../../policies/chats';
+import { selectRow, selectRows } from '../../../db/sql';
+import { chatReaders, unreadCountOf } from '../../../policies/chats';
 
-/** Counting stops here, so that a long-ignored chat costs no more than a busy one. */
-const MAX_UNREAD_COUNT = 1000;
-
-const UNREAD_COUNTS = `
-  SELECT reader.chat_id AS "chatId", (
-    SELECT count(*)::int FROM (
-      SELECT FROM messages message
-      WHERE ${messageUnreadBy('message', '$viewerId', 'reader')}
-      ORDER BY message.seq LIMIT ${MAX_UNREAD_COUNT}
-    ) unread
-  )
-  FROM ${chatReaders('reader')}
-  WHERE reader.user_id = $viewerId AND ($chatIds::uuid[] IS NULL OR reader.chat_id = ANY($chatIds))`;
-
-/** The number of unread messages by chat id: in these chats, or else in all the viewer's. */
+/** The number of unread messages in each of these chats, by chat id. */
 export async function countUnread(
   context: Context,
   viewerId: string,
-  chatIds: string[] | null = null,
+  chatIds: string[],
 ): Promise<Map<string, number>> {
-  const rows = await selectRows<{ chatId: string; count: number }>(context.db, UNREAD_COUNTS, {
-    viewerId,
-    chatIds,
-  });
+  const rows = await selectRows<{ chatId: string; count: number }>(
+    context.db,
+    `SELECT reader.chat_id AS "chatId", ${unreadCountOf('reader', '$viewerId')} AS count
+     FROM ${chatReaders('reader')}
+     WHERE reader.user_id = $viewerId AND reader.chat_id = ANY($chatIds)`,
+    { viewerId, chatIds },
+  );
   return new Map(rows.map(({ chatId, count }) => [chatId, count]));
+}
+
+/** The total over all the viewer's chats but these. */
+export async function countUnreadElsewhere(
+  context: Context,
+  viewerId: string,
+  chatIds: string[],
+): Promise<number> {
+  const row = await selectRow<{ total: number | null }>(
+    context.db,
+    `SELECT sum(${unreadCountOf('reader', '$viewerId')})::int AS total
+     FROM ${chatReaders('reader')}
+     WHERE reader.user_id = $viewerId AND reader.chat_id <> ALL($chatIds)`,
+    { viewerId, chatIds },
+  );
+  return row?.total ?? 0;
 }
