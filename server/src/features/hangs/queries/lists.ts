@@ -2,7 +2,7 @@ import { NEARBY_RADIUS_M } from '@stoopside/contract';
 import type { BoardQuery, HangListQuery, HangSummary, HostedHangsQuery } from '@stoopside/contract';
 import type { Page, PageQuery, Position } from '@stoopside/contract';
 import type { Context } from '../../../context';
-import { areaAround, communityInArea, distanceTo } from '../../../db/geography';
+import { areaAround, communityInArea } from '../../../db/geography';
 import { toPage } from '../../../db/paging';
 import { requireMember } from '../../../policies/communities';
 import {
