@@ -95,7 +95,13 @@ describe('on SIGTERM', () => {
   });
 
   it('stops cleanly when the signal goes to `npm start`', async () => {
-    const command = ['npm', 'start', '--no-update-notifier', '--prefix', await createBuiltProject()];
+    const command = [
+      'npm',
+      'start',
+      '--no-update-notifier',
+      '--prefix',
+      await createBuiltProject(),
+    ];
     const npm = await deployment.start({ PATH: process.env.PATH }, command);
 
     expect(await npm.stop('SIGTERM')).toBe(0);

@@ -15,7 +15,10 @@ async function lockChatsUnderLoad() {
   await locker.connect();
   await locker.query('BEGIN; LOCK TABLE chats');
 
-  const askTwice = async () => [await user.fetch('GET', '/chats'), await user.fetch('GET', '/chats')];
+  const askTwice = async () => [
+    await user.fetch('GET', '/chats'),
+    await user.fetch('GET', '/chats'),
+  ];
   const replies = (await Promise.all(Array.from({ length: CALLERS }, askTwice))).flat();
   const { rows: connections } = await locker.query(`
     SELECT wait_event_type = 'Lock' AND clock_timestamp() - query_start > '5 s' AS "isStuck"
