@@ -58,7 +58,7 @@ export class SocketClient {
     return this.heard(event).find(matches);
   }
 
-  /** One round trip, after which everything that the server sent earlier has been heard. */
+  /** One round trip, after which earlier messages have been heard. Other events may still follow. */
   async roundTrip(): Promise<void> {
     await this.emit('chat:join', {});
   }

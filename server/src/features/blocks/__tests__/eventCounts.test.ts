@@ -1,5 +1,5 @@
 import { DAY_MS } from '@stoopside/contract';
-import { createDirectChat } from '@stoopside/dev/testing';
+import { createDirectChat, eventsOfEachDuring } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
 import { Chat, Hang, HangParticipant } from '../../../db/models';
@@ -34,11 +34,8 @@ async function createOldFriends() {
 
 /** The names of the events that each person hears. */
 async function listenDuring(action, people) {
-  const sockets = await Promise.all(people.map((person) => person.connect()));
-  await action();
-  await server.settled();
-  await Promise.all(sockets.map((socket) => socket.roundTrip()));
-  return sockets.map((socket) => socket.events.map(({ event }) => event));
+  const heard = await eventsOfEachDuring(people, action);
+  return heard.map((events) => events.map(({ event }) => event));
 }
 
 describe('with 150 past hangs together', () => {

@@ -1,4 +1,10 @@
-import { createHang, createMember, createUser, eventsDuring } from '@stoopside/dev/testing';
+import {
+  createHang,
+  createMember,
+  createUser,
+  eventsDuring,
+  eventsOfEachDuring,
+} from '@stoopside/dev/testing';
 import { postHang, type TestUser } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { describe, expect, it } from 'vitest';
@@ -9,14 +15,9 @@ const server = await useTestServer();
 /** The parts of those whose phones get `hang:changed` for an action, once for each event. */
 async function whoHears(action: () => Promise<unknown>, people: Record<string, TestUser>) {
   await server.settled();
-  const sockets = await Promise.all(Object.values(people).map((person) => person.connect()));
-  await action();
-  await server.settled();
-
-  await Promise.all(sockets.map((socket) => socket.roundTrip()));
-  for (const socket of sockets) socket.close();
+  const heard = await eventsOfEachDuring(Object.values(people), action);
   return Object.keys(people).flatMap((part, index) =>
-    sockets[index].heard('hang:changed').map(() => part),
+    heard[index].filter(({ event }) => event === 'hang:changed').map(() => part),
   );
 }
 
