@@ -9,6 +9,8 @@ export default defineConfig({
     ],
     // Each file starts its own server on its own database, so only the loaded modules are shared.
     isolate: false,
+    // A file with two server processes holds about 35 of PostgreSQL's usual 100 connections.
+    maxWorkers: 2,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

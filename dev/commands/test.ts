@@ -10,15 +10,16 @@ interface Report {
 }
 
 // Each worker's server holds up to 18 of PostgreSQL's usual 100 connections.
-const workers = Math.min(availableParallelism(), 4);
+const jestWorkers = Math.min(availableParallelism(), 4);
 const reportsDir = mkdtempSync(join(tmpdir(), 'stoopside-reports-'));
 
 function run(name: string, options: string): Report {
   const file = join(reportsDir, `${name}.json`);
-  const { status } = spawnSync(
-    `${name} ${options} --maxWorkers=${workers} --outputFile="${file}"`,
-    { shell: true, cwd: '..', stdio: 'inherit' },
-  );
+  const { status } = spawnSync(`${name} ${options} --outputFile="${file}"`, {
+    shell: true,
+    cwd: '..',
+    stdio: 'inherit',
+  });
   if (!existsSync(file)) return { numPassedTests: 0, numFailedTests: 1 };
 
   // A file that cannot load, or an error outside any test, fails the run but no test.
@@ -30,7 +31,7 @@ function run(name: string, options: string): Report {
 }
 
 const server = run('vitest', 'run --reporter=default --reporter=json');
-const phone = run('jest', '--json');
+const phone = run('jest', `--json --maxWorkers=${jestWorkers}`);
 rmSync(reportsDir, { recursive: true });
 
 const failed = server.numFailedTests + phone.numFailedTests;
