@@ -37,8 +37,6 @@ export interface RateLimits {
   assertRoom: (name: LimitName, key: string, points: number) => Promise<void>;
   /** Takes back a use that came to nothing. */
   refund: (name: LimitName, key: string, points?: number) => Promise<void>;
-  /** Counts one use, and says whether it was within the limit. */
-  allows: (name: LimitName, key: string) => Promise<boolean>;
   forget: (name: LimitName, key: string) => Promise<void>;
   removeLapsed: () => Promise<void>;
 }
@@ -68,21 +66,13 @@ export function createRateLimits(db: Sequelize): RateLimits {
     });
   }
 
-  /** How long until the limit lifts, or null if this use is within it. */
-  async function count(name: LimitName, key: string, points = 1): Promise<number | null> {
-    try {
-      await limiter(name).consume(key, points);
-      return null;
-    } catch (error) {
-      if (error instanceof RateLimiterRes) return error.msBeforeNext;
-      throw error;
-    }
-  }
-
   return {
-    async spend(name, key, points) {
-      const waitMs = await count(name, key, points);
-      if (waitMs !== null) throw rateLimited(name, waitMs);
+    async spend(name, key, points = 1) {
+      try {
+        await limiter(name).consume(key, points);
+      } catch (error) {
+        throw error instanceof RateLimiterRes ? rateLimited(name, error.msBeforeNext) : error;
+      }
     },
     async assertRoom(name, key, points) {
       const used = await limiter(name).get(key);
@@ -92,9 +82,6 @@ export function createRateLimits(db: Sequelize): RateLimits {
     },
     async refund(name, key, points) {
       await limiter(name).reward(key, points);
-    },
-    async allows(name, key) {
-      return (await count(name, key)) === null;
     },
     async forget(name, key) {
       await limiter(name).delete(key);

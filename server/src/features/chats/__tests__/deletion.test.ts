@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@stoopside/contract';
-import { createDirectChat, createHangWithChat, eventsDuring } from '@stoopside/dev/testing';
+import { createDirectChat, eventsDuring } from '@stoopside/dev/testing';
 import {
   downloadStatus,
   sendDocument,
@@ -12,6 +12,7 @@ import { PendingErasure } from '../../../db/models';
 import { inTransaction } from '../../../db/transaction';
 import { eraseMessage } from '../commands/deletion';
 import { deleteMessage, listPins, pin } from './actions';
+import { createChatOfEachKind } from './chatOfEachKind';
 
 const server = await useTestServer();
 
@@ -19,10 +20,7 @@ describe('who may delete a message', () => {
   let people, chats;
 
   beforeAll(async () => {
-    const { admin, host, guests, community, chatId } = await createHangWithChat();
-    const direct = await guests[0].openDirectChat(guests[1].id);
-    people = { admin, host, sender: guests[0], reader: guests[1] };
-    chats = { community: community.chatId, hang: chatId, direct: direct.id };
+    ({ people, chats } = await createChatOfEachKind());
   });
 
   it.each([

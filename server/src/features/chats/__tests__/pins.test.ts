@@ -1,12 +1,8 @@
-import {
-  createDirectChat,
-  createHangWithChat,
-  eventsDuring,
-  sendDocument,
-} from '@stoopside/dev/testing';
+import { createDirectChat, eventsDuring, sendDocument } from '@stoopside/dev/testing';
 import { useTestServer } from '@stoopside/dev/testing/vitest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { deleteMessage, listPins, pin, unpin } from './actions';
+import { createChatOfEachKind } from './chatOfEachKind';
 import { sayMany } from './sayMany';
 
 await useTestServer();
@@ -15,10 +11,7 @@ describe.each(['PUT', 'DELETE'])('%s /messages/:id/pin', (method) => {
   let people, chats;
 
   beforeAll(async () => {
-    const { admin, host, guests, community, chatId } = await createHangWithChat();
-    const direct = await guests[0].openDirectChat(guests[1].id);
-    people = { admin, host, sender: guests[0], reader: guests[1] };
-    chats = { community: community.chatId, hang: chatId, direct: direct.id };
+    ({ people, chats } = await createChatOfEachKind());
   });
 
   it.each([
